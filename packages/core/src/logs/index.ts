@@ -1,0 +1,3 @@
+export * from './log-entry';
+export * from './supplement';
+export * from './symptom';
