@@ -1,0 +1,7 @@
+export type {
+  AnalysisRequest,
+  ConfirmedPhoto,
+  MealAnalyser,
+  MealHistory,
+  PhotoAnalysis,
+} from './meal-analyser';
