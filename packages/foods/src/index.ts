@@ -1,1 +1,4 @@
+export * from './describe-portion';
 export * from './food';
+export * from './food-table';
+export * from './search-foods';
