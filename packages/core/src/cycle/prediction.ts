@@ -1,5 +1,5 @@
 import { mean } from 'es-toolkit';
-import { addDays, type CalendarDate } from '../time/calendar-date';
+import { addDays, calendarDateSchema, type CalendarDate } from '../time/calendar-date';
 import {
   listRepresentativeLengths,
   listUsableLengths,
@@ -8,7 +8,7 @@ import {
   type MeasuredCycle,
   type PeriodStart,
 } from './cycle-length';
-import { estimateLengthWindow } from './length-model';
+import { estimateLengthWindow } from './length-window';
 import type { PauseDates } from './pause';
 
 const MIN_AVERAGED_CYCLE_COUNT = 2;
@@ -49,7 +49,9 @@ function validateInput({ periods, defaultCycleLengthDays }: PredictionInput): vo
   if (!Number.isInteger(defaultCycleLengthDays) || defaultCycleLengthDays < 1) {
     throw new RangeError('Invalid defaultCycleLengthDays: expected a positive integer');
   }
-  const invalidIndex = periods.findIndex((period) => Number.isNaN(Date.parse(period.startDate)));
+  const invalidIndex = periods.findIndex(
+    (period) => !calendarDateSchema.safeParse(period.startDate).success,
+  );
   if (invalidIndex !== -1) {
     throw new RangeError(`Invalid periods[${invalidIndex}].startDate: expected YYYY-MM-DD`);
   }
