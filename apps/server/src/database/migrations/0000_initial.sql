@@ -1,0 +1,217 @@
+CREATE TABLE "email_codes" (
+	"email_digest" text PRIMARY KEY NOT NULL,
+	"code_digest" text,
+	"expires_at" timestamp with time zone NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"request_count" integer NOT NULL,
+	"window_ends_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_nonces" (
+	"digest" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"encrypted_refresh_token" text,
+	"last_version" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_identity" UNIQUE("auth_provider","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "pauses" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	CONSTRAINT "pauses_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "periods" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	"last_bleeding_date" date,
+	"flow" text,
+	"is_cycle_excluded" boolean NOT NULL,
+	"note" text NOT NULL,
+	CONSTRAINT "periods_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "entitlements" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"source" text NOT NULL,
+	"status" text NOT NULL,
+	"expires_at" timestamp with time zone,
+	"will_renew" boolean DEFAULT false NOT NULL,
+	"has_had_trial" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "entitlements_user_id_kind_source_pk" PRIMARY KEY("user_id","kind","source")
+);
+--> statement-breakpoint
+CREATE TABLE "custom_symptoms" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "custom_symptoms_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "log_entries" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"logged_at" timestamp with time zone NOT NULL,
+	"local_date" date NOT NULL,
+	"utc_offset_minutes" smallint NOT NULL,
+	"type" text NOT NULL,
+	"note" text NOT NULL,
+	"symptom_key" text,
+	"severity" smallint,
+	"weight_kg" double precision,
+	"volume_ml" double precision,
+	"name" text,
+	"dose" text,
+	"supplement_id" uuid,
+	"time_of_day" text,
+	"duration_minutes" smallint,
+	CONSTRAINT "log_entries_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "supplements" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"dose" text NOT NULL,
+	"times_of_day" text[] NOT NULL,
+	CONSTRAINT "supplements_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "custom_foods" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"portion_g" double precision NOT NULL,
+	"calories" double precision,
+	"carbs_g" double precision,
+	"protein_g" double precision,
+	"fat_g" double precision,
+	"fibre_g" double precision,
+	"added_sugar_g" double precision,
+	CONSTRAINT "custom_foods_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "meal_analyses" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"failure_reason" text,
+	"items" jsonb NOT NULL,
+	"similar_meal_id" uuid,
+	CONSTRAINT "meal_analyses_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "meal_photos" (
+	"user_id" uuid NOT NULL,
+	"meal_id" uuid NOT NULL,
+	"upload_digest" text NOT NULL,
+	"photo_path" text,
+	"attempt_id" uuid,
+	"features" "bytea",
+	CONSTRAINT "meal_photos_user_id_meal_id_pk" PRIMARY KEY("user_id","meal_id")
+);
+--> statement-breakpoint
+CREATE TABLE "meals" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"logged_at" timestamp with time zone NOT NULL,
+	"local_date" date NOT NULL,
+	"utc_offset_minutes" smallint NOT NULL,
+	"has_photo" boolean NOT NULL,
+	"is_confirmed" boolean NOT NULL,
+	"items" jsonb NOT NULL,
+	"note" text NOT NULL,
+	"calories" double precision,
+	"carbs_g" double precision,
+	"protein_g" double precision,
+	"fat_g" double precision,
+	"fibre_g" double precision,
+	"added_sugar_g" double precision,
+	"score" smallint,
+	"score_reasons" text[],
+	CONSTRAINT "meals_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"consented_at" timestamp with time zone NOT NULL,
+	"goals" text[] NOT NULL,
+	"diet_preferences" text[] NOT NULL,
+	"activity_level" text NOT NULL,
+	"cycle_length_days" smallint NOT NULL,
+	"is_cycle_length_variable" boolean NOT NULL,
+	"period_length_days" smallint NOT NULL,
+	"weight_unit" text NOT NULL,
+	"volume_unit" text NOT NULL,
+	"appearance" text NOT NULL,
+	"hide_calories" boolean NOT NULL,
+	"hide_meal_score" boolean NOT NULL,
+	"hide_weight" boolean NOT NULL,
+	CONSTRAINT "profiles_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "processed_mutations" (
+	"user_id" uuid NOT NULL,
+	"mutation_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"rejection_reason" text,
+	CONSTRAINT "processed_mutations_user_id_mutation_id_pk" PRIMARY KEY("user_id","mutation_id")
+);
+--> statement-breakpoint
+CREATE TABLE "record_versions" (
+	"user_id" uuid NOT NULL,
+	"record_type" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"version" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	CONSTRAINT "record_versions_user_id_record_id_record_type_pk" PRIMARY KEY("user_id","record_id","record_type"),
+	CONSTRAINT "record_versions_order" UNIQUE("user_id","version")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pauses" ADD CONSTRAINT "pauses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "periods" ADD CONSTRAINT "periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "custom_symptoms" ADD CONSTRAINT "custom_symptoms_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplements" ADD CONSTRAINT "supplements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "custom_foods" ADD CONSTRAINT "custom_foods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meal_analyses" ADD CONSTRAINT "meal_analyses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meal_photos" ADD CONSTRAINT "meal_photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meal_photos" ADD CONSTRAINT "meal_photos_user_id_meal_id_meals_user_id_id_fk" FOREIGN KEY ("user_id","meal_id") REFERENCES "public"."meals"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meals" ADD CONSTRAINT "meals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "processed_mutations" ADD CONSTRAINT "processed_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_versions" ADD CONSTRAINT "record_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "email_codes_window_ends_at_index" ON "email_codes" USING btree ("window_ends_at");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_nonces_expires_at_index" ON "sign_in_nonces" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "log_entries_user_id_local_date_index" ON "log_entries" USING btree ("user_id","local_date");--> statement-breakpoint
+CREATE INDEX "meals_user_id_logged_at_index" ON "meals" USING btree ("user_id","logged_at");--> statement-breakpoint
+CREATE EXTENSION IF NOT EXISTS "btree_gist";--> statement-breakpoint
+-- An open period occupies only its start date.
+ALTER TABLE "periods" ADD CONSTRAINT "periods_no_overlap" EXCLUDE USING gist (
+	"user_id" WITH =,
+	daterange("start_date", coalesce("end_date", "start_date"), '[]') WITH &&
+);

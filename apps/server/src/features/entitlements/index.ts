@@ -1,0 +1,1 @@
+export { registerEntitlementRoutes } from './entitlement-routes';
