@@ -1,15 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { encodeFoodRow } from '../../packages/foods/src/food-row';
-import { readFoodDefinitions } from './food-definitions';
-import { resolveFoods } from './resolve-foods';
-import { readSr28Foods } from './sr28';
-import { convertSr28Food } from './usda-foods';
+import { buildFoodData } from './build-food-data';
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../packages/foods/src/generated');
 
-const usdaFoods = readSr28Foods().map(convertSr28Food);
-const foods = [...resolveFoods(readFoodDefinitions(), usdaFoods), ...usdaFoods];
-const rows = foods.map(encodeFoodRow);
-writeFileSync(join(OUTPUT_DIRECTORY, 'food-rows.json'), `${JSON.stringify(rows, null, 1)}\n`);
-console.log(`Wrote ${foods.length} foods`);
+for (const [fileName, content] of Object.entries(buildFoodData())) {
+  const json = `${JSON.stringify(content)}\n`;
+  writeFileSync(join(OUTPUT_DIRECTORY, fileName), json);
+  console.log(`Wrote ${fileName} (${Buffer.byteLength(json)} bytes)`);
+}

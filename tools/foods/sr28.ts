@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
+import foodGroups from './data/food-groups.json';
 
 export interface Sr28Measure {
   description: string;
@@ -11,7 +12,8 @@ export interface Sr28Measure {
 /** One row of USDA Standard Reference 28. Nutrients are per 100 g; `null` is unreported. */
 export interface Sr28Food {
   ndbNumber: string;
-  groupCode: string;
+  /** A value of `data/food-groups.json`. */
+  group: string;
   description: string;
   calories: number;
   carbsG: number;
@@ -49,14 +51,17 @@ function parseMeasures(row: string[]): Sr28Measure[] {
 
 /** Returns every SR28 food, in NDB number order. */
 export function readSr28Foods(): Sr28Food[] {
+  const groupsByCode = new Map(Object.entries(foodGroups));
   const nutrientRows = new Map(readRows('ABBREV.txt').map((row) => [row[0], row]));
   return readRows('FOOD_DES.txt').map(([ndbNumber, groupCode, description]) => {
     const row = nutrientRows.get(ndbNumber);
+    const group = groupsByCode.get(groupCode);
     if (!row) throw new Error(`ABBREV.txt has no row for NDB number ${ndbNumber}`);
+    if (!group) throw new Error(`Unknown food group code ${groupCode} of NDB number ${ndbNumber}`);
     return {
       ndbNumber,
-      groupCode,
-      description,
+      group,
+      description: description.trim(),
       calories: Number(row[COLUMNS.calories]),
       carbsG: Number(row[COLUMNS.carbs]),
       proteinG: Number(row[COLUMNS.protein]),

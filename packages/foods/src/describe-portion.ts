@@ -7,6 +7,7 @@ const MAX_RELATIVE_ERROR = 0.15;
 const MAX_COUNT = 20;
 /** Larger counts are rounded to whole numbers. */
 const MAX_FRACTIONAL_COUNT = 4;
+const COST_PER_DOUBLING = 0.03;
 const LABEL_PATTERN = /^(\d+|half an?) (.+)$/;
 const WEIGHT_UNIT = 'g';
 
@@ -34,6 +35,11 @@ function measureWeight(portion: Portion, portionG: number): Measure | null {
   return { count, unit: labelCount > 1 ? pluralize.singular(unit) : unit, relativeError };
 }
 
+/** Prefers an accurate measure with a count near 1: "1 tablespoon", not "3 teaspoons". */
+function computeCost({ count, relativeError }: Measure): number {
+  return relativeError + COST_PER_DOUBLING * Math.abs(Math.log2(count));
+}
+
 function formatMeasure({ count, unit }: Measure): string {
   if (count === 0.5) return `half ${/^[aeiou]/.test(unit) ? 'an' : 'a'} ${unit}`;
   const quantity = Number.isInteger(count) ? String(count) : `${Math.floor(count)}½`;
@@ -43,6 +49,6 @@ function formatMeasure({ count, unit }: Measure): string {
 /** Returns `portionG` of `food` in a household measure, or `null` when none fits. */
 export function describePortion(food: Food, portionG: number): string | null {
   const measures = food.portions.flatMap((portion) => measureWeight(portion, portionG) ?? []);
-  const measure = minBy(measures, ({ relativeError }) => relativeError);
+  const measure = minBy(measures, computeCost);
   return measure ? `About ${formatMeasure(measure)}` : null;
 }

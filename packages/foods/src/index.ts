@@ -1,4 +1,4 @@
 export * from './describe-portion';
 export * from './food';
-export * from './food-table';
+export { getFood } from './get-food';
 export * from './search-foods';
