@@ -3,6 +3,7 @@ export * from './access/entitlement';
 export * from './accounts/sign-in';
 export * from './api-error';
 export * from './cycle';
+export * from './decimal-text';
 export * from './logs';
 export * from './meals';
 export * from './profile/profile';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { nameSchema } from '../text-schema';
-import symptomGroups from './symptom-groups.json';
+import symptomGroups from './symptom-groups.json' with { type: 'json' };
 
 const CUSTOM_KEY_PREFIX = 'custom:';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { instantSchema } from '../time/entry-time';
-import { recordTypeSchema, writableRecordTypeSchema } from './record-types';
+import { writableRecordTypeSchema } from './record-types';
 
 export const MAX_MUTATIONS_PER_REQUEST = 100;
 export const MAX_CHANGES_PER_RESPONSE = 1000;
@@ -23,7 +23,8 @@ export type Mutation = z.infer<typeof mutationSchema>;
 
 /** The server's current state of one record. */
 export const syncedRecordSchema = z.object({
-  recordType: recordTypeSchema,
+  /** Any string, so that a phone stores the record types of a newer server until it is updated. */
+  recordType: z.string(),
   recordId: z.uuid(),
   editedAt: instantSchema,
   /** The value of the user's change counter at the record's last write. */

@@ -61,3 +61,23 @@ export function moveEntryTime(
 export function hasConsistentLocalDate(entryTime: EntryTime): boolean {
   return entryTime.localDate === getLocalDate(entryTime.loggedAt, entryTime.utcOffsetMinutes);
 }
+
+/** Returns the time of a new entry: `now`, or the same clock time on an earlier `localDate`. */
+export function createEntryTimeOnDate(now: number, localDate?: CalendarDate): EntryTime {
+  const entryTime = createEntryTime(now);
+  const isBackdated = localDate !== undefined && localDate < entryTime.localDate;
+  return isBackdated ? moveEntryTime(entryTime, { localDate }) : entryTime;
+}
+
+/**
+ * Returns the message for the user when `entryTime` is in the future, or `undefined`. A time that
+ * equals `storedTime` is never judged again.
+ */
+export function validateEntryTime(
+  entryTime: EntryTime,
+  now: number,
+  storedTime?: EntryTime | null,
+): string | undefined {
+  const isFuture = entryTime.loggedAt > now && entryTime.loggedAt !== storedTime?.loggedAt;
+  return isFuture ? "Choose a time that isn't in the future" : undefined;
+}

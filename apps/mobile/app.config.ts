@@ -1,0 +1,49 @@
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import palette from './src/ui/palette.json';
+
+function readSetting(name: string): string {
+  const value: unknown = process.env[name];
+  if (typeof value !== 'string' || value === '') {
+    throw new Error(`Missing environment variable ${name}: see docs/phone-builds.md`);
+  }
+  return value;
+}
+
+/** Adds the operator's identifiers and the artwork to app.json, which the development app shares. */
+export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  const applicationId = readSetting('APPLICATION_ID');
+  const iosClientId = readSetting('GOOGLE_IOS_CLIENT_ID');
+  const splashScreen = {
+    image: './assets/splash-light.png',
+    imageWidth: 140,
+    backgroundColor: palette.light.background,
+    dark: { image: './assets/splash-dark.png', backgroundColor: palette.dark.background },
+  };
+  return {
+    ...config,
+    icon: './assets/icon.png',
+    ios: { ...config.ios, bundleIdentifier: applicationId, usesAppleSignIn: true },
+    android: {
+      ...config.android,
+      package: applicationId,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/adaptive-icon.png',
+        backgroundColor: palette.light.primary,
+      },
+    },
+    plugins: [
+      ...(config.plugins ?? []),
+      'expo-apple-authentication',
+      ['expo-splash-screen', splashScreen],
+      [
+        '@react-native-google-signin/google-signin',
+        { iosUrlScheme: iosClientId.split('.').reverse().join('.') },
+      ],
+    ],
+    extra: {
+      apiUrl: readSetting('API_URL'),
+      googleClientIds: { webClientId: readSetting('GOOGLE_WEB_CLIENT_ID'), iosClientId },
+    },
+  };
+}

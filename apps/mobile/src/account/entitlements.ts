@@ -1,0 +1,37 @@
+import {
+  entitlementsResponseSchema,
+  getEarliestVisibleDate,
+  hasAccess,
+  type CalendarDate,
+  type EntitlementsResponse,
+  type PaidFeature,
+} from '@pcos/core';
+import { fetchEntitlements } from '../api/entitlement-api';
+import { useToday } from '../services/use-today';
+import type { LocalValue } from '../storage/local-values';
+import type { Account } from './open-account';
+import { saveLocalValue, useLocalValue } from './use-local-value';
+
+export const CACHED_ENTITLEMENTS: LocalValue<EntitlementsResponse> = {
+  key: 'entitlements',
+  schema: entitlementsResponseSchema,
+  defaultValue: { entitlements: [], isTrialEligible: false },
+};
+
+/** Replaces the cached entitlements with the server's. A failure keeps the last known ones. */
+export async function refreshEntitlements(account: Account): Promise<void> {
+  await saveLocalValue(account, CACHED_ENTITLEMENTS, await fetchEntitlements(account.httpClient));
+}
+
+/** The account layout loads the cache before any screen mounts. */
+export function useEntitlements(): EntitlementsResponse {
+  return useLocalValue(CACHED_ENTITLEMENTS) ?? CACHED_ENTITLEMENTS.defaultValue;
+}
+
+export function useHasAccess(feature: PaidFeature): boolean {
+  return hasAccess(useEntitlements().entitlements, feature);
+}
+
+export function useEarliestVisibleDate(): CalendarDate | null {
+  return getEarliestVisibleDate(useEntitlements().entitlements, useToday());
+}

@@ -1,0 +1,83 @@
+import { sessionSchema, type Session, type SignInResponse } from '@pcos/core';
+import { noop } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { revokeSession } from '../api/auth-api';
+import { createHttpClient } from '../api/http-client';
+import type { Services } from '../services/services';
+import { getRecord } from '../storage/record-queries';
+import { upsertRecordRows } from '../storage/record-rows';
+import { eraseAccountFiles, openAccount, type Account } from './open-account';
+
+const SESSION_KEY = 'session';
+const INSTALL_MARKER_KEY = 'hasLaunched';
+
+export interface SessionState {
+  status: 'restoring' | 'ready' | 'failed';
+  account: Account | null;
+  restoreSession: () => Promise<void>;
+  startSession: (response: SignInResponse) => Promise<void>;
+  /** Returns to Sign-in and keeps this phone's data, outbox included, for the next sign-in. */
+  suspendSession: () => Promise<void>;
+  /** Revokes the session if the server is reachable, and erases this phone's data. */
+  endSession: () => Promise<void>;
+}
+
+async function readStoredSession(services: Services): Promise<Session | null> {
+  const { secureStorage, plainStorage } = services;
+  // The iOS keychain outlives an uninstall, and plain storage does not.
+  if ((await plainStorage.getItem(INSTALL_MARKER_KEY)) === null) {
+    await secureStorage.removeItem(SESSION_KEY);
+    await plainStorage.setItem(INSTALL_MARKER_KEY, 'true');
+  }
+  const json = await secureStorage.getItem(SESSION_KEY);
+  return json === null ? null : sessionSchema.parse(JSON.parse(json));
+}
+
+async function storeProfile(account: Account, { profile }: SignInResponse): Promise<void> {
+  if (profile === null) return;
+  await account.database.write(async (transaction) => {
+    // A stored profile may have a pending edit.
+    const storedProfile = await getRecord(transaction, 'profile', profile.recordId);
+    if (storedProfile === null) await upsertRecordRows(transaction, [profile]);
+  });
+}
+
+export function createSessionStore(services: Services): StoreApi<SessionState> {
+  return createStore<SessionState>((setState, getState) => ({
+    status: 'restoring',
+    account: null,
+
+    async restoreSession() {
+      try {
+        const session = await readStoredSession(services);
+        setState({ status: 'ready', account: session && (await openAccount(services, session)) });
+      } catch {
+        setState({ status: 'failed' });
+      }
+    },
+
+    async startSession(response) {
+      const account = await openAccount(services, response.session);
+      await storeProfile(account, response);
+      await services.secureStorage.setItem(SESSION_KEY, JSON.stringify(response.session));
+      setState({ account });
+    },
+
+    async suspendSession() {
+      const { account } = getState();
+      await services.secureStorage.removeItem(SESSION_KEY);
+      setState({ account: null });
+      await account?.close();
+    },
+
+    async endSession() {
+      const { account, suspendSession } = getState();
+      if (account === null) return;
+      const { apiUrl, fetch } = services;
+      const { token, userId } = account.session;
+      revokeSession(createHttpClient({ apiUrl, fetch, token })).catch(noop);
+      await suspendSession();
+      await eraseAccountFiles(services, userId);
+    },
+  }));
+}

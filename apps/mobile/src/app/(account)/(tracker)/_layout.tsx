@@ -1,0 +1,1 @@
+export { TrackerLayout as default } from '../../../features/navigation';

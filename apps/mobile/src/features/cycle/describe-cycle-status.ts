@@ -1,0 +1,78 @@
+import type { CycleStatus, LengthRange, PeriodPrediction } from '@pcos/core';
+import { formatCount } from '../../format/format-count';
+import type { Formatter } from '../../format/formatter';
+import { PAUSE_NAMES } from './cycle-labels';
+
+const PREGNANCY_TEST_ADVICE = 'If pregnancy is possible, take a test.';
+
+export interface CycleSummary {
+  headline: string;
+  details: string[];
+}
+
+export function formatLengthRange({ minDays, maxDays }: LengthRange): string {
+  return minDays === maxDays ? `about ${minDays} days` : `${minDays} to ${maxDays} days`;
+}
+
+function describeWindow(prediction: PeriodPrediction, { formatDate }: Formatter): string {
+  const start = formatDate(prediction.windowStartDate, 'short');
+  return `Most likely between ${start} and ${formatDate(prediction.windowEndDate, 'short')}`;
+}
+
+function describeCountdown(dayCount: number): string {
+  if (dayCount === 0) return "That's today";
+  return dayCount === 1 ? "That's tomorrow" : `In ${formatCount(dayCount, 'day')}`;
+}
+
+export function describeCycleStatus(status: CycleStatus, formatter: Formatter): CycleSummary {
+  switch (status.kind) {
+    case 'no_data':
+      return {
+        headline: 'No period logged yet',
+        details: ['Add your last period, or your next when it comes, to see a prediction.'],
+      };
+    case 'paused':
+      return {
+        headline: 'Predictions are paused',
+        details: [
+          `${PAUSE_NAMES[status.pause.reason]} since ${formatter.formatDate(status.pause.startDate, 'longWithYear')}`,
+        ],
+      };
+    case 'awaiting_period':
+      return {
+        headline: 'Waiting for your next period',
+        details: ['Your pause has ended. Log your next period to start predictions again.'],
+      };
+    case 'expected':
+      return {
+        headline: `Next period around ${formatter.formatDate(status.prediction.startDate, 'long')}`,
+        details: [
+          describeWindow(status.prediction, formatter),
+          describeCountdown(status.daysUntilStart),
+        ],
+      };
+    case 'due':
+      return {
+        headline: 'Your period could start any day',
+        details: [describeWindow(status.prediction, formatter)],
+      };
+    case 'longer_than_usual':
+      return {
+        headline: 'A longer cycle than your usual',
+        details: [`Yours run ${formatLengthRange(status.ownRange)}.`, PREGNANCY_TEST_ADVICE],
+      };
+    case 'own_range':
+      return {
+        headline: `Your cycles run ${formatLengthRange(status.ownRange)}`,
+        details: ['A single date would only be a guess. Log your next period when it comes.'],
+      };
+    case 'insufficient_history':
+      return {
+        headline: 'Still learning your cycle',
+        details: [
+          "There isn't enough history for a date yet. Adding past periods helps.",
+          ...(status.hasWindowPassed ? [PREGNANCY_TEST_ADVICE] : []),
+        ],
+      };
+  }
+}

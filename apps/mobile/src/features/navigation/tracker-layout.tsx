@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { SHEET_OPTIONS, STACK_OPTIONS, TASK_OPTIONS } from './stack-options';
+
+/** The screens of a user who has finished Onboarding. Only those with options are listed. */
+export function TrackerLayout(): ReactNode {
+  return (
+    <Stack screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="log" options={SHEET_OPTIONS} />
+      <Stack.Screen name="meal/capture" options={TASK_OPTIONS} />
+      <Stack.Screen name="paywall" options={TASK_OPTIONS} />
+    </Stack>
+  );
+}

@@ -1,0 +1,1 @@
+export { openPaywall } from './open-paywall';

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+
+export type PaywallPlacement =
+  | 'open_path'
+  | 'history_locked'
+  | 'partner_invite'
+  | 'discoveries'
+  | 'body_insights'
+  | 'doctor_report'
+  | 'premium_content'
+  | 'profile';
+
+/** A purchase returns to the current screen, which unlocks through `useHasAccess`. */
+export function openPaywall(placement: PaywallPlacement): void {
+  router.push({ pathname: '/paywall', params: { placement } });
+}

@@ -1,0 +1,2 @@
+export { PreferenceScreen } from './preference-screen';
+export { ProfileScreen } from './profile-screen';

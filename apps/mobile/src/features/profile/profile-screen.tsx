@@ -1,0 +1,46 @@
+import type { AuthProvider } from '@pcos/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useAccount } from '../../account/account-context';
+import { useProfile } from '../../account/profile-context';
+import { ListCard } from '../../ui/card';
+import { NavigationHeader, SectionHeader } from '../../ui/headers';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { Tile } from '../../ui/tile';
+import { SyncBanners } from '../sync-status';
+import { PREFERENCE_SECTIONS } from './preference-sections';
+import { SignOutButton } from './sign-out-button';
+
+const PROVIDER_NAMES: Record<AuthProvider, string> = {
+  apple: 'Apple',
+  google: 'Google',
+  email: 'an emailed code',
+};
+
+export function ProfileScreen(): ReactNode {
+  const { session } = useAccount();
+  const profile = useProfile();
+  return (
+    <Screen header={<NavigationHeader title="Profile" />}>
+      <SyncBanners />
+      <SectionHeader title="About you" />
+      <ListCard>
+        {PREFERENCE_SECTIONS.map(({ id, title, icon, tone, describeValues }) => (
+          <ListRow
+            key={id}
+            leading={<Tile tone={tone} icon={icon} />}
+            title={title}
+            subtitle={describeValues(profile)}
+            onPress={() => router.push(`/profile/${id}`)}
+          />
+        ))}
+      </ListCard>
+      <SignOutButton />
+      <Text variant="caption" color="textMuted" isCentered>
+        Signed in with {PROVIDER_NAMES[session.authProvider]}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { SyncBanners } from './sync-banners';
+export { useBackgroundSync } from './use-background-sync';

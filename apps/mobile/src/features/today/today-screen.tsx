@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
+import { useFormatter } from '../../format/formatter';
+import { useToday } from '../../services/use-today';
+import { IconButton } from '../../ui/button';
+import { TabHeader } from '../../ui/headers';
+import { Screen } from '../../ui/screen';
+import { CycleCard, useCycleRecords } from '../cycle';
+import { SyncBanners } from '../sync-status';
+import { QuickAdd } from './quick-add';
+
+export function TodayScreen(): ReactNode {
+  const today = useToday();
+  const { formatDate } = useFormatter();
+  const cycleRecords = useCycleRecords();
+  if (cycleRecords === undefined) return <Screen />;
+  return (
+    <Screen>
+      <TabHeader
+        overline={formatDate(today, 'withWeekday')}
+        title="Today"
+        trailing={
+          <IconButton
+            label="Profile"
+            icon={User}
+            color="primary"
+            backgroundColor="primaryContainer"
+            onPress={() => router.push('/profile')}
+          />
+        }
+      />
+      <CycleCard records={cycleRecords} />
+      <QuickAdd />
+      <SyncBanners />
+    </Screen>
+  );
+}

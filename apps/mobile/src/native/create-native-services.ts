@@ -1,0 +1,24 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { z } from 'zod';
+import type { Services } from '../services/services';
+import { appleSignInProvider } from './apple-sign-in';
+import { deviceServices } from './device-services';
+import { createGoogleSignInProvider } from './google-sign-in';
+
+/** The `extra` of app.config.ts. */
+const releaseSettingsSchema = z.object({
+  apiUrl: z.url(),
+  googleClientIds: z.object({ webClientId: z.string(), iosClientId: z.string() }),
+});
+
+export function createNativeServices(): Services {
+  const { apiUrl, googleClientIds } = releaseSettingsSchema.parse(Constants.expoConfig?.extra);
+  const googleSignInProvider = createGoogleSignInProvider(googleClientIds);
+  return {
+    ...deviceServices,
+    apiUrl,
+    signInProviders:
+      Platform.OS === 'ios' ? [appleSignInProvider, googleSignInProvider] : [googleSignInProvider],
+  };
+}

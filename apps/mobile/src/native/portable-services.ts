@@ -1,0 +1,24 @@
+import { systemClock } from '@pcos/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { noop } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { addNetworkStateListener } from 'expo-network';
+import type { Services } from '../services/services';
+import { camera } from './camera';
+import { getDeviceLocale } from './device-locale';
+
+/** The adapters whose libraries need no native build of their own. */
+export const portableServices = {
+  fetch: (url, init) => fetch(url, init),
+  clock: systemClock,
+  createId: randomUUID,
+  locale: getDeviceLocale(),
+  plainStorage: AsyncStorage,
+  camera,
+  subscribeToNetworkChanges(listener) {
+    const subscription = addNetworkStateListener(listener);
+    return () => subscription.remove();
+  },
+  playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light).catch(noop),
+} satisfies Partial<Services>;

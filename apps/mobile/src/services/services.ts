@@ -1,0 +1,53 @@
+import type { Clock } from '@pcos/core';
+import type { ComponentType } from 'react';
+import type { Camera, PhotoCompressor } from './camera';
+import type { PhotoFiles } from './photo-files';
+import type { SignInProvider } from './sign-in-provider';
+import type { DatabaseFiles } from './sqlite';
+
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+export interface DeviceLocale {
+  languageTag: string;
+  /** 0 is Sunday, as in `Date.getDay`. */
+  firstWeekday: number;
+  uses24HourClock: boolean;
+  usesUsUnits: boolean;
+}
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  title: string;
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
+}
+
+/** Everything outside the app's own code. An entry point decides which adapters these are. */
+export interface Services {
+  apiUrl: string;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  clock: Clock;
+  createId: () => string;
+  locale: DeviceLocale;
+  signInProviders: SignInProvider[];
+  secureStorage: KeyValueStorage;
+  /** Unencrypted, so it holds no health data. */
+  plainStorage: KeyValueStorage;
+  databaseFiles: DatabaseFiles;
+  openPhotoFiles: (userId: string) => PhotoFiles;
+  camera: Camera;
+  compressPhoto: PhotoCompressor;
+  /** Returns a function that removes the listener. */
+  subscribeToNetworkChanges: (listener: () => void) => () => void;
+  playHaptic: () => void;
+  openSystemSettings: () => Promise<void>;
+  /** Open while it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

@@ -1,0 +1,56 @@
+import { sql } from 'drizzle-orm';
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+import { Mutex } from 'es-toolkit';
+import type { SqliteConnection, SqlValue } from '../services/sqlite';
+import { MIGRATIONS } from './migrations';
+
+/** Queries use array results only: the proxy does not implement Drizzle's `get`. */
+export type Queryable = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
+
+type Operation<Result> = (queryable: Queryable) => Promise<Result>;
+
+/** One connection behind a mutex, so that no query joins another caller's transaction. */
+export interface LocalDatabase {
+  read: <Result>(operation: Operation<Result>) => Promise<Result>;
+  /** Runs `operation` in a transaction. */
+  write: <Result>(operation: Operation<Result>) => Promise<Result>;
+  close: () => Promise<void>;
+}
+
+async function applyMigrations(transaction: Queryable): Promise<void> {
+  const [row] = await transaction.values<[number]>(sql`PRAGMA user_version`);
+  const fileVersion = row?.[0] ?? 0;
+  if (fileVersion > MIGRATIONS.length) {
+    throw new Error(
+      `Unsupported database version ${fileVersion}: expected at most ${MIGRATIONS.length}`,
+    );
+  }
+  for (const statement of MIGRATIONS.slice(fileVersion).flat()) {
+    await transaction.run(sql.raw(statement));
+  }
+  await transaction.run(sql.raw(`PRAGMA user_version = ${MIGRATIONS.length}`));
+}
+
+export async function openLocalDatabase(connection: SqliteConnection): Promise<LocalDatabase> {
+  const queryable = drizzle(async (statement, parameters: SqlValue[]) => ({
+    rows: await connection.query(statement, parameters),
+  }));
+  const mutex = new Mutex();
+
+  async function runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {
+    await mutex.acquire();
+    try {
+      return await task();
+    } finally {
+      mutex.release();
+    }
+  }
+
+  await queryable.transaction(applyMigrations);
+  return {
+    read: (operation) => runExclusively(() => operation(queryable)),
+    write: (operation) => runExclusively(() => queryable.transaction(operation)),
+    close: () => runExclusively(connection.close),
+  };
+}

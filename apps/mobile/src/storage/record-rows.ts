@@ -1,0 +1,31 @@
+import type { SyncedRecord } from '@pcos/core';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { Queryable } from './local-database';
+import { records } from './schema';
+
+export interface RecordKey {
+  recordType: string;
+  recordId: string;
+}
+
+export function matchRecordKey(
+  table: Record<keyof RecordKey, SQLiteColumn>,
+  key: RecordKey,
+): SQL | undefined {
+  return and(eq(table.recordType, key.recordType), eq(table.recordId, key.recordId));
+}
+
+/** Stores `rows` in one statement, whatever their count, except over a later server version. */
+export async function upsertRecordRows(queryable: Queryable, rows: SyncedRecord[]): Promise<void> {
+  if (rows.length === 0) return;
+  await queryable.run(sql`
+    INSERT INTO ${records} (record_type, record_id, local_date, payload, edited_at, version)
+    SELECT value ->> 'recordType', value ->> 'recordId', value ->> '$.payload.localDate',
+      value ->> 'payload', value ->> 'editedAt', value ->> 'version'
+    FROM json_each(${JSON.stringify(rows)}) WHERE true
+    ON CONFLICT (record_type, record_id) DO UPDATE SET
+      local_date = excluded.local_date, payload = excluded.payload,
+      edited_at = excluded.edited_at, version = excluded.version
+    WHERE excluded.version >= ${records.version}`);
+}

@@ -1,0 +1,78 @@
+import type { Mutation, SyncedRecord, SyncRequest, SyncResponse } from '@pcos/core';
+import { inArray } from 'drizzle-orm';
+import { z } from 'zod';
+import type { LocalDatabase, Queryable } from '../storage/local-database';
+import { readLocalValue, writeLocalValue, type LocalValue } from '../storage/local-values';
+import { matchRecordKey, upsertRecordRows, type RecordKey } from '../storage/record-rows';
+import { outbox, records, rejections } from '../storage/schema';
+import { listNextMutations } from './outbox';
+
+const SYNC_CURSOR: LocalValue<number> = { key: 'syncCursor', schema: z.int(), defaultValue: 0 };
+
+export interface ExchangeResult {
+  response: SyncResponse;
+  /** The record types of every mutation and change in the exchange. */
+  recordTypes: Set<string>;
+  hasPendingMutations: boolean;
+}
+
+function serializeKey({ recordType, recordId }: RecordKey): string {
+  return `${recordType}/${recordId}`;
+}
+
+async function listPendingKeys(queryable: Queryable): Promise<Set<string>> {
+  const keys = await queryable
+    .selectDistinct({ recordType: outbox.recordType, recordId: outbox.recordId })
+    .from(outbox);
+  return new Set(keys.map(serializeKey));
+}
+
+/** Resolves with whether mutations remain in the outbox. */
+async function applyResponse(
+  transaction: Queryable,
+  mutations: Mutation[],
+  { outcomes, changes, cursor }: SyncResponse,
+): Promise<boolean> {
+  const outcomesById = new Map(outcomes.map((outcome) => [outcome.mutationId, outcome]));
+  await transaction.delete(outbox).where(inArray(outbox.mutationId, [...outcomesById.keys()]));
+
+  // A record with a pending edit keeps it. The outcome of that edit brings the server's state.
+  const pendingKeys = await listPendingKeys(transaction);
+  const isSettled = (key: RecordKey): boolean => !pendingKeys.has(serializeKey(key));
+  const serverRecords: SyncedRecord[] = changes.filter(isSettled);
+
+  const lastMutationsByKey = new Map(
+    mutations.filter(isSettled).map((mutation) => [serializeKey(mutation), mutation]),
+  );
+  for (const { mutationId, recordType, recordId, payload } of lastMutationsByKey.values()) {
+    const { record, rejectionReason: reason } = outcomesById.get(mutationId) ?? {};
+    const key = { recordType, recordId };
+    if (reason) await transaction.insert(rejections).values({ ...key, reason, payload });
+    if (record) serverRecords.push(record);
+    else await transaction.delete(records).where(matchRecordKey(records, key));
+  }
+
+  await upsertRecordRows(transaction, serverRecords);
+  await writeLocalValue(transaction, SYNC_CURSOR, cursor);
+  return pendingKeys.size > 0;
+}
+
+/** Sends the head of the outbox and stores one page of changes. Calls must not overlap. */
+export async function exchangeChanges(
+  database: LocalDatabase,
+  postSync: (request: SyncRequest) => Promise<SyncResponse>,
+): Promise<ExchangeResult> {
+  const request = await database.read(async (queryable) => ({
+    cursor: await readLocalValue(queryable, SYNC_CURSOR),
+    mutations: await listNextMutations(queryable),
+  }));
+  const response = await postSync(request);
+
+  const keys = [...request.mutations, ...response.changes];
+  const hasPendingMutations =
+    keys.length > 0 &&
+    (await database.write((transaction) =>
+      applyResponse(transaction, request.mutations, response),
+    ));
+  return { response, recordTypes: new Set(keys.map((key) => key.recordType)), hasPendingMutations };
+}

@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TextButton } from './button';
+import { Row } from './layout';
+import { Text } from './text';
+import { createStylesHook } from './theme';
+import { MOTION_DURATION_MS, RADII, SCREEN_MARGIN, SPACING } from './tokens';
+
+interface SheetFrameProps {
+  title: string;
+  onClose: () => unknown;
+  closeLabel?: string;
+  /** Keeps the full height, so that the sheet does not jump when its content changes. */
+  isTall?: boolean;
+  /** Usually a SheetBody. */
+  children: ReactNode;
+}
+
+/** A bottom sheet over a scrim: the content of a route with the `transparentModal` presentation. */
+export function SheetFrame(props: SheetFrameProps): ReactNode {
+  const { title, onClose, closeLabel = 'Cancel', isTall = false, children } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.overlay}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={() => void onClose()}
+      />
+      <Animated.View
+        aria-modal
+        role="dialog"
+        aria-label={title}
+        entering={SlideInDown.duration(MOTION_DURATION_MS)}
+        style={[
+          styles.sheet,
+          { marginTop: insets.top + SPACING.xxl, paddingBottom: insets.bottom + SPACING.md },
+          isTall && styles.tall,
+        ]}
+      >
+        <Row justify="space-between" style={styles.header}>
+          <Text variant="section" role="heading">
+            {title}
+          </Text>
+          <TextButton label={closeLabel} onPress={onClose} />
+        </Row>
+        {children}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The scrolling content of a sheet, with its main action below. */
+export function SheetBody(props: { footer?: ReactNode; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {props.children}
+      </ScrollView>
+      {props.footer && <View style={styles.footer}>{props.footer}</View>}
+    </>
+  );
+}
+
+/** A bottom sheet over the current screen, open while it is mounted. */
+export function Sheet(props: SheetFrameProps): ReactNode {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => void props.onClose()}
+    >
+      <SheetFrame {...props} />
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  overlay: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    paddingTop: SPACING.md,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.background,
+  },
+  tall: { flex: 1 },
+  header: { paddingHorizontal: SCREEN_MARGIN },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md },
+  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
+}));

@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { Icon, type IconSource } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { createStylesHook, useAppTheme } from './theme';
+import { RADII, SIZES, SPACING, TYPOGRAPHY } from './tokens';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** For a search field, whose icon and placeholder already name it. */
+  isLabelHidden?: boolean;
+  icon?: IconSource;
+  /** A unit, shown after the text. */
+  suffix?: string;
+  error?: string;
+}
+
+export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  if (message === undefined) return null;
+  return (
+    <Text variant="caption" color="error" role="alert" aria-live="polite">
+      {message}
+    </Text>
+  );
+}
+
+export function TextField(props: TextFieldProps): ReactNode {
+  const { label, isLabelHidden = false, icon, suffix, error, ...inputProps } = props;
+  const styles = useStyles();
+  const { colors, dark } = useAppTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Column gap="xs">
+      {!isLabelHidden && (
+        <Text variant="captionStrong" color="textMuted" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <Row style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>
+        {icon && <Icon source={icon} color="textMuted" />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.primary}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+        />
+        {suffix !== undefined && <Text color="textMuted">{suffix}</Text>}
+      </Row>
+      <FieldError message={error} />
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  box: {
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.field,
+    borderWidth: SIZES.border,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.error },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.button - 2 * SIZES.border,
+    paddingVertical: SPACING.md,
+    fontFamily: TYPOGRAPHY.body.fontFamily,
+    fontSize: TYPOGRAPHY.headline.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 88, textAlignVertical: 'top' },
+}));

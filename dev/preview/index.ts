@@ -1,0 +1,27 @@
+import '@expo/metro-runtime';
+import { fakeSignInProviders } from '@pcos/dev-phone/fake-sign-in';
+import { portableServices } from '@pcos/mobile/src/native/portable-services';
+import { registerApp } from '@pcos/mobile/src/register-app';
+import { toast } from 'sonner-native';
+import { browserDatabaseFiles } from './browser-database-files';
+import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { openBrowserPhotoFiles } from './browser-photo-files';
+import { compressPhotoInBrowser } from './compress-photo-in-browser';
+
+// An exported preview is served by the development server itself.
+const apiPort = String(process.env.EXPO_PUBLIC_API_PORT ?? location.port);
+
+registerApp({
+  ...portableServices,
+  apiUrl: `${location.protocol}//${location.hostname}:${apiPort}`,
+  signInProviders: fakeSignInProviders,
+  secureStorage: portableServices.plainStorage,
+  databaseFiles: browserDatabaseFiles,
+  openPhotoFiles: openBrowserPhotoFiles,
+  compressPhoto: compressPhotoInBrowser,
+  openSystemSettings() {
+    toast("Use the browser's site settings to change this");
+    return Promise.resolve();
+  },
+  DateTimePicker: BrowserDateTimePicker,
+});

@@ -1,0 +1,3 @@
+import { createBrowserConfig } from './support/browser-config';
+
+export default await createBrowserConfig();

@@ -1,0 +1,47 @@
+import type { KeyValueStorage, Services } from '@pcos/mobile/src/services/services';
+import { GoogleButton } from '@pcos/mobile/src/ui/google-button';
+import { memoize, noop } from 'es-toolkit';
+import { DEFAULT_TIME } from '../factories';
+import { createMemoryDatabaseFiles } from '../storage/memory-database-files';
+import { createMemoryPhotoFiles } from '../storage/memory-photo-files';
+import { createFakeCamera } from './fake-camera';
+import { FakeDateTimePicker } from './fake-date-time-picker';
+import { createFakeFetch } from './fake-fetch';
+
+function createMemoryStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: (key) => Promise.resolve(values.get(key) ?? null),
+    setItem: (key, value) => Promise.resolve(void values.set(key, value)),
+    removeItem: (key) => Promise.resolve(void values.delete(key)),
+  };
+}
+
+/** An offline British phone whose clock stands at DEFAULT_TIME. Tests run in UTC. */
+export function createFakeServices(overrides: Partial<Services> = {}): Services {
+  return {
+    apiUrl: 'https://api.example.com',
+    fetch: createFakeFetch(),
+    clock: { getTime: () => DEFAULT_TIME },
+    createId: () => crypto.randomUUID(),
+    locale: { languageTag: 'en-GB', firstWeekday: 1, uses24HourClock: true, usesUsUnits: false },
+    signInProviders: [
+      {
+        id: 'google',
+        Button: GoogleButton,
+        requestCredential: () => Promise.resolve({ provider: 'google', idToken: 'fake:test' }),
+      },
+    ],
+    secureStorage: createMemoryStorage(),
+    plainStorage: createMemoryStorage(),
+    databaseFiles: createMemoryDatabaseFiles(),
+    openPhotoFiles: memoize<Services['openPhotoFiles']>(createMemoryPhotoFiles),
+    camera: createFakeCamera(),
+    compressPhoto: () => Promise.resolve(Uint8Array.of(0xff, 0xd8, 0xff)),
+    subscribeToNetworkChanges: () => noop,
+    playHaptic: noop,
+    openSystemSettings: () => Promise.resolve(),
+    DateTimePicker: FakeDateTimePicker,
+    ...overrides,
+  };
+}
