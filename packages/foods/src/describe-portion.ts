@@ -48,7 +48,9 @@ function formatMeasure({ count, unit }: Measure): string {
 
 /** Returns `portionG` of `food` in a household measure, or `null` when none fits. */
 export function describePortion(food: Food, portionG: number): string | null {
-  const measures = food.portions.flatMap((portion) => measureWeight(portion, portionG) ?? []);
+  const listedPortion = food.portions.find(({ grams }) => grams === portionG);
+  const portions = listedPortion ? [listedPortion] : food.portions;
+  const measures = portions.flatMap((portion) => measureWeight(portion, portionG) ?? []);
   const measure = minBy(measures, computeCost);
   return measure ? `About ${formatMeasure(measure)}` : null;
 }
