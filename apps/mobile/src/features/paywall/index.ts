@@ -1,1 +1,2 @@
+export { LockedCard } from './locked-card';
 export { openPaywall } from './open-paywall';
