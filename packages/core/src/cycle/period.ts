@@ -41,3 +41,8 @@ export const pauseSchema = z
   })
   .refine(hasOrderedDates, DATE_ORDER_ISSUE);
 export type Pause = z.infer<typeof pauseSchema>;
+
+export function createOpenPeriod(id: string, startDate: string): Period {
+  const unknownFields = { endDate: null, lastBleedingDate: null, flow: null };
+  return { id, startDate, ...unknownFields, isCycleExcluded: false, note: '' };
+}

@@ -1,3 +1,7 @@
 export { CycleCard } from './cycle-card';
 export { FLOW_NAMES, PAUSE_NAMES, PHASES } from './cycle-labels';
 export { useCycleRecords } from './use-cycle-records';
+export { BleedingQuestion } from './bleeding-question';
+export { CareNotices } from './care-notices';
+export { CycleScreen } from './cycle-screen';
+export { PeriodForm } from './period-form';

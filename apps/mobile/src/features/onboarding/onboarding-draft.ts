@@ -1,5 +1,6 @@
 import {
   calendarDateSchema,
+  createOpenPeriod,
   DEFAULT_SETTINGS,
   instantSchema,
   profileSchema,
@@ -50,14 +51,5 @@ export function createOnboardingWrites(
   const profileWrite = createSave('profile', profileSchema.parse({ ...draft, id: ids.userId }));
   if (draft.lastPeriodDate === null || draft.lastPeriodDate === 'unknown') return [profileWrite];
 
-  const periodWrite = createSave('period', {
-    id: ids.periodId,
-    startDate: draft.lastPeriodDate,
-    endDate: null,
-    lastBleedingDate: null,
-    flow: null,
-    isCycleExcluded: false,
-    note: '',
-  });
-  return [profileWrite, periodWrite];
+  return [profileWrite, createSave('period', createOpenPeriod(ids.periodId, draft.lastPeriodDate))];
 }

@@ -6,7 +6,7 @@ import { useToday } from '../../services/use-today';
 import { IconButton } from '../../ui/button';
 import { TabHeader } from '../../ui/headers';
 import { Screen } from '../../ui/screen';
-import { CycleCard, useCycleRecords } from '../cycle';
+import { BleedingQuestion, CareNotices, CycleCard, useCycleRecords } from '../cycle';
 import { SyncBanners } from '../sync-status';
 import { QuickAdd } from './quick-add';
 
@@ -33,6 +33,8 @@ export function TodayScreen(): ReactNode {
       <CycleCard records={cycleRecords} />
       <QuickAdd />
       <SyncBanners />
+      <BleedingQuestion records={cycleRecords} />
+      <CareNotices records={cycleRecords} />
     </Screen>
   );
 }

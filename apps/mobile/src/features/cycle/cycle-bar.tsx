@@ -1,0 +1,74 @@
+import type { Cycle, UnusableReason } from '@pcos/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatCount } from '../../format/format-count';
+import { useFormatter } from '../../format/formatter';
+import { useToday } from '../../services/use-today';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { createStylesHook } from '../../ui/theme';
+import { RADII, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+const UNUSABLE_NOTES: Record<UnusableReason, string> = {
+  excluded: 'Left out of predictions',
+  paused: 'Includes a pause, so not in your average',
+  too_short: 'Too short to count as a cycle',
+  too_long: 'Over 90 days. Is a period or a pause missing?',
+};
+
+interface CycleBarProps {
+  cycle: Cycle;
+  /** The days that the full width stands for. */
+  maxDayCount: number;
+  onPress: () => void;
+}
+
+export function CycleBar({ cycle, maxDayCount, onPress }: CycleBarProps): ReactNode {
+  const styles = useStyles();
+  const { elapsedDayCount, lengthDays, bleeding, unusableReason } = cycle;
+  const dateText = useFormatter().formatRelativeDate(cycle.startDate, useToday());
+  const lengthText =
+    lengthDays === null ? `Day ${elapsedDayCount}` : formatCount(lengthDays, 'day');
+  const note = unusableReason && UNUSABLE_NOTES[unusableReason];
+  const bleedingText =
+    bleeding.isEndRecorded && `${formatCount(bleeding.dayCount, 'day')} of bleeding`;
+  const bleedingShare = Math.min(bleeding.dayCount / elapsedDayCount, 1);
+  return (
+    <Touchable
+      label={[`Cycle from ${dateText}`, lengthText, bleedingText, note].filter(Boolean).join(', ')}
+      onPress={onPress}
+    >
+      <Column gap="sm" style={styles.row}>
+        <Row justify="space-between">
+          <Text variant="label" color="textMuted">
+            {lengthDays === null ? `${dateText} · current` : dateText}
+          </Text>
+          <Text variant="bodyStrong">{lengthText}</Text>
+        </Row>
+        <View style={[styles.bar, { width: `${(100 * elapsedDayCount) / maxDayCount}%` }]}>
+          <View style={[styles.bleeding, { width: `${100 * bleedingShare}%` }]} />
+        </View>
+        {note && (
+          <Text variant="caption" color="textMuted">
+            {note}
+          </Text>
+        )}
+      </Column>
+    </Touchable>
+  );
+}
+
+const BAR_HEIGHT = 12;
+
+const useStyles = createStylesHook((colors) => ({
+  row: { paddingVertical: SPACING.md },
+  bar: {
+    height: BAR_HEIGHT,
+    minWidth: BAR_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.outline,
+  },
+  bleeding: { height: BAR_HEIGHT, backgroundColor: colors.menstrual },
+}));
