@@ -6,14 +6,22 @@ const CALORIES_PER_GRAM_OF_CARBS = 4;
 // Sums and portion scaling leave floating-point error that must not cross a threshold.
 const COMPARISON_TOLERANCE = 1e-9;
 
+export const SCORE_RULE_NAMES = [
+  'high_fibre',
+  'high_protein',
+  'low_carb_share',
+  'high_added_sugar',
+  'high_carb_share',
+] as const;
+export type ScoreRule = (typeof SCORE_RULE_NAMES)[number];
+
 export const SCORE_RULES = {
   high_fibre: { threshold: 8, points: 15 },
   high_protein: { threshold: 20, points: 15 },
   low_carb_share: { threshold: 0.4, points: 10 },
   high_added_sugar: { threshold: 10, points: -20 },
   high_carb_share: { threshold: 0.6, points: -15 },
-} as const;
-export type ScoreRule = keyof typeof SCORE_RULES;
+} as const satisfies Record<ScoreRule, { threshold: number; points: number }>;
 
 export interface ScoreReason {
   rule: ScoreRule;
@@ -60,4 +68,18 @@ export function scoreMealItems(items: readonly Nutrients[]): MealScore {
   const isCarbShareKnown =
     !incompleteKeys.includes('calories') && !incompleteKeys.includes('carbsG');
   return scoreMeal(isCarbShareKnown ? amounts : { ...amounts, calories: 0 });
+}
+
+const SUGGESTIONS = [
+  { rule: 'high_protein', key: 'proteinG' },
+  { rule: 'high_fibre', key: 'fibreG' },
+] as const;
+export type SuggestedRule = (typeof SUGGESTIONS)[number]['rule'];
+
+/** Returns the rules that adding food would meet. A total with an unknown part suggests nothing. */
+export function listSuggestedRules(items: readonly Nutrients[]): SuggestedRule[] {
+  const { amounts, incompleteKeys } = sumNutrients(items);
+  return SUGGESTIONS.filter(
+    ({ rule, key }) => !incompleteKeys.includes(key) && !isAtLeast(amounts[key], rule),
+  ).map(({ rule }) => rule);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, nameSchema, noteSchema } from '../text-schema';
-import { entryTimeSchema, hasConsistentLocalDate } from '../time/entry-time';
+import { entryTimeSchema, hasConsistentLocalDate, type EntryTime } from '../time/entry-time';
 import { MAX_ITEM_GRAMS, nutrientsSchema, scaleNutrients } from './nutrients';
 
 export const MAX_MEAL_ITEM_COUNT = 40;
@@ -36,4 +36,14 @@ export type CustomFood = z.infer<typeof customFoodSchema>;
 
 export function resizeMealItem(item: MealItem, portionG: number): MealItem {
   return { ...item, ...scaleNutrients(item, portionG / item.portionG), portionG };
+}
+
+/** Returns a confirmed meal without a photo. */
+export function createMeal(id: string, entryTime: EntryTime, items: MealItem[]): Meal {
+  return { ...entryTime, id, hasPhoto: false, isConfirmed: true, items, note: '' };
+}
+
+/** Returns a photographed meal that awaits its analysis and the user's review. */
+export function createPhotoMeal(id: string, entryTime: EntryTime): Meal {
+  return { ...createMeal(id, entryTime, []), hasPhoto: true, isConfirmed: false };
 }

@@ -1,0 +1,69 @@
+import wrap from '@lobehub/fluent-emoji-3d/assets/1f32f.webp';
+import banana from '@lobehub/fluent-emoji-3d/assets/1f34c.webp';
+import fruit from '@lobehub/fluent-emoji-3d/assets/1f34e.webp';
+import burger from '@lobehub/fluent-emoji-3d/assets/1f354.webp';
+import pizza from '@lobehub/fluent-emoji-3d/assets/1f355.webp';
+import poultry from '@lobehub/fluent-emoji-3d/assets/1f357.webp';
+import rice from '@lobehub/fluent-emoji-3d/assets/1f35a.webp';
+import curry from '@lobehub/fluent-emoji-3d/assets/1f35b.webp';
+import noodles from '@lobehub/fluent-emoji-3d/assets/1f35c.webp';
+import pasta from '@lobehub/fluent-emoji-3d/assets/1f35d.webp';
+import bread from '@lobehub/fluent-emoji-3d/assets/1f35e.webp';
+import sushi from '@lobehub/fluent-emoji-3d/assets/1f363.webp';
+import iceCream from '@lobehub/fluent-emoji-3d/assets/1f368.webp';
+import chocolate from '@lobehub/fluent-emoji-3d/assets/1f36b.webp';
+import cake from '@lobehub/fluent-emoji-3d/assets/1f370.webp';
+import soup from '@lobehub/fluent-emoji-3d/assets/1f372.webp';
+import egg from '@lobehub/fluent-emoji-3d/assets/1f373.webp';
+import plate from '@lobehub/fluent-emoji-3d/assets/1f37d-fe0f.webp';
+import fish from '@lobehub/fluent-emoji-3d/assets/1f41f.webp';
+import croissant from '@lobehub/fluent-emoji-3d/assets/1f950.webp';
+import avocado from '@lobehub/fluent-emoji-3d/assets/1f951.webp';
+import salad from '@lobehub/fluent-emoji-3d/assets/1f957.webp';
+import nuts from '@lobehub/fluent-emoji-3d/assets/1f95c.webp';
+import pancakes from '@lobehub/fluent-emoji-3d/assets/1f95e.webp';
+import cerealBowl from '@lobehub/fluent-emoji-3d/assets/1f963.webp';
+import coldDrink from '@lobehub/fluent-emoji-3d/assets/1f964.webp';
+import vegetables from '@lobehub/fluent-emoji-3d/assets/1f966.webp';
+import meat from '@lobehub/fluent-emoji-3d/assets/1f969.webp';
+import sandwich from '@lobehub/fluent-emoji-3d/assets/1f96a.webp';
+import berries from '@lobehub/fluent-emoji-3d/assets/1fad0.webp';
+import hotDrink from '@lobehub/fluent-emoji-3d/assets/2615.webp';
+
+/** The first match applies, so dishes precede their ingredients. */
+const ILLUSTRATIONS: [RegExp, number][] = [
+  [/pizza|calzone/i, pizza],
+  [/burger/i, burger],
+  [/sandwich|toastie|panini|blt/i, sandwich],
+  [/wrap|burrito|taco|quesadilla|shawarma/i, wrap],
+  [/salad|lettuce|greens|slaw/i, salad],
+  [/soup|stew|casserole|dal\b|sambar|chilli con/i, soup],
+  [/curry|masala|korma|biryani/i, curry],
+  [/noodle|ramen|pho\b|pad thai|chow mein/i, noodles],
+  [/pasta|spaghetti|lasagn|macaroni|carbonara/i, pasta],
+  [/sushi|nigiri/i, sushi],
+  [/porridge|oats|granola|muesli|cereal|yogh?urt/i, cerealBowl],
+  [/pancake|waffle|crepe/i, pancakes],
+  [/cake|muffin|brownie|pudding|cookie|biscuit/i, cake],
+  [/^(dark |milk |white )?chocolate$/i, chocolate],
+  [/ice cream|sorbet/i, iceCream],
+  [/coffee|\btea\b|latte|cappuccino|espresso/i, hotDrink],
+  [/smoothie|juice|shake|\bcola\b/i, coldDrink],
+  [/\beggs?\b|omelette|frittata|shakshuka/i, egg],
+  [/fish|salmon|tuna|\bcod\b|mackerel/i, fish],
+  [/chicken|turkey|duck/i, poultry],
+  [/steak|beef|pork|lamb/i, meat],
+  [/\brice\b|risotto/i, rice],
+  [/avocado/i, avocado],
+  [/bread|toast|bagel|sourdough/i, bread],
+  [/croissant|pastry/i, croissant],
+  [/berr(y|ies)/i, berries],
+  [/banana/i, banana],
+  [/apple|fruit|\bpear\b/i, fruit],
+  [/broccoli|vegetable/i, vegetables],
+  [/nuts\b|almonds/i, nuts],
+];
+
+export function getFoodIllustration(name = ''): number {
+  return ILLUSTRATIONS.find(([pattern]) => pattern.test(name))?.[1] ?? plate;
+}
