@@ -82,7 +82,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ap
   await configureApp?.(app);
   await app.register((scope: App) => registerApi(scope, dependencies));
 
-  const worker = await startWorker(database.url, createMealJobHandlers(dependencies), logger);
-  app.addHook('onClose', () => worker.stop());
+  const stopWorker = await startWorker(database.url, createMealJobHandlers(dependencies), logger);
+  app.addHook('onClose', stopWorker);
   return app;
 }

@@ -1,4 +1,4 @@
-import { run, type Runner, type Task } from 'graphile-worker';
+import { run, type Task } from 'graphile-worker';
 import { ApiError } from '../http/api-error';
 import { describeError } from '../logging/describe-error';
 import type { Logger } from '../logging/logger';
@@ -16,12 +16,13 @@ function createTask(handler: JobHandler): Task {
     });
 }
 
-export function startWorker(
+/** Resolves with a function that stops the worker after its running jobs. */
+export async function startWorker(
   databaseUrl: string,
   handlers: JobHandler[],
   logger: Logger,
-): Promise<Runner> {
-  return run({
+): Promise<() => Promise<void>> {
+  const runner = await run({
     connectionString: databaseUrl,
     concurrency: CONCURRENT_JOB_COUNT,
     maxPoolSize: CONCURRENT_JOB_COUNT,
@@ -29,5 +30,18 @@ export function startWorker(
     parsedCronItems: [],
     noHandleSignals: true,
     logger: createWorkerLogger(logger),
+    // Only with batching does stopping wait until finished jobs are recorded as finished.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
+
+  let isStopRequested = false;
+  // The worker stops by itself after a fatal error. The unhandled rejection then ends the process,
+  // so that it is restarted instead of accepting photos that nothing analyses.
+  void runner.promise.finally(() => {
+    if (!isStopRequested) throw new Error('The job worker stopped unexpectedly');
+  });
+  return () => {
+    isStopRequested = true;
+    return runner.stop();
+  };
 }

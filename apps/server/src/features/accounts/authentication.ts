@@ -1,12 +1,12 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { defineStatement } from '../../database/database';
+import { defineStatement, type Executor } from '../../database/database';
 import { sessions, users } from '../../database/schema';
 import { ApiError } from '../../http/api-error';
 import type { App } from '../../http/app';
 import { createRateLimitHook } from '../../http/rate-limits';
 import type { AccountDependencies } from './account-dependencies';
-import { verifySessionToken, type SessionReference } from './session-tokens';
+import { createSessionTokenVerifier, type SessionReference } from './session-tokens';
 
 const CALLER_DECORATOR = 'caller';
 const BEARER_PATTERN = /^Bearer (\S+)$/i;
@@ -28,13 +28,15 @@ const prepareFindUser = defineStatement((executor) =>
     .prepare('find_session_user'),
 );
 
-async function authenticateRequest(
-  { database, clock, sessionSecret }: AccountDependencies,
-  request: FastifyRequest,
+function readBearerToken(request: FastifyRequest): string {
+  return BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+async function loadCaller(
+  executor: Executor,
+  { userId, sessionId }: SessionReference,
 ): Promise<Caller> {
-  const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1] ?? '';
-  const { userId, sessionId } = await verifySessionToken(sessionSecret, token, clock.getTime());
-  const [user] = await prepareFindUser(database.executor).execute({ userId, sessionId });
+  const [user] = await prepareFindUser(executor).execute({ userId, sessionId });
   if (!user) throw new ApiError('account_deleted', `User ${userId} has been deleted`);
   if (user.sessionId === null) throw new ApiError('unauthorized', 'The session has been revoked');
   return { userId, sessionId, lastVersion: user.lastVersion };
@@ -47,14 +49,20 @@ export function getCaller(request: FastifyRequest): Caller {
 
 /** Makes every route of `app` require a session, which is checked before the body is read. */
 export function requireSession(app: App, dependencies: AccountDependencies): void {
-  const { requestsPerUserPerMinute } = dependencies.rateLimits;
+  const { database, clock, sessionSecret, rateLimits } = dependencies;
+  const verifyToken = createSessionTokenVerifier(sessionSecret);
   app.decorateRequest(CALLER_DECORATOR, null);
   app.addHook('onRequest', async (request, reply) => {
     void reply.header('cache-control', 'no-store');
-    request.setDecorator(CALLER_DECORATOR, await authenticateRequest(dependencies, request));
+    const session = await verifyToken(readBearerToken(request), clock.getTime());
+    request.setDecorator(CALLER_DECORATOR, await loadCaller(database.executor, session));
   });
   app.addHook(
     'onRequest',
-    createRateLimitHook(app, requestsPerUserPerMinute, (request) => getCaller(request).userId),
+    createRateLimitHook(
+      app,
+      rateLimits.requestsPerUserPerMinute,
+      (request) => getCaller(request).userId,
+    ),
   );
 }

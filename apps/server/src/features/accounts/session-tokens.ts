@@ -1,27 +1,23 @@
-import { webcrypto } from 'node:crypto';
-import { memoize } from 'es-toolkit';
 import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { ApiError } from '../../http/api-error';
 
 const ALGORITHM = 'HS256';
+const MAX_CACHED_TOKEN_COUNT = 10_000;
 
-const claimsSchema = z.object({ sub: z.uuid(), jti: z.uuid() });
+const claimsSchema = z.object({ sub: z.uuid(), jti: z.uuid(), exp: z.number() });
+type Claims = z.infer<typeof claimsSchema>;
 
 export interface SessionReference {
   userId: string;
   sessionId: string;
 }
 
-// Given raw bytes, jose would import the key again on every request.
-const importKey = memoize((secret: string) =>
-  webcrypto.subtle.importKey('raw', Buffer.from(secret), { name: 'HMAC', hash: 'SHA-256' }, false, [
-    'sign',
-    'verify',
-  ]),
-);
+/** Checks the signature and expiry, but not whether the session has been revoked. */
+type SessionTokenVerifier = (token: string, now: number) => Promise<SessionReference>;
 
-export async function signSessionToken(
+export function signSessionToken(
   secret: string,
   { userId, sessionId }: SessionReference,
   expiresAt: number,
@@ -31,22 +27,26 @@ export async function signSessionToken(
     .setSubject(userId)
     .setJti(sessionId)
     .setExpirationTime(new Date(expiresAt))
-    .sign(await importKey(secret));
+    .sign(Buffer.from(secret));
 }
 
-/** Checks the signature and expiry, but not whether the session has been revoked. */
-export async function verifySessionToken(
-  secret: string,
-  token: string,
-  now: number,
-): Promise<SessionReference> {
-  const key = await importKey(secret);
-  try {
+export function createSessionTokenVerifier(secret: string): SessionTokenVerifier {
+  // Checking a signature costs about as much as a query, and a phone sends one token many times.
+  const verifiedClaims = new LRUCache<string, Claims>({ max: MAX_CACHED_TOKEN_COUNT });
+
+  async function verifyClaims(token: string, now: number): Promise<Claims> {
     const options = { algorithms: [ALGORITHM], currentDate: new Date(now) };
-    const { payload } = await jwtVerify(token, key, options);
-    const { sub, jti } = claimsSchema.parse(payload);
-    return { userId: sub, sessionId: jti };
-  } catch {
-    throw new ApiError('unauthorized', 'The Bearer token is missing, invalid or expired');
+    const { payload } = await jwtVerify(token, Buffer.from(secret), options);
+    const claims = claimsSchema.parse(payload);
+    verifiedClaims.set(token, claims);
+    return claims;
   }
+
+  return async (token, now) => {
+    const claims = verifiedClaims.get(token) ?? (await verifyClaims(token, now).catch(() => null));
+    if (!claims || claims.exp * 1000 <= now) {
+      throw new ApiError('unauthorized', 'The Bearer token is missing, invalid or expired');
+    }
+    return { userId: claims.sub, sessionId: claims.jti };
+  };
 }

@@ -11,18 +11,24 @@ import { findMealPhoto, readMealPhoto, type MealReference } from './meal-photos'
 async function createAnalysisRequest(
   dependencies: MealDependencies,
   meal: MealReference,
-  signal: AbortSignal,
 ): Promise<AnalysisRequest> {
   const [photo, history] = await Promise.all([
     readMealPhoto(dependencies, meal),
     readMealHistory(dependencies.database.executor, meal),
   ]);
-  return { photo, history, signal };
+  return { photo, history, signal: AbortSignal.timeout(dependencies.analysisTimeoutMs) };
 }
 
-/** Rejects when `signal` aborts, even if the analyser ignores it. */
-function rejectOnAbort<Result>(promise: Promise<Result>, signal: AbortSignal): Promise<Result> {
+/** Rejects when the request's signal aborts, even if the analyser ignores it. */
+function rejectOnAbort<Result>(
+  promise: Promise<Result>,
+  { signal }: AnalysisRequest,
+): Promise<Result> {
   return pTimeout(promise, { milliseconds: Infinity, signal });
+}
+
+function isTimeoutError(error: unknown): boolean {
+  return error instanceof Error && error.name === 'TimeoutError';
 }
 
 function toAttemptResult(mealId: string, photoAnalysis: PhotoAnalysis): AttemptResult {
@@ -38,15 +44,14 @@ async function runAnalyser(
   dependencies: MealDependencies,
   meal: MealReference,
 ): Promise<AttemptResult> {
-  const { mealAnalyser, analysisTimeoutMs, logger } = dependencies;
-  const signal = AbortSignal.timeout(analysisTimeoutMs);
+  const { mealAnalyser, logger } = dependencies;
   try {
-    const request = await createAnalysisRequest(dependencies, meal, signal);
-    const photoAnalysis = await rejectOnAbort(mealAnalyser.analysePhoto(request), signal);
+    const request = await createAnalysisRequest(dependencies, meal);
+    const photoAnalysis = await rejectOnAbort(mealAnalyser.analysePhoto(request), request);
     return toAttemptResult(meal.mealId, photoAnalysis);
   } catch (error) {
     logger.error({ err: error, mealId: meal.mealId }, 'Meal analysis failed');
-    const failureReason = signal.aborted ? 'timeout' : 'analyser_error';
+    const failureReason = isTimeoutError(error) ? 'timeout' : 'analyser_error';
     return { analysis: createFailedAnalysis(meal.mealId, failureReason), features: null };
   }
 }
@@ -74,10 +79,9 @@ export async function identifyMealRegion(
   meal: MealReference,
   point: PhotoPoint,
 ): Promise<DetectedItem | null> {
-  const signal = AbortSignal.timeout(dependencies.analysisTimeoutMs);
-  const request = await createAnalysisRequest(dependencies, meal, signal);
+  const request = await createAnalysisRequest(dependencies, meal);
   try {
-    return await rejectOnAbort(dependencies.mealAnalyser.identifyRegion(request, point), signal);
+    return await rejectOnAbort(dependencies.mealAnalyser.identifyRegion(request, point), request);
   } catch (cause) {
     throw new ApiError('service_unavailable', 'The analyser failed or timed out', { cause });
   }

@@ -1,4 +1,10 @@
-export { findRecord, findRecords, getRecordKey, listChanges } from './read-records';
+export {
+  findRecord,
+  findRecords,
+  getRecordKey,
+  listChanges,
+  type ChangePage,
+} from './read-records';
 export { RECORD_TABLES } from './record-tables';
 export { runUserTransaction, type UserScope, type UserTransaction } from './user-transaction';
 export { deleteRecord, saveRecord } from './write-records';

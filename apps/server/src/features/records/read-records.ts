@@ -5,6 +5,7 @@ import {
   type RecordType,
   type SyncedRecord,
   type SyncResponse,
+  type UnparsedPayload,
 } from '@pcos/core';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { memoize, uniq } from 'es-toolkit';
@@ -12,6 +13,8 @@ import { defineStatement } from '../../database/database';
 import { recordVersions } from '../../database/schema';
 import { RECORD_TABLES } from './record-tables';
 import type { UserScope } from './user-transaction';
+
+export type ChangePage = Omit<SyncResponse, 'outcomes'>;
 
 type RecordReference = Pick<SyncedRecord, 'recordType' | 'recordId'>;
 type VersionRow = Omit<typeof recordVersions.$inferSelect, 'userId'>;
@@ -65,19 +68,15 @@ async function listPayloads<Type extends RecordType>(
   return rows.map((row) => RECORD_SCHEMAS[recordType].parse(row));
 }
 
-/** Runs one query per record type, and none for the payloads that `knownRecords` holds. */
+/** Runs one query per record type. */
 async function attachPayloads(
   scope: UserScope,
   versionRows: VersionRow[],
-  knownRecords: SyncedRecord[] = [],
 ): Promise<SyncedRecord[]> {
-  const knownVersions = new Set(knownRecords.map((record) => record.version));
-  const payloads = new Map(knownRecords.map((record) => [getRecordKey(record), record.payload]));
-  const missingRows = versionRows.filter(
-    (row) => !row.isDeleted && !knownVersions.has(row.version),
-  );
-  for (const recordType of uniq(missingRows.map((row) => row.recordType))) {
-    const rowsOfType = missingRows.filter((row) => row.recordType === recordType);
+  const payloads = new Map<string, UnparsedPayload>();
+  const liveRows = versionRows.filter((row) => !row.isDeleted);
+  for (const recordType of uniq(liveRows.map((row) => row.recordType))) {
+    const rowsOfType = liveRows.filter((row) => row.recordType === recordType);
     const recordIds = rowsOfType.map((row) => row.recordId);
     for (const payload of await listPayloads(scope, recordType, recordIds)) {
       payloads.set(getRecordKey({ recordType, recordId: payload.id }), payload);
@@ -119,19 +118,12 @@ export async function findRecords(
   return attachPayloads(scope, matchingRows);
 }
 
-/**
- * Returns one page of the records above `cursor`. Needs a lock or a snapshot.
- * `knownRecords`, in version order, are records that the caller has just written.
- */
-export async function listChanges(
-  scope: UserScope,
-  cursor: number,
-  knownRecords: SyncedRecord[] = [],
-): Promise<Omit<SyncResponse, 'outcomes'>> {
+/** Returns one page of the records above `cursor`. Needs a lock or a snapshot. */
+export async function listChanges(scope: UserScope, cursor: number): Promise<ChangePage> {
   const rows = await prepareListVersions(scope.executor).execute({ userId: scope.userId, cursor });
   const pageRows = rows.slice(0, MAX_CHANGES_PER_RESPONSE);
   return {
-    changes: await attachPayloads(scope, pageRows, knownRecords),
+    changes: await attachPayloads(scope, pageRows),
     cursor: pageRows.at(-1)?.version ?? cursor,
     hasMoreChanges: rows.length > pageRows.length,
   };

@@ -13,8 +13,20 @@ interface MutationHistory {
   storedEditedAt: number | null;
 }
 
-const prepareFindHistory = defineStatement((executor) =>
-  executor
+// The select does not see the row that its own statement inserts.
+const prepareClaimMutation = defineStatement((executor) => {
+  const claim = executor.$with('claim').as(
+    executor
+      .insert(processedMutations)
+      .values({
+        userId: sql.placeholder('userId'),
+        mutationId: sql.placeholder('mutationId'),
+        status: 'applied',
+      })
+      .onConflictDoNothing(),
+  );
+  return executor
+    .with(claim)
     .select({
       outcome: {
         status: processedMutations.status,
@@ -39,33 +51,30 @@ const prepareFindHistory = defineStatement((executor) =>
       ),
     )
     .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('find_mutation_history'),
-);
+    .prepare('claim_mutation');
+});
 
-const prepareSaveOutcome = defineStatement((executor) =>
-  executor
-    .insert(processedMutations)
-    .values({
-      userId: sql.placeholder('userId'),
-      mutationId: sql.placeholder('mutationId'),
-      status: sql.placeholder('status'),
-      rejectionReason: sql.placeholder('rejectionReason'),
-    })
-    .prepare('save_mutation_outcome'),
-);
-
-export async function findMutationHistory(
+/**
+ * Reads what is known about `mutation`, and records a new one as applied in the same round trip.
+ * The caller corrects any other outcome with `updateOutcome`, in the same transaction.
+ */
+export async function claimMutation(
   { executor, userId }: UserTransaction,
   mutation: Mutation,
 ): Promise<MutationHistory> {
-  const [history] = await prepareFindHistory(executor).execute({ ...mutation, userId });
+  const [history] = await prepareClaimMutation(executor).execute({ ...mutation, userId });
   return history ?? { outcome: null, storedEditedAt: null };
 }
 
-export async function saveOutcome(
+export async function updateOutcome(
   { executor, userId }: UserTransaction,
   mutationId: string,
   { status, rejectionReason }: StoredOutcome,
 ): Promise<void> {
-  await prepareSaveOutcome(executor).execute({ userId, mutationId, status, rejectionReason });
+  await executor
+    .update(processedMutations)
+    .set({ status, rejectionReason })
+    .where(
+      and(eq(processedMutations.userId, userId), eq(processedMutations.mutationId, mutationId)),
+    );
 }

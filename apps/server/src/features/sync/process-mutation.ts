@@ -10,7 +10,7 @@ import { sql } from 'drizzle-orm';
 import { findPostgresError, isInvalidData } from '../../database/database-errors';
 import type { Logger } from '../../logging/logger';
 import { deleteRecord, saveRecord, type UserTransaction } from '../records';
-import { findMutationHistory, saveOutcome, type StoredOutcome } from './mutation-history';
+import { claimMutation, updateOutcome, type StoredOutcome } from './mutation-history';
 import { RECORD_RULES, REJECTIONS_BY_CONSTRAINT } from './record-rules';
 
 export interface MutationContext {
@@ -89,13 +89,15 @@ export async function processMutation(
   context: MutationContext,
   mutation: Mutation,
 ): Promise<MutationResult> {
-  const { outcome, storedEditedAt } = await findMutationHistory(context.transaction, mutation);
+  const { outcome, storedEditedAt } = await claimMutation(context.transaction, mutation);
   if (outcome) return outcome;
 
   const isSuperseded = storedEditedAt !== null && mutation.editedAt < storedEditedAt;
   const result: MutationResult = isSuperseded
     ? { status: 'superseded', rejectionReason: null }
     : await applyUnderSavepoint(context, mutation);
-  await saveOutcome(context.transaction, mutation.mutationId, result);
+  if (result.status !== 'applied') {
+    await updateOutcome(context.transaction, mutation.mutationId, result);
+  }
   return result;
 }

@@ -1,4 +1,5 @@
 import type { Clock, Mutation, SyncedRecord, SyncRequest, SyncResponse } from '@pcos/core';
+import { uniqBy } from 'es-toolkit';
 import type { Database } from '../../database/database';
 import type { Logger } from '../../logging/logger';
 import type { Caller } from '../accounts';
@@ -7,7 +8,9 @@ import {
   getRecordKey,
   listChanges,
   runUserTransaction,
+  type ChangePage,
   type UserScope,
+  type UserTransaction,
 } from '../records';
 import { processMutation, type MutationContext, type MutationResult } from './process-mutation';
 
@@ -20,6 +23,21 @@ export interface SyncDependencies {
 /** A cursor above the counter means that the database was restored, so the phone starts again. */
 function resolveCursor(cursor: number, lastVersion: number): number {
   return cursor > lastVersion ? 0 : cursor;
+}
+
+/** Needs no query in the usual case, where the phone lacks only the records that it just wrote. */
+async function listChangesAfterWrites(
+  transaction: UserTransaction,
+  requestCursor: number,
+  writtenRecords: SyncedRecord[],
+): Promise<ChangePage> {
+  const cursor = resolveCursor(requestCursor, transaction.initialVersion);
+  const lastVersion = writtenRecords.at(-1)?.version;
+  const isMissingOnlyOwnWrites = lastVersion === cursor + writtenRecords.length;
+  if (!isMissingOnlyOwnWrites) return listChanges(transaction, cursor);
+
+  const changes = uniqBy(writtenRecords.toReversed(), getRecordKey).toReversed();
+  return { changes, cursor: lastVersion, hasMoreChanges: false };
 }
 
 /** Returns the current record of each mutation by key, reading only those not in `changes`. */
@@ -43,9 +61,8 @@ async function pushAndPull(context: MutationContext, request: SyncRequest): Prom
     results.push({ mutation, ...(await processMutation(context, mutation)) });
   }
 
-  const cursor = resolveCursor(request.cursor, transaction.initialVersion);
   const writtenRecords = results.flatMap((result) => result.writtenRecord ?? []);
-  const page = await listChanges(transaction, cursor, writtenRecords);
+  const page = await listChangesAfterWrites(transaction, request.cursor, writtenRecords);
   const records = await indexCurrentRecords(transaction, request.mutations, page.changes);
   const outcomes = results.map(({ mutation, status, rejectionReason }) => ({
     mutationId: mutation.mutationId,

@@ -8,6 +8,8 @@ export function registerSyncRoutes(app: App, dependencies: SyncDependencies): vo
     '/v1/sync',
     {
       bodyLimit: MAX_SYNC_BODY_BYTES,
+      // Stored records were parsed when they were read, so the response is not validated again.
+      serializerCompiler: () => (response) => JSON.stringify(response),
       schema: {
         summary: 'Apply mutations and read one page of changes',
         body: syncRequestSchema,
