@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { encodeFoodTable, type FoodTable, type SearchIndex } from '@pcos/foods/tooling';
 import { sortBy } from 'es-toolkit';
 import { buildSearchIndex } from './build-search-index';
@@ -6,6 +7,8 @@ import { resolveFoods } from './resolve-foods';
 import { listCuratedEntries, listUsdaEntries } from './search-entries';
 import { readSr28Foods } from './sr28';
 import { convertSr28Food } from './usda-foods';
+
+export const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../packages/foods/src/generated');
 
 /** Returns the content of each generated file of `@pcos/foods`, by file name. */
 export function buildFoodData(): Record<string, FoodTable | SearchIndex> {

@@ -1,8 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { buildFoodData } from './build-food-data';
-
-const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../packages/foods/src/generated');
+import { buildFoodData, OUTPUT_DIRECTORY } from './build-food-data';
 
 for (const [fileName, content] of Object.entries(buildFoodData())) {
   const json = `${JSON.stringify(content)}\n`;

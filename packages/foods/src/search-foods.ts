@@ -15,6 +15,10 @@ import type { SearchIndex } from './search-index';
 import { decodeFood } from './table-format';
 
 const DEFAULT_LIMIT = 25;
+/** How many USDA rows rank above curated foods that match only partly or with a typo. */
+const LEADING_USDA_ROW_COUNT = 2;
+/** Correcting a word against the USDA index is the slowest step of a search. */
+const MAX_CORRECTED_USDA_WORD_COUNT = 4;
 
 function rankFoodIndexes(matches: FoodMatch[]): number[] {
   const sortedMatches = [...matches].sort((first, second) => second.score - first.score);
@@ -31,6 +35,7 @@ function findLiteralMatches(index: SearchIndex, query: QueryWord[]): number[] {
 }
 
 function findCorrectedUsdaMatches(query: QueryWord[]): number[] {
+  if (query.length > MAX_CORRECTED_USDA_WORD_COUNT) return [];
   const words = matchWords(usdaIndex, query, matchWithTypos);
   return rankFoodIndexes(scoreCompleteMatches(usdaIndex, words));
 }
@@ -46,10 +51,13 @@ function findFoodIndexes(query: QueryWord[], limit: number): number[] {
   const words = matchWords(curatedIndex, query, matchWithTypos);
   const correctedMatches = rankFoodIndexes(scoreCompleteMatches(curatedIndex, words));
   const partialMatches = rankFoodIndexes(scorePartialMatches(curatedIndex, words));
-  const completeMatches = [...usdaMatches, ...correctedMatches];
+  const hasCompleteMatch = usdaMatches.length > 0 || correctedMatches.length > 0;
+  const usdaRows = hasCompleteMatch ? usdaMatches : findCorrectedUsdaMatches(query);
   return uniq([
-    ...(completeMatches.length > 0 ? completeMatches : findCorrectedUsdaMatches(query)),
+    ...usdaRows.slice(0, LEADING_USDA_ROW_COUNT),
+    ...correctedMatches,
     ...partialMatches,
+    ...usdaRows,
   ]);
 }
 
