@@ -1,3 +1,4 @@
+export { createMealAnalyser } from './create-meal-analyser';
 export type {
   AnalysisRequest,
   ConfirmedPhoto,
