@@ -27,3 +27,22 @@ export function createCustomSymptomKey(name: string): string {
 export function getSymptomName(symptomKey: string): string {
   return NAMES_BY_KEY.get(symptomKey) ?? symptomKey.replace(CUSTOM_KEY_PREFIX, '');
 }
+
+/** Returns the key of the built-in or custom symptom with this name, in any letter case. */
+export function findSymptomKey(
+  name: string,
+  customSymptoms: readonly CustomSymptom[],
+): string | undefined {
+  const customKeys = customSymptoms.map((symptom) => createCustomSymptomKey(symptom.name));
+  return [...NAMES_BY_KEY.keys(), ...customKeys].find(
+    (key) => getSymptomName(key).toLowerCase() === name.toLowerCase(),
+  );
+}
+
+const SEVERITY_NAMES = ['Very mild', 'Mild', 'Moderate', 'Strong', 'Severe'];
+
+export function getSeverityName(severity: number): string {
+  const name = SEVERITY_NAMES[severity - 1];
+  if (name === undefined) throw new RangeError('Invalid severity: expected an integer from 1 to 5');
+  return name;
+}

@@ -1,0 +1,26 @@
+import saladIllustration from '@lobehub/fluent-emoji-3d/assets/1f957.webp';
+import type { CalendarDate } from '@pcos/core';
+import type { ReactNode } from 'react';
+import { useRecords } from '../../account/use-records';
+import { EmptyCard } from '../../ui/empty-state';
+import { openNewEntry } from './open-new-entry';
+import { RowCard } from './row-card';
+import { useHistoryRows } from './use-history-rows';
+
+/** The meals, logs and period of one date, in one card. */
+export function DayEntries({ date }: { date: CalendarDate }): ReactNode {
+  const rows = useHistoryRows({ startDate: date, endDate: date });
+  const latestMeals = useRecords('meal', { limit: 1 });
+  if (!rows || !latestMeals) return null;
+  if (rows.length > 0) return <RowCard rows={rows} />;
+  return (
+    <EmptyCard
+      illustration={saladIllustration}
+      title="Nothing logged yet"
+      action={{
+        label: latestMeals.length === 0 ? 'Log your first meal' : 'Add a meal',
+        onPress: () => openNewEntry('meal', date),
+      }}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { DayEntries } from './day-entries';

@@ -1,0 +1,30 @@
+import { isDateInRange, listCycles, type DateRange } from '@pcos/core';
+import { orderBy } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useRecords } from '../../account/use-records';
+import { useCycleRecords } from '../cycle';
+import type { HistoryRow } from './history-row';
+import { listLogRows } from './log-rows';
+import { listMealRows } from './meal-rows';
+import { listPeriodRows } from './period-rows';
+
+/** Returns every row in the range, latest first, or `undefined` until SQLite answers. */
+export function useHistoryRows({ startDate, endDate }: DateRange): HistoryRow[] | undefined {
+  const dateRange = useMemo(() => ({ startDate, endDate }), [startDate, endDate]);
+  const logEntries = useRecords('logEntry', { dateRange });
+  const meals = useRecords('meal', { dateRange });
+  const cycleRecords = useCycleRecords();
+  const cycles = useMemo(() => cycleRecords && listCycles(cycleRecords), [cycleRecords]);
+
+  return useMemo(() => {
+    if (!logEntries || !meals || !cycles) return undefined;
+    const rows = [
+      ...listPeriodRows(cycles, dateRange),
+      ...listMealRows(meals),
+      ...listLogRows(logEntries),
+    ];
+    // `useRecords` returns the previous range's records while a new range loads.
+    if (rows.some((row) => !isDateInRange(row.date, dateRange))) return undefined;
+    return orderBy(rows, ['date', (row) => row.loggedAt ?? Infinity, 'key'], ['desc']);
+  }, [logEntries, meals, cycles, dateRange]);
+}

@@ -1,0 +1,20 @@
+import type { CalendarDate, LogEntry } from '@pcos/core';
+import { useAccount } from '../../account/account-context';
+import { useRecords } from '../../account/use-records';
+import { listRecords, type RecordFilter } from '../../storage/record-queries';
+
+function createDayFilter(date: CalendarDate): RecordFilter {
+  return { dateRange: { startDate: date, endDate: date } };
+}
+
+/** Returns `undefined` until SQLite answers. */
+export function useDayLogEntries(date: CalendarDate): LogEntry[] | undefined {
+  return useRecords('logEntry', createDayFilter(date))?.filter((entry) => entry.localDate === date);
+}
+
+/** Returns a function that reads a date's entries afresh, for a rule that a save must keep. */
+export function useReadDayLogEntries(): (date: CalendarDate) => Promise<LogEntry[]> {
+  const { database } = useAccount();
+  return (date) =>
+    database.read((queryable) => listRecords(queryable, 'logEntry', createDayFilter(date)));
+}

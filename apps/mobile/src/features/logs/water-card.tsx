@@ -1,0 +1,92 @@
+import {
+  convertVolumeToMl,
+  createEntryTime,
+  exceedsDailyWaterLimit,
+  filterLogEntries,
+  formatTotalVolume,
+  formatVolume,
+  getWaterLimitMessage,
+  sumWaterMl,
+  WATER_STEPS,
+} from '@pcos/core';
+import type { ReactNode } from 'react';
+import { toast } from 'sonner-native';
+import { useSettings } from '../../account/settings-context';
+import { useFormatter } from '../../format/formatter';
+import { useServices } from '../../services/services-context';
+import { useToday } from '../../services/use-today';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Column, Row } from '../../ui/layout';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Text } from '../../ui/text';
+import { Tile } from '../../ui/tile';
+import { SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { LOG_TABS } from './log-labels';
+import { openLogSheet } from './open-log-sheet';
+import { useDayLogEntries, useReadDayLogEntries } from './use-day-log-entries';
+import { useLogNow } from './use-log-now';
+
+const STEPS_PER_FULL_BAR = 8;
+const MIN_SUMMARY_WIDTH = 140;
+
+export function WaterCard(): ReactNode {
+  const { clock } = useServices();
+  const { volumeUnit } = useSettings();
+  const { formatNumber } = useFormatter();
+  const entries = useDayLogEntries(useToday()) ?? [];
+  const readDayLogEntries = useReadDayLogEntries();
+  const logNow = useLogNow();
+
+  const stepMl = convertVolumeToMl(WATER_STEPS[volumeUnit], volumeUnit);
+  const totalMl = sumWaterMl(filterLogEntries(entries, 'water'));
+  const fullBarMl = STEPS_PER_FULL_BAR * stepMl;
+  const stepText = formatVolume(stepMl, volumeUnit, formatNumber);
+  const totalText = formatTotalVolume(totalMl, volumeUnit, formatNumber);
+  const fullBarText = formatTotalVolume(fullBarMl, volumeUnit, formatNumber);
+
+  async function addStep(): Promise<void> {
+    // `useToday` can lag midnight by one poll, so the limit is checked on the clock's own date.
+    const dayEntries = await readDayLogEntries(createEntryTime(clock.getTime()).localDate);
+    if (exceedsDailyWaterLimit(filterLogEntries(dayEntries, 'water'), stepMl)) {
+      toast.error(getWaterLimitMessage(volumeUnit));
+      return;
+    }
+    await logNow({ type: 'water', volumeMl: stepMl }, `${stepText} of water added`);
+  }
+
+  return (
+    <Card style={{ paddingVertical: SPACING.md }}>
+      <Row gap="md" isWrapping justify="flex-end">
+        <Touchable
+          label={`Water today: ${totalText} of ${fullBarText}`}
+          accessibilityHint="Adds another amount"
+          onPress={() => openLogSheet({ tab: 'water' })}
+          style={{ flex: 1, minWidth: MIN_SUMMARY_WIDTH }}
+        >
+          <Row gap="md" aria-hidden>
+            <Tile tone="water" icon={LOG_TABS.water.icon} />
+            <Column isFlexible gap="sm">
+              <Text variant="bodyStrong">
+                {totalText}{' '}
+                <Text variant="caption" color="textMuted">
+                  of {fullBarText}
+                </Text>
+              </Text>
+              <ProgressBar label="Water today" progress={totalMl / fullBarMl} color="water" />
+            </Column>
+          </Row>
+        </Touchable>
+        <Button
+          label={`+${stepText}`}
+          accessibilityLabel={`Add ${stepText} of water`}
+          variant="tonal"
+          tone="water"
+          isCompact
+          onPress={addStep}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { minBy } from 'es-toolkit';
+import { getMinuteOfDay, type EntryTime } from '../time/entry-time';
+import type { LogEntryOf } from './log-entry';
+import type { Supplement, TimeOfDay } from './supplement';
+
+const TYPICAL_HOURS: Record<TimeOfDay, number> = {
+  morning: 8,
+  midday: 13,
+  evening: 19,
+  bedtime: 22,
+};
+
+/** Returns the entry that checks off one dose. A `timeOfDay` of `null` is a dose as needed. */
+export function findDoseEntry(
+  dayEntries: readonly LogEntryOf<'supplement'>[],
+  supplement: Supplement,
+  timeOfDay: TimeOfDay | null,
+): LogEntryOf<'supplement'> | undefined {
+  return dayEntries.find(
+    (entry) => entry.supplementId === supplement.id && entry.timeOfDay === timeOfDay,
+  );
+}
+
+/** Returns the unchecked scheduled time nearest to `entryTime`; `null` when none is left. */
+export function findNearestUncheckedTime(
+  dayEntries: readonly LogEntryOf<'supplement'>[],
+  supplement: Supplement,
+  entryTime: EntryTime,
+): TimeOfDay | null {
+  const hour = getMinuteOfDay(entryTime) / 60;
+  const uncheckedTimes = supplement.timesOfDay.filter(
+    (timeOfDay) => !findDoseEntry(dayEntries, supplement, timeOfDay),
+  );
+  return minBy(uncheckedTimes, (timeOfDay) => Math.abs(TYPICAL_HOURS[timeOfDay] - hour)) ?? null;
+}
+
+/** Matches the name in any letter case, and prefers the item that also has the same dose. */
+export function findSavedSupplement(
+  supplements: readonly Supplement[],
+  { name, dose }: Pick<Supplement, 'name' | 'dose'>,
+): Supplement | undefined {
+  const matches = supplements.filter(
+    (supplement) => supplement.name.toLowerCase() === name.trim().toLowerCase(),
+  );
+  return matches.find((supplement) => supplement.dose === dose.trim()) ?? matches[0];
+}
