@@ -4,12 +4,13 @@ import {
   createDatabase,
   createDirectoryPhotoStore,
   createLogger,
+  createMealAnalyser,
   createServer,
   createSmtpCodeSender,
   migrateDatabase,
+  MODEL_DIRECTORY,
   type RunningService,
 } from '@pcos/server';
-import { createFakeMealAnalyser } from '../../test/server/fake-meal-analyser';
 import { seedDemoAccount } from './demo/seed-demo-account';
 import { createFakeSignInProviders } from './fake-sign-in';
 import { createDatabaseIfMissing } from './postgres';
@@ -51,7 +52,7 @@ export async function startDevelopmentServer(
   await createDatabaseIfMissing(databaseUrl);
   await migrateDatabase(databaseUrl, logger);
   const database = createDatabase(databaseUrl, logger);
-  const mealAnalyser = createFakeMealAnalyser();
+  const mealAnalyser = await createMealAnalyser({ modelDirectory: MODEL_DIRECTORY });
   const codesByEmail = new Map<string, string>();
   const smtpServer = await startSmtpServer(({ recipient, code }) => {
     codesByEmail.set(recipient, code);

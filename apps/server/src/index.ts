@@ -6,7 +6,7 @@ export { MIGRATION_DIRECTORY, migrateDatabase } from './database/migrate-databas
 export * as schema from './database/schema';
 export { createSmtpCodeSender, type Identity, type SignInProviders } from './features/accounts';
 export { createDirectoryPhotoStore } from './features/meals';
-export type { MealAnalyser } from './features/recognition';
+export { createMealAnalyser, type MealAnalyser } from './features/recognition';
 export { RECORD_TABLES } from './features/records';
 export { ApiError } from './http/api-error';
 export type { App } from './http/app';
