@@ -6,6 +6,8 @@ import {
   type DetectedItem,
   type Entitlement,
   type EntryTime,
+  type HealthSample,
+  type LabResult,
   type LogEntryOf,
   type Meal,
   type MealAnalysis,
@@ -184,6 +186,25 @@ export function buildPause(overrides: Partial<Pause> = {}): Pause {
     reason: 'hormonal_contraception',
     startDate: '2026-01-01',
     endDate: null,
+    ...overrides,
+  };
+}
+
+export function buildHealthSample(overrides: Partial<HealthSample> = {}): HealthSample {
+  const id = crypto.randomUUID();
+  const sample = { kind: 'steps', value: 8000, name: '', source: 'apple_health' } as const;
+  return { id, externalId: id, ...buildEntryTime(overrides), ...sample, ...overrides };
+}
+
+export function buildLabResult(overrides: Partial<LabResult> = {}): LabResult {
+  return {
+    id: crypto.randomUUID(),
+    localDate: '2026-06-01',
+    testName: 'HbA1c',
+    value: '36',
+    unit: 'mmol/mol',
+    referenceRange: '20 to 41',
+    note: '',
     ...overrides,
   };
 }

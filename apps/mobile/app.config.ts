@@ -13,6 +13,7 @@ function readSetting(name: string): string {
 export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   const applicationId = readSetting('APPLICATION_ID');
   const iosClientId = readSetting('GOOGLE_IOS_CLIENT_ID');
+  const inviteHost = new URL(readSetting('API_URL')).hostname;
   const splashScreen = {
     image: './assets/splash-light.png',
     imageWidth: 140,
@@ -22,10 +23,23 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
   return {
     ...config,
     icon: './assets/icon.png',
-    ios: { ...config.ios, bundleIdentifier: applicationId, usesAppleSignIn: true },
+    ios: {
+      ...config.ios,
+      bundleIdentifier: applicationId,
+      usesAppleSignIn: true,
+      associatedDomains: [`applinks:${inviteHost}`],
+    },
     android: {
       ...config.android,
       package: applicationId,
+      intentFilters: [
+        {
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: [{ scheme: 'https', host: inviteHost, pathPrefix: '/invite/' }],
+        },
+      ],
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',
         monochromeImage: './assets/adaptive-icon.png',

@@ -7,6 +7,7 @@ import { browserDatabaseFiles } from './browser-database-files';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { openBrowserPhotoFiles } from './browser-photo-files';
 import { compressPhotoInBrowser } from './compress-photo-in-browser';
+import { shareTextInBrowser } from './share-text-in-browser';
 
 // An exported preview is served by the development server itself.
 const apiPort = String(process.env.EXPO_PUBLIC_API_PORT ?? location.port);
@@ -19,6 +20,7 @@ registerApp({
   databaseFiles: browserDatabaseFiles,
   openPhotoFiles: openBrowserPhotoFiles,
   compressPhoto: compressPhotoInBrowser,
+  shareText: shareTextInBrowser,
   openSystemSettings() {
     toast("Use the browser's site settings to change this");
     return Promise.resolve();

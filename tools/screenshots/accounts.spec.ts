@@ -46,7 +46,6 @@ test('Onboarding', async ({ page }) => {
 
 test('Profile', async ({ page }) => {
   await openToday(page, 'free');
-  await captureScreen(page, 'today');
   await getButton(page, 'Profile').click();
   await captureScreen(page, 'profile');
 

@@ -3,6 +3,7 @@ import { attempt, pickBy } from 'es-toolkit';
 import type { LevelWithSilent } from 'pino';
 import { z } from 'zod';
 import type { AppleConfiguration, SmtpConfiguration } from './features/accounts';
+import type { AppLinks } from './features/partners';
 
 const MIN_SECRET_LENGTH = 32;
 const MAX_PORT = 65_535;
@@ -24,6 +25,7 @@ export interface Configuration {
   apple?: AppleConfiguration;
   google?: { webClientId: string };
   smtp?: SmtpConfiguration;
+  appLinks: AppLinks;
 }
 
 function parsePrivateKey(pem: string): KeyObject | null {
@@ -53,6 +55,7 @@ const baseSchema = z.object({
   LOG_LEVEL: z.enum(LOG_LEVELS, `one of ${LOG_LEVELS.join(', ')}`).default('info'),
   TRUSTED_PROXIES: z.string().transform(splitList).pipe(z.array(proxySchema)).optional(),
   GOOGLE_WEB_CLIENT_ID: z.string().optional(),
+  APP_STORE_URL: z.url({ protocol: /^https$/, error: 'an https:// URL' }).optional(),
 });
 
 const PRIVATE_KEY_FORMAT = 'the PEM text of a .p8 key';
@@ -70,6 +73,15 @@ const appleSchema = z.object({
 const smtpSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'an smtp:// or smtps:// URL' }),
   SMTP_SENDER_ADDRESS: z.string('the From address of sign-in emails'),
+});
+
+const FINGERPRINT_FORMAT = 'SHA-256 fingerprints such as 14:6D:...:E5, separated by commas';
+const androidSchema = z.object({
+  ANDROID_PACKAGE_NAME: z.string("the app's package name").regex(/^\w+(\.\w+)+$/),
+  ANDROID_CERTIFICATE_FINGERPRINTS: z
+    .string(FINGERPRINT_FORMAT)
+    .transform(splitList)
+    .pipe(z.array(z.string(FINGERPRINT_FORMAT).regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/))),
 });
 
 function describeIssue(issue: z.core.$ZodIssue, environment: Environment): string {
@@ -113,6 +125,15 @@ function readSmtp(environment: Environment): SmtpConfiguration | undefined {
   return { url: variables.SMTP_URL, senderAddress: variables.SMTP_SENDER_ADDRESS };
 }
 
+function readAndroid(environment: Environment): AppLinks['android'] {
+  if (!hasAnyVariable(androidSchema, environment)) return undefined;
+  const variables = parseVariables(androidSchema, environment);
+  return {
+    packageName: variables.ANDROID_PACKAGE_NAME,
+    certificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
+  };
+}
+
 export function readConfiguration(environment: Environment): Configuration {
   const variables = parseVariables(baseSchema, environment);
   const apple = readApple(environment);
@@ -134,5 +155,10 @@ export function readConfiguration(environment: Environment): Configuration {
     apple,
     google: webClientId ? { webClientId } : undefined,
     smtp,
+    appLinks: {
+      appleAppId: apple && `${apple.teamId}.${apple.bundleId}`,
+      appStoreUrl: variables.APP_STORE_URL,
+      android: readAndroid(environment),
+    },
   };
 }

@@ -15,6 +15,11 @@ import {
 import { registerEntitlementRoutes } from './features/entitlements';
 import { registerHealthRoutes } from './features/health';
 import { createMealJobHandlers, registerMealRoutes, type MealDependencies } from './features/meals';
+import {
+  registerInviteLinkRoutes,
+  registerPartnerRoutes,
+  type AppLinks,
+} from './features/partners';
 import { registerSyncRoutes } from './features/sync';
 import { ApiError } from './http/api-error';
 import type { App } from './http/app';
@@ -30,6 +35,7 @@ const REQUEST_TIMEOUT_MS = 120_000;
 export interface ServerDependencies extends AccountDependencies, MealDependencies {
   /** The addresses or CIDR ranges of proxies whose `X-Forwarded-For` header is trusted. */
   trustedProxies?: string[];
+  appLinks?: AppLinks;
   /** Registers plugins and routes of the entry point, before those of the API. */
   configureApp?: (app: App) => Promise<void>;
 }
@@ -39,6 +45,7 @@ function registerSignedInRoutes(app: App, dependencies: ServerDependencies): Pro
   registerSignOutRoute(app, dependencies);
   registerSyncRoutes(app, dependencies);
   registerMealRoutes(app, dependencies);
+  registerPartnerRoutes(app, dependencies);
   registerEntitlementRoutes(app, dependencies);
   return Promise.resolve();
 }
@@ -54,6 +61,7 @@ async function registerApi(app: App, dependencies: ServerDependencies): Promise<
 
   registerHealthRoutes(app, dependencies);
   registerSignInRoutes(app, dependencies);
+  registerInviteLinkRoutes(app, dependencies.appLinks);
   await app.register((scope: App) => registerSignedInRoutes(scope, dependencies));
 }
 

@@ -40,6 +40,7 @@ async function startServer(): Promise<RunningService> {
     clock: systemClock,
     rateLimits: DEFAULT_RATE_LIMITS,
     trustedProxies: configuration.trustedProxies,
+    appLinks: configuration.appLinks,
     sessionSecret: configuration.sessionSecret,
     signInProviders: createSignInProviders(configuration),
     photoStore: createDirectoryPhotoStore(configuration.photoDirectory),

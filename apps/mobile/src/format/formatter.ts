@@ -16,6 +16,8 @@ const DATE_STYLES = {
   withWeekday: { weekday: 'long', day: 'numeric', month: 'long' },
   /** March 2027 */
   month: { month: 'long', year: 'numeric' },
+  /** Mar */
+  monthName: { month: 'short' },
   /** Tuesday */
   weekday: { weekday: 'long' },
   /** T */

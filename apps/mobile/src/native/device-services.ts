@@ -6,6 +6,7 @@ import { encryptedDatabaseFiles } from './encrypted-database-files';
 import { openPhotoFiles } from './photo-files';
 import { portableServices } from './portable-services';
 import { secureStorage } from './secure-storage';
+import { shareText } from './share-text';
 
 /** The adapters that need a phone and no vendor account. */
 export const deviceServices = {
@@ -14,6 +15,7 @@ export const deviceServices = {
   databaseFiles: encryptedDatabaseFiles,
   openPhotoFiles,
   compressPhoto,
+  shareText,
   openSystemSettings: () => Linking.openSettings(),
   DateTimePicker,
 } satisfies Partial<Services>;

@@ -47,6 +47,10 @@ export interface Services {
   /** Returns a function that removes the listener. */
   subscribeToNetworkChanges: (listener: () => void) => () => void;
   playHaptic: () => void;
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenAwake: () => () => void;
+  /** Opens the share sheet. */
+  shareText: (message: string) => Promise<void>;
   openSystemSettings: () => Promise<void>;
   /** Open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;

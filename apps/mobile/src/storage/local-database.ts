@@ -18,21 +18,24 @@ export interface LocalDatabase {
   close: () => Promise<void>;
 }
 
-async function applyMigrations(transaction: Queryable): Promise<void> {
+async function applyMigrations(transaction: Queryable, migrations: string[][]): Promise<void> {
   const [row] = await transaction.values<[number]>(sql`PRAGMA user_version`);
   const fileVersion = row?.[0] ?? 0;
-  if (fileVersion > MIGRATIONS.length) {
+  if (fileVersion > migrations.length) {
     throw new Error(
-      `Unsupported database version ${fileVersion}: expected at most ${MIGRATIONS.length}`,
+      `Unsupported database version ${fileVersion}: expected at most ${migrations.length}`,
     );
   }
-  for (const statement of MIGRATIONS.slice(fileVersion).flat()) {
+  for (const statement of migrations.slice(fileVersion).flat()) {
     await transaction.run(sql.raw(statement));
   }
-  await transaction.run(sql.raw(`PRAGMA user_version = ${MIGRATIONS.length}`));
+  await transaction.run(sql.raw(`PRAGMA user_version = ${migrations.length}`));
 }
 
-export async function openLocalDatabase(connection: SqliteConnection): Promise<LocalDatabase> {
+export async function openLocalDatabase(
+  connection: SqliteConnection,
+  migrations = MIGRATIONS,
+): Promise<LocalDatabase> {
   const queryable = drizzle(async (statement, parameters: SqlValue[]) => ({
     rows: await connection.query(statement, parameters),
   }));
@@ -47,7 +50,7 @@ export async function openLocalDatabase(connection: SqliteConnection): Promise<L
     }
   }
 
-  await queryable.transaction(applyMigrations);
+  await queryable.transaction((transaction) => applyMigrations(transaction, migrations));
   return {
     read: (operation) => runExclusively(() => operation(queryable)),
     write: (operation) => runExclusively(() => queryable.transaction(operation)),

@@ -1,13 +1,33 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster as SonnerToaster } from 'sonner-native';
+import { Icon } from './icon';
 import { useAppTheme } from './theme';
 import { RADII, SIZES, SPACING, TYPOGRAPHY } from './tokens';
 
+/** Keeps a toast above the tab bar or a screen's main action, so that it never covers them. */
+const BOTTOM_CLEARANCE = SIZES.button + 2 * SPACING.md;
+
+const ICONS = {
+  info: <Icon source={Info} color="textMuted" />,
+  success: <Icon source={CircleCheck} color="primary" />,
+  error: <Icon source={CircleAlert} color="error" />,
+};
+
 export function Toaster(): ReactNode {
   const { colors, dark } = useAppTheme();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const insets = useSafeAreaInsets();
   return (
     <SonnerToaster
-      position="top-center"
+      position="bottom-center"
+      offset={Math.max(keyboardHeight, insets.bottom) + BOTTOM_CLEARANCE}
+      icons={ICONS}
+      swipeToDismissDirection="left"
       theme={dark ? 'dark' : 'light'}
       visibleToasts={1}
       toastOptions={{
@@ -20,7 +40,7 @@ export function Toaster(): ReactNode {
         },
         toastContentStyle: { alignItems: 'center', gap: SPACING.md, minHeight: SIZES.touchTarget },
         textContainerStyle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-        titleStyle: { ...TYPOGRAPHY.label, flex: 1, color: colors.text },
+        titleStyle: { ...TYPOGRAPHY.label, fontWeight: 'normal', flex: 1, color: colors.text },
         buttonsStyle: { marginTop: 0 },
         actionButtonStyle: {
           minHeight: SIZES.touchTarget,
@@ -28,7 +48,11 @@ export function Toaster(): ReactNode {
           borderWidth: 0,
           backgroundColor: colors.primaryContainer,
         },
-        actionButtonTextStyle: { ...TYPOGRAPHY.bodyStrong, color: colors.primary },
+        actionButtonTextStyle: {
+          ...TYPOGRAPHY.bodyStrong,
+          fontWeight: 'normal',
+          color: colors.primary,
+        },
       }}
     />
   );

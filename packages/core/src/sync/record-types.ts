@@ -1,5 +1,8 @@
 import { z } from 'zod';
+import { favouriteSchema } from '../content/favourite';
 import { pauseSchema, periodSchema } from '../cycle/period';
+import { healthSampleSchema } from '../health/health-sample';
+import { labResultSchema } from '../labs/lab-result';
 import { logEntrySchema } from '../logs/log-entry';
 import { supplementSchema } from '../logs/supplement';
 import { customSymptomSchema } from '../logs/symptom';
@@ -17,6 +20,9 @@ const schemasByType = {
   supplement: supplementSchema,
   period: periodSchema,
   pause: pauseSchema,
+  healthSample: healthSampleSchema,
+  labResult: labResultSchema,
+  favourite: favouriteSchema,
 };
 
 export const recordTypeSchema = z.object(schemasByType).keyof();

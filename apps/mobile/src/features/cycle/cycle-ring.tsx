@@ -42,7 +42,7 @@ function PhaseArcs({ status }: { status: ActiveCycleStatus }): ReactNode {
       {predictionWindow && (
         <RingArc
           ring={RING}
-          start={trackEnd + ARC_INSET / 2}
+          start={Math.max(trackEnd, todayPosition) + ARC_INSET / 2}
           end={1 - ARC_INSET}
           color={colors.menstrual}
           isDotted

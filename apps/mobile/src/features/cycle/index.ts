@@ -1,3 +1,4 @@
+export { CycleBar } from './cycle-bar';
 export { CycleCard } from './cycle-card';
 export { FLOW_NAMES, PAUSE_NAMES, PHASES } from './cycle-labels';
 export { useCycleRecords } from './use-cycle-records';

@@ -3,10 +3,12 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useFormatter } from '../../format/formatter';
 import { useToday } from '../../services/use-today';
-import { IconButton } from '../../ui/button';
-import { TabHeader } from '../../ui/headers';
+import { IconButton, TextButton } from '../../ui/button';
+import { SectionHeader, TabHeader } from '../../ui/headers';
 import { Screen } from '../../ui/screen';
 import { BleedingQuestion, CareNotices, CycleCard, useCycleRecords } from '../cycle';
+import { DayEntries } from '../history';
+import { SupplementChecklist, SymptomCheckIn, WaterCard } from '../logs';
 import { SyncBanners } from '../sync-status';
 import { QuickAdd } from './quick-add';
 
@@ -35,6 +37,14 @@ export function TodayScreen(): ReactNode {
       <SyncBanners />
       <BleedingQuestion records={cycleRecords} />
       <CareNotices records={cycleRecords} />
+      <WaterCard />
+      <SymptomCheckIn />
+      <SupplementChecklist />
+      <SectionHeader
+        title="Logged today"
+        trailing={<TextButton label="See all" onPress={() => router.navigate('/history')} />}
+      />
+      <DayEntries date={today} />
     </Screen>
   );
 }

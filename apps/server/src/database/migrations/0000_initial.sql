@@ -28,6 +28,25 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_identity" UNIQUE("auth_provider","subject")
 );
 --> statement-breakpoint
+CREATE TABLE "content_items" (
+	"collection" text NOT NULL,
+	"id" text NOT NULL,
+	"position" integer NOT NULL,
+	"payload" jsonb NOT NULL,
+	CONSTRAINT "content_items_collection_id_pk" PRIMARY KEY("collection","id")
+);
+--> statement-breakpoint
+CREATE TABLE "content_versions" (
+	"hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "favourites" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"content_id" text NOT NULL,
+	CONSTRAINT "favourites_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "pauses" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -58,6 +77,32 @@ CREATE TABLE "entitlements" (
 	"will_renew" boolean DEFAULT false NOT NULL,
 	"has_had_trial" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "entitlements_user_id_kind_source_pk" PRIMARY KEY("user_id","kind","source")
+);
+--> statement-breakpoint
+CREATE TABLE "health_samples" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"logged_at" timestamp with time zone NOT NULL,
+	"local_date" date NOT NULL,
+	"utc_offset_minutes" smallint NOT NULL,
+	"external_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"value" double precision NOT NULL,
+	"name" text NOT NULL,
+	"source" text NOT NULL,
+	CONSTRAINT "health_samples_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "lab_results" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"local_date" date NOT NULL,
+	"test_name" text NOT NULL,
+	"value" text NOT NULL,
+	"unit" text NOT NULL,
+	"reference_range" text NOT NULL,
+	"note" text NOT NULL,
+	CONSTRAINT "lab_results_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "custom_symptoms" (
@@ -151,6 +196,33 @@ CREATE TABLE "meals" (
 	CONSTRAINT "meals_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "invite_attempts" (
+	"user_id" uuid NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"window_ends_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "invite_attempts_user_id_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "partner_follows" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"link_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "partner_follows_link" UNIQUE("link_id")
+);
+--> statement-breakpoint
+CREATE TABLE "partner_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"partner_name" text NOT NULL,
+	"owner_name" text NOT NULL,
+	"share_fields" text[] NOT NULL,
+	"code" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"is_redeemed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "partner_links_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -190,9 +262,12 @@ CREATE TABLE "record_versions" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pauses" ADD CONSTRAINT "pauses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "periods" ADD CONSTRAINT "periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "health_samples" ADD CONSTRAINT "health_samples_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lab_results" ADD CONSTRAINT "lab_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "custom_symptoms" ADD CONSTRAINT "custom_symptoms_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "supplements" ADD CONSTRAINT "supplements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -201,6 +276,10 @@ ALTER TABLE "meal_analyses" ADD CONSTRAINT "meal_analyses_user_id_users_id_fk" F
 ALTER TABLE "meal_photos" ADD CONSTRAINT "meal_photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_photos" ADD CONSTRAINT "meal_photos_user_id_meal_id_meals_user_id_id_fk" FOREIGN KEY ("user_id","meal_id") REFERENCES "public"."meals"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meals" ADD CONSTRAINT "meals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_attempts" ADD CONSTRAINT "invite_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partner_follows" ADD CONSTRAINT "partner_follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partner_follows" ADD CONSTRAINT "partner_follows_link_id_partner_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."partner_links"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partner_links" ADD CONSTRAINT "partner_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "processed_mutations" ADD CONSTRAINT "processed_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_versions" ADD CONSTRAINT "record_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -209,6 +288,8 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sign_in_nonces_expires_at_index" ON "sign_in_nonces" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "log_entries_user_id_local_date_index" ON "log_entries" USING btree ("user_id","local_date");--> statement-breakpoint
 CREATE INDEX "meals_user_id_logged_at_index" ON "meals" USING btree ("user_id","logged_at");--> statement-breakpoint
+CREATE INDEX "partner_follows_user_id_index" ON "partner_follows" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "partner_links_user_id_index" ON "partner_links" USING btree ("user_id");--> statement-breakpoint
 CREATE EXTENSION IF NOT EXISTS "btree_gist";--> statement-breakpoint
 -- An open period occupies only its start date.
 ALTER TABLE "periods" ADD CONSTRAINT "periods_no_overlap" EXCLUDE USING gist (

@@ -53,5 +53,8 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordPayloads[T
   customSymptom: defineRecordTable(schema.customSymptoms, (symptom) => symptom),
   supplement: defineRecordTable(schema.supplements, (supplement) => supplement),
   period: defineRecordTable(schema.periods, (period) => period),
+  healthSample: defineRecordTable(schema.healthSamples, (sample) => sample),
+  labResult: defineRecordTable(schema.labResults, (result) => result),
   pause: defineRecordTable(schema.pauses, (pause) => pause),
+  favourite: defineRecordTable(schema.favourites, (favourite) => favourite),
 };

@@ -19,7 +19,10 @@ const BUILDERS: {
   customSymptom: factories.buildCustomSymptom,
   supplement: factories.buildSupplement,
   period: factories.buildPeriod,
+  healthSample: factories.buildHealthSample,
+  labResult: factories.buildLabResult,
   pause: factories.buildPause,
+  favourite: ({ id }) => ({ id, contentId: 'red_lentil_dal' }),
 };
 
 describe.each(writableRecordTypeSchema.options)('a %s', (recordType) => {
