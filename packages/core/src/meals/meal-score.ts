@@ -1,8 +1,7 @@
 import { clamp, sumBy } from 'es-toolkit';
-import { sumNutrients, type NutrientAmounts, type Nutrients } from './nutrients';
+import { CALORIES_PER_GRAM, sumNutrients, type NutrientAmounts, type Nutrients } from './nutrients';
 
 export const BASE_MEAL_SCORE = 50;
-const CALORIES_PER_GRAM_OF_CARBS = 4;
 // Sums and portion scaling leave floating-point error that must not cross a threshold.
 const COMPARISON_TOLERANCE = 1e-9;
 
@@ -46,7 +45,7 @@ function isAbove(value: number, rule: ScoreRule): boolean {
 export function scoreMeal(nutrients: NutrientAmounts): MealScore {
   const { calories, carbsG, proteinG, fibreG, addedSugarG } = nutrients;
   const hasEnergy = calories > 0;
-  const carbShare = hasEnergy ? (CALORIES_PER_GRAM_OF_CARBS * carbsG) / calories : 0;
+  const carbShare = hasEnergy ? (CALORIES_PER_GRAM.carbs * carbsG) / calories : 0;
   const reasons: ScoreReason[] = [];
   const addReason = (rule: ScoreRule, value: number): void => {
     reasons.push({ rule, value, points: SCORE_RULES[rule].points });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 export const MAX_ITEM_CALORIES = 50_000;
 export const MAX_ITEM_GRAMS = 5000;
+export const CALORIES_PER_GRAM = { carbs: 4, protein: 4, fat: 9 } as const;
 
 const gramsSchema = z.number().min(0).max(MAX_ITEM_GRAMS).nullable();
 
@@ -54,4 +55,11 @@ export function sumNutrients(items: readonly Nutrients[]): NutrientTotals {
     amounts: mapNutrientKeys((key) => sumBy(items, (item) => item[key] ?? 0)),
     incompleteKeys: NUTRIENT_KEYS.filter((key) => items.some((item) => item[key] === null)),
   };
+}
+
+/** Returns the energy of the macronutrients by the Atwater factors; `null` if one is unknown. */
+export function estimateCalories({ carbsG, proteinG, fatG }: Nutrients): number | null {
+  if (carbsG === null || proteinG === null || fatG === null) return null;
+  const { carbs, protein, fat } = CALORIES_PER_GRAM;
+  return Math.min(carbs * carbsG + protein * proteinG + fat * fatG, MAX_ITEM_CALORIES);
 }

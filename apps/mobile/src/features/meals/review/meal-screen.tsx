@@ -1,0 +1,59 @@
+import plate from '@lobehub/fluent-emoji-3d/assets/1f37d-fe0f.webp';
+import lock from '@lobehub/fluent-emoji-3d/assets/1f512.webp';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useEarliestVisibleDate } from '../../../account/entitlements';
+import { useEditableRecord, useRecord, useRejections } from '../../../account/use-records';
+import { EmptyState } from '../../../ui/empty-state';
+import { NavigationHeader } from '../../../ui/headers';
+import { navigateBack } from '../../../ui/navigate-back';
+import { Screen } from '../../../ui/screen';
+import { openPaywall } from '../../paywall';
+import { MealReview } from './meal-review';
+
+const MISSING_STATE = {
+  illustration: plate,
+  title: "This meal isn't here",
+  message: 'It may have been deleted, on this phone or another.',
+  action: { label: 'Go back', onPress: navigateBack },
+};
+
+const LOCKED_STATE = {
+  illustration: lock,
+  title: 'This meal is more than 30 days old',
+  message: "It's safely stored. Premium opens your whole history.",
+  action: { label: 'See plans', onPress: () => openPaywall('history_locked') },
+};
+
+function UnavailableMeal({ state }: { state: typeof MISSING_STATE }): ReactNode {
+  return (
+    <Screen header={<NavigationHeader title="Meal" />}>
+      <EmptyState {...state} />
+    </Screen>
+  );
+}
+
+export function MealScreen(): ReactNode {
+  const { mealId, isDraft } = useLocalSearchParams<{ mealId: string; isDraft?: string }>();
+  const meal = useEditableRecord('meal', mealId);
+  const analysis = useRecord('mealAnalysis', mealId);
+  const isRejected = useRejections()?.some((rejection) => rejection.recordId === mealId);
+  const earliestDate = useEarliestVisibleDate();
+  if (meal === undefined || analysis === undefined) return <Screen />;
+  if (meal === null) return <UnavailableMeal state={MISSING_STATE} />;
+
+  const isOutsideHistory = earliestDate !== null && meal.localDate < earliestDate;
+  // A meal that still needs the user's attention opens at any age.
+  if (isOutsideHistory && meal.isConfirmed && !isRejected) {
+    return <UnavailableMeal state={LOCKED_STATE} />;
+  }
+  const storedOrigin = isRejected ? 'rejected' : 'stored';
+  return (
+    <MealReview
+      key={meal.id}
+      meal={meal}
+      analysis={analysis}
+      origin={isDraft === 'true' ? 'draft' : storedOrigin}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useRecord } from '../../../account/use-records';
+import { isEqual } from 'es-toolkit';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Overline } from '../../../ui/headers';
+import { ListRow } from '../../../ui/list-row';
+import { SPACING } from '../../../ui/tokens';
+import { formatMealTitle } from '../describe-meal';
+import { MealThumbnail } from '../meal-thumbnail';
+import type { MealDraft } from './use-meal-draft';
+
+/** Offers the foods and portions of an earlier meal, until the user has edited this one's. */
+export function SimilarMealCard(props: { mealId: string; draft: MealDraft }): ReactNode {
+  const { mealId, draft } = props;
+  const meal = useRecord('meal', mealId);
+  if (!meal || draft.editedMeal.items.length > 0 || isEqual(meal.items, draft.items)) return null;
+  const title = formatMealTitle(meal.items);
+  return (
+    <Card tone="primary" gap="none" style={{ paddingBottom: SPACING.xs }}>
+      <Overline>Looks like a meal you've had</Overline>
+      <ListRow
+        title={title}
+        subtitle="With your portions"
+        leading={<MealThumbnail meal={meal} />}
+        trailing={
+          <Button
+            label="Use"
+            accessibilityLabel={`Use ${title}`}
+            isCompact
+            onPress={() => draft.setItems(meal.items)}
+          />
+        }
+      />
+    </Card>
+  );
+}

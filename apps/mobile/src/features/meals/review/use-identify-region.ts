@@ -1,0 +1,55 @@
+import { getFoodKey, type DetectedItem, type PhotoPoint } from '@pcos/core';
+import { useMutation } from '@tanstack/react-query';
+import { toast } from 'sonner-native';
+import { useAccount } from '../../../account/account-context';
+import { identifyRegion } from '../../../api/meal-api';
+import { useServices } from '../../../services/services-context';
+import { createDetectedDraftItem } from './draft-item';
+import type { MealDraft } from './use-meal-draft';
+
+interface RegionIdentifier {
+  isIdentifying: boolean;
+  identifyPoint: (point: PhotoPoint) => void;
+}
+
+/** Adds the food at a point of the meal's photo to `draft`, and reports the outcome in a toast. */
+export function useIdentifyRegion(draft: MealDraft, onSearch: () => void): RegionIdentifier {
+  const { httpClient } = useAccount();
+  const { createId, playHaptic } = useServices();
+
+  function offerSearch(message: string): void {
+    const toastId = toast(message, {
+      action: {
+        label: 'Search',
+        onClick: () => {
+          toast.dismiss(toastId);
+          onSearch();
+        },
+      },
+    });
+  }
+
+  function addDetectedItem(item: DetectedItem | null): void {
+    if (item === null) {
+      offerSearch("We couldn't spot a food there");
+    } else if (draft.items.some((other) => getFoodKey(other) === getFoodKey(item))) {
+      offerSearch(`${item.name} is already in this meal`);
+    } else {
+      draft.addDraftItem(createDetectedDraftItem(createId(), item));
+      playHaptic();
+      toast.success(`Added ${item.name}`);
+    }
+  }
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: (point: PhotoPoint) => identifyRegion(httpClient, draft.editedMeal.id, point),
+    onSuccess: addDetectedItem,
+    onError: () => offerSearch("Can't look at your photo right now"),
+  });
+  return {
+    isIdentifying: isPending,
+    identifyPoint(point) {
+      if (!isPending) mutate(point);
+    },
+  };
+}

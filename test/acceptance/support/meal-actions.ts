@@ -1,0 +1,30 @@
+import type { Page } from '@playwright/test';
+import { fileURLToPath } from 'node:url';
+import sharp from 'sharp';
+import { getButton } from './app-actions';
+
+const PHOTO_SIZE = { width: 640, height: 480 };
+const PIZZA_PICTURE = '@lobehub/fluent-emoji-3d/assets/1f355.webp';
+
+/** Returns a JPEG of a slice of pizza, from the app's own illustrations. */
+export function createFoodPhoto(): Promise<Buffer> {
+  return sharp(fileURLToPath(import.meta.resolve(PIZZA_PICTURE)))
+    .resize({ ...PHOTO_SIZE, fit: 'contain', background: 'white' })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer();
+}
+
+/** Picks `photo` from the library on Meal Capture. */
+export async function choosePhoto(page: Page, photo: Buffer): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose a photo').click();
+  await (await fileChooser).setFiles({ name: 'meal.jpg', mimeType: 'image/jpeg', buffer: photo });
+}
+
+/** Picks the first search result whose name starts with `name`. */
+export async function searchFood(page: Page, name: string): Promise<void> {
+  await page.getByLabel('Food or dish').fill(name);
+  const results = page.getByRole('dialog').getByRole('button', { name: new RegExp(`^${name},`) });
+  await results.first().click();
+}

@@ -1,0 +1,177 @@
+import {
+  syncResponseSchema,
+  type DetectedItem,
+  type MealAnalysis,
+  type MealItem,
+} from '@pcos/core';
+import { expect, test, type Page } from '@playwright/test';
+import type { AccountOptions } from '../../test/acceptance/support/accounts';
+import { getPastDate } from '../../test/acceptance/support/accounts';
+import {
+  disconnectNetwork,
+  getButton,
+  openTodayWithNewAccount,
+} from '../../test/acceptance/support/app-actions';
+import {
+  choosePhoto,
+  createFoodPhoto,
+  searchFood,
+} from '../../test/acceptance/support/meal-actions';
+import {
+  buildCustomFood,
+  buildDetectedItem,
+  buildMeal,
+  buildMealAnalysis,
+  buildMealItem,
+} from '../../test/factories';
+import { captureScreen, captureScreenAtSize } from './capture-screen';
+
+const PIZZA = { name: 'Pizza', foodId: 'pizza', portionG: 220, calories: 560, carbsG: 68 };
+const SALAD = { name: 'Green salad', foodId: 'green_salad', portionG: 80, calories: 20, fibreG: 2 };
+const LONG_NAME = "Grandmother's slow-cooked aubergine and chickpea tagine with preserved lemons";
+
+function buildItems(...names: string[]): MealItem[] {
+  return names.map((name) => buildMealItem({ name, proteinG: 14, fibreG: 4.5, carbsG: 30 }));
+}
+
+function buildPlate(overrides: Partial<DetectedItem> = {}): DetectedItem[] {
+  const alternativeFoodIds = ['quiche', 'garlic_bread', 'lasagna', 'quesadilla'];
+  return [
+    buildDetectedItem({ ...PIZZA, proteinG: 24, fibreG: 6, alternativeFoodIds, ...overrides }),
+    buildDetectedItem({ ...SALAD, proteinG: 1, fatG: 0, alternativeFoodIds: ['leafy_greens'] }),
+  ];
+}
+
+function buildRecords() {
+  const meal = [
+    buildMeal({ localDate: getPastDate(1), items: buildItems('Porridge', 'Blueberries') }),
+    buildMeal({ localDate: getPastDate(2), items: buildItems('Chicken curry', 'Brown rice') }),
+    buildMeal({ localDate: getPastDate(3), items: buildItems(LONG_NAME, 'Brown rice') }),
+  ];
+  return { meal, customFood: [buildCustomFood()] };
+}
+
+/** Replaces each analysis that the server sends, so that a screenshot shows one chosen state. */
+async function replaceAnalyses(page: Page, overrides: Partial<MealAnalysis>): Promise<void> {
+  await page.route('**/v1/sync', async (route) => {
+    const response = syncResponseSchema.parse(await (await route.fetch()).json());
+    const changes = response.changes.map((change) =>
+      change.recordType === 'mealAnalysis' && change.payload
+        ? { ...change, payload: buildMealAnalysis({ ...overrides, id: change.recordId }) }
+        : change,
+    );
+    await route.fulfill({ json: { ...response, changes } });
+  });
+}
+
+async function openCapture(page: Page, options?: AccountOptions): Promise<void> {
+  await openTodayWithNewAccount(page, options);
+  await getButton(page, 'Log a meal').click();
+}
+
+async function openPhotoReview(
+  page: Page,
+  analysis: Partial<MealAnalysis>,
+  options?: AccountOptions,
+): Promise<void> {
+  await openCapture(page, options);
+  await replaceAnalyses(page, analysis);
+  await choosePhoto(page, await createFoodPhoto());
+  await expect(page.getByRole('heading', { name: 'Review meal' })).toBeVisible();
+}
+
+test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
+
+test('meal capture and search', async ({ page }) => {
+  await openCapture(page, { records: buildRecords() });
+  await expect(getButton(page, 'Take photo')).toBeEnabled();
+  await captureScreen(page, 'meal-capture');
+  await captureScreenAtSize(page, 'meal-capture-small', { width: 320, height: 568 });
+
+  await getButton(page, 'Search foods').click();
+  await captureScreen(page, 'meal-search-suggestions');
+  await page.getByLabel('Food or dish').fill('chiken');
+  await captureScreen(page, 'meal-search-results');
+  await page.getByLabel('Food or dish').fill('xqzv');
+  await captureScreen(page, 'meal-search-empty');
+
+  await searchFood(page, 'Chicken curry');
+  await getButton(page, 'Add a food').click();
+  await getButton(page, 'Type nutrients').last().click();
+  await page.getByLabel('Name').fill(LONG_NAME);
+  await page.getByLabel('Protein', { exact: true }).fill('9000');
+  await captureScreen(page, 'meal-typed-nutrients');
+  await page.getByLabel('Protein', { exact: true }).fill('12');
+  await getButton(page, 'Add to meal').click();
+  await captureScreenAtSize(page, 'meal-review-long-name', { width: 320, height: 1100 });
+});
+
+test('meal review', async ({ page }) => {
+  await openPhotoReview(page, { items: buildPlate() });
+  await expect(getButton(page, 'Edit Pizza')).toBeVisible();
+  await captureScreen(page, 'meal-review');
+  await captureScreenAtSize(page, 'meal-review-whole', { height: 1250 });
+
+  await getButton(page, 'About our rule of thumb').click();
+  await captureScreen(page, 'meal-score-rules');
+  await getButton(page, 'Done').click();
+  await getButton(page, /^Show the whole photo/).click();
+  await captureScreen(page, 'meal-photo-areas');
+  await getButton(page, 'Edit Pizza').click();
+  await captureScreen(page, 'meal-edit-food');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'meal-keep-draft');
+});
+
+test('meal review when the analyser is unsure', async ({ page }) => {
+  const records = buildRecords();
+  const items = buildPlate({ isConfident: false });
+  await openPhotoReview(page, { items, similarMealId: records.meal[1]?.id }, { records });
+  await expect(page.getByText('Which is it?')).toBeVisible();
+  await captureScreen(page, 'meal-review-unsure');
+});
+
+test('meal analysis in progress and offline', async ({ page }) => {
+  await openPhotoReview(page, { status: 'analysing', items: [] });
+  await captureScreen(page, 'meal-analysing');
+  await disconnectNetwork(page);
+  await expect(page.getByText('Saved, pending analysis')).toBeVisible();
+  await captureScreen(page, 'meal-pending');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Log a meal').click();
+  await captureScreen(page, 'meal-capture-offline');
+});
+
+test('meal analysis that failed', async ({ page }) => {
+  await openPhotoReview(page, { status: 'failed', failureReason: 'timeout', items: [] });
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'meal-failed');
+});
+
+test('saved and locked meals', async ({ page }) => {
+  const savedMeal = buildMeal({ localDate: getPastDate(1), items: buildItems('Porridge') });
+  const oldMeal = buildMeal({ localDate: getPastDate(45) });
+  await openTodayWithNewAccount(page, {
+    profile: { hideCalories: true, hideMealScore: true },
+    records: { meal: [savedMeal, oldMeal] },
+  });
+  await page.goto(`/meal/${savedMeal.id}`);
+  await expect(getButton(page, 'Edit Porridge')).toBeVisible();
+  await captureScreen(page, 'meal-edit-hidden-numbers');
+  await page.goto(`/meal/${oldMeal.id}`);
+  await expect(getButton(page, 'See plans')).toBeVisible();
+  await captureScreen(page, 'meal-locked');
+});
+
+test.describe('without camera permission', () => {
+  test.use({ permissions: [] });
+
+  test('meal capture after an unreadable photo', async ({ page }) => {
+    await openCapture(page);
+    await expect(page.getByText('Camera access is off')).toBeVisible();
+    await choosePhoto(page, Buffer.from('not an image'));
+    await expect(page.getByText(/couldn't read that photo/)).toBeVisible();
+    await captureScreen(page, 'meal-capture-denied');
+  });
+});
