@@ -3,6 +3,7 @@ import { boolean, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { ownerColumns } from './accounts';
 import { instant } from './instant';
 
+/** Entitlements that were granted directly. Purchases add to them and never change them. */
 export const entitlements = pgTable(
   'entitlements',
   {

@@ -1,4 +1,3 @@
-import { entitlementsResponseSchema, type EntitlementsResponse } from '@pcos/core';
 import { expect, it } from 'vitest';
 import { buildEntitlement } from '../../../../../test/factories';
 import {
@@ -6,8 +5,8 @@ import {
   setUpTestDatabase,
   signInTestUser,
   startTestServer,
-  type TestUser,
 } from '../../../../../test/server';
+import { fetchEntitlements } from '../../../../../test/server/test-store';
 import { entitlements } from '../../database/schema';
 
 const testDatabase = setUpTestDatabase();
@@ -18,11 +17,6 @@ async function setUpMember(overrides: Partial<typeof entitlements.$inferInsert>)
   const row = { ...buildEntitlement(), userId: user.userId, ...overrides };
   await server.database.executor.insert(entitlements).values(row);
   return { server, user };
-}
-
-async function fetchEntitlements(user: TestUser): Promise<EntitlementsResponse> {
-  const response = await user.sendRequest({ method: 'GET', url: '/v1/entitlements' });
-  return entitlementsResponseSchema.parse(response.json());
 }
 
 it.each([

@@ -1,7 +1,8 @@
 import type { Entitlement, EntitlementsResponse } from '@pcos/core';
 import { eq } from 'drizzle-orm';
-import { entitlements } from '../../database/schema';
+import { entitlements, storeTransactions } from '../../database/schema';
 import type { UserScope } from '../records';
+import { deriveEntitlements } from './derive-entitlements';
 
 function toEntitlement(row: typeof entitlements.$inferSelect, now: number): Entitlement {
   const { kind, source, status, expiresAt, willRenew } = row;
@@ -11,17 +12,27 @@ function toEntitlement(row: typeof entitlements.$inferSelect, now: number): Enti
     : { kind, source, status, expiresAt, willRenew };
 }
 
+/** Returns the granted entitlements and those that the user's purchases give at `now`. */
 export async function readEntitlements(
   { executor, userId }: UserScope,
   now: number,
 ): Promise<EntitlementsResponse> {
-  const rows = await executor
+  const grants = await executor
     .select()
     .from(entitlements)
     .where(eq(entitlements.userId, userId))
     .orderBy(entitlements.kind, entitlements.source);
+  const transactions = await executor
+    .select()
+    .from(storeTransactions)
+    .where(eq(storeTransactions.userId, userId));
+  const hasHadTrial =
+    grants.some((grant) => grant.hasHadTrial) || transactions.some(({ isTrial }) => isTrial);
   return {
-    entitlements: rows.map((row) => toEntitlement(row, now)),
-    isTrialEligible: !rows.some((row) => row.hasHadTrial),
+    entitlements: [
+      ...grants.map((grant) => toEntitlement(grant, now)),
+      ...deriveEntitlements(transactions, now),
+    ],
+    isTrialEligible: !hasHadTrial,
   };
 }

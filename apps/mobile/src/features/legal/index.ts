@@ -1,0 +1,2 @@
+export { LegalLinks } from './legal-links';
+export { PrivacyScreen } from './privacy-screen';

@@ -1,0 +1,102 @@
+import { test, type Page, type Route } from '@playwright/test';
+import { noop } from 'es-toolkit';
+import { queryDatabase, type AccountOptions } from '../../test/acceptance/support/accounts';
+import { getButton, openTodayWithNewAccount } from '../../test/acceptance/support/app-actions';
+import { captureScreen, captureScreenAtSize } from './capture-screen';
+
+const STORE_URL_PATTERN = '**/fake-store/**';
+const UPLOAD_URL_PATTERN = '**/v1/purchases/transactions';
+const OTHER_PLACEMENTS = [
+  'history_locked',
+  'partner_invite',
+  'discoveries',
+  'body_insights',
+  'doctor_report',
+  'premium_content',
+];
+
+async function openPaywall(page: Page, options?: AccountOptions): Promise<void> {
+  await openTodayWithNewAccount(page, options);
+  await getButton(page, 'Profile').click();
+  await getButton(page, /^See Premium/).click();
+}
+
+async function answerStoreSheet(page: Page, choice: string | RegExp): Promise<void> {
+  await getButton(page, /^Continue with/).click();
+  await getButton(page, choice).click();
+}
+
+async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await captureScreen(page, name);
+}
+
+test('Paywall', async ({ page }) => {
+  await openPaywall(page);
+  await captureWithText(page, '14 days free', 'paywall');
+  await captureScreenAtSize(page, 'paywall-small', { width: 320, height: 568 });
+  await captureScreenAtSize(page, 'paywall-narrow', { width: 320, height: 900 });
+
+  await getButton(page, 'Restore').click();
+  await captureWithText(page, /^Nothing to restore/, 'paywall-nothing-to-restore');
+  await getButton(page, /^Continue with/).click();
+  await captureWithText(page, 'Development store', 'paywall-purchasing');
+  await getButton(page, 'Cancel').click();
+  await captureWithText(page, /^Cancelled/, 'paywall-cancelled');
+  await answerStoreSheet(page, /^Fail/);
+  await captureWithText(page, /couldn't finish/, 'paywall-failed');
+  await answerStoreSheet(page, /^Ask to Buy/);
+  await captureWithText(page, /^Waiting for approval/, 'paywall-pending');
+  await captureWithText(page, /^Free trial until/, 'subscription-trial');
+
+  await page.goto('/paywall?placement=open_path');
+  await captureWithText(page, 'You already have this', 'paywall-subscribed');
+});
+
+test('Paywall without a connection', async ({ page }) => {
+  await page.route(STORE_URL_PATTERN, noop);
+  await openPaywall(page, { entitlement: { kind: 'lifetime', source: 'lifetime' } });
+  await captureScreen(page, 'paywall-loading');
+  await page.route(STORE_URL_PATTERN, (route) => route.abort());
+  await page.reload();
+  await captureWithText(page, "Can't reach the App Store", 'paywall-unreachable');
+
+  await page.unroute(STORE_URL_PATTERN);
+  await getButton(page, 'Try again').click();
+  const uploads: Route[] = [];
+  await page.route(UPLOAD_URL_PATTERN, (route) => uploads.push(route));
+  await answerStoreSheet(page, /^Subscribe/);
+  await captureWithText(page, 'Confirming your purchase', 'paywall-verifying');
+  await Promise.all(uploads.map((route) => route.abort()));
+  await captureWithText(page, /can't confirm it yet/, 'paywall-unverified');
+});
+
+test('Paywall placements', async ({ page }) => {
+  await openTodayWithNewAccount(page);
+  for (const placement of OTHER_PLACEMENTS) {
+    await page.goto(`/paywall?placement=${placement}`);
+    await captureWithText(page, '14 days free', `paywall-${placement.replace('_', '-')}`);
+  }
+  await page.goto('/paywall?placement=open_path&store=none');
+  await captureWithText(page, 'Premium is sold on iPhone only', 'paywall-android');
+});
+
+test('Subscription status', async ({ page }) => {
+  const { session } = await openTodayWithNewAccount(page);
+  await getButton(page, 'Profile').click();
+  await captureWithText(page, 'Free plan', 'subscription-free');
+
+  await queryDatabase(
+    `insert into entitlements (user_id, kind, source, status, expires_at)
+     values ($1, 'premium', 'subscription', 'grace', now() + interval '5 days')`,
+    [session.userId],
+  );
+  await page.reload();
+  await captureWithText(page, /^Your payment/, 'subscription-grace');
+});
+
+test('Privacy notice', async ({ page }) => {
+  await page.goto('/privacy');
+  await captureWithText(page, 'What we store', 'privacy');
+  await captureScreenAtSize(page, 'privacy-full', { height: 2400 });
+});
