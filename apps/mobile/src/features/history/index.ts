@@ -1,1 +1,2 @@
 export { DayEntries } from './day-entries';
+export { HistoryScreen } from './history-screen';

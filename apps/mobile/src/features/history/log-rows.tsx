@@ -8,6 +8,7 @@ function createLogRow(entry: LogEntry): HistoryRow {
   return {
     key: entry.id,
     kind: getLogTab(entry.type),
+    marker: entry.type === 'symptom' ? 'symptom' : 'other',
     date: entry.localDate,
     loggedAt: entry.loggedAt,
     content: <LogEntryRow entry={entry} />,
@@ -20,7 +21,7 @@ function listWaterRows(entries: LogEntry[]): HistoryRow[] {
     if (dayEntries.length === 1) return dayEntries.map(createLogRow);
     const loggedAt = Math.max(...dayEntries.map((entry) => entry.loggedAt));
     const content = <WaterRow entries={dayEntries} />;
-    return [{ key: `water/${date}`, kind: 'water', date, loggedAt, content }];
+    return [{ key: `water/${date}`, kind: 'water', marker: 'other', date, loggedAt, content }];
   });
 }
 

@@ -6,6 +6,7 @@ export function listMealRows(meals: Meal[]): HistoryRow[] {
   return meals.map((meal) => ({
     key: meal.id,
     kind: 'meal',
+    marker: 'meal',
     date: meal.localDate,
     loggedAt: meal.loggedAt,
     content: <MealRow meal={meal} />,

@@ -35,7 +35,14 @@ export function listPeriodRows(cycles: Cycle[], dateRange: DateRange): HistoryRo
             onPress={() => openLogSheet({ tab: 'period', recordId: period.id })}
           />
         );
-        return { key: `${period.id}/${date}`, kind: 'period', date, loggedAt: null, content };
+        return {
+          key: `${period.id}/${date}`,
+          kind: 'period',
+          marker: null,
+          date,
+          loggedAt: null,
+          content,
+        };
       })
       .filter((row) => isDateInRange(row.date, dateRange));
   });

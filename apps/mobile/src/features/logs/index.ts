@@ -1,8 +1,10 @@
 export { describeLogEntry } from './describe-log-entry';
 export { LogEntryRow } from './log-entry-row';
 export { getLogTab, LOG_TABS } from './log-labels';
+export { LogSheet } from './log-sheet';
 export { openLogSheet, type LogTab } from './open-log-sheet';
 export { SupplementChecklist } from './supplement-checklist';
+export { SupplementListScreen } from './supplement-list-screen';
 export { SymptomCheckIn } from './symptom-check-in';
 export { useLogMovement } from './use-log-now';
 export { WaterCard } from './water-card';

@@ -1,0 +1,1 @@
+export { SupplementListScreen as default } from '../../../features/logs';

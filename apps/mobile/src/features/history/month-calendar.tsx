@@ -1,0 +1,115 @@
+import type { CalendarDate } from '@pcos/core';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../format/formatter';
+import { useServices } from '../../services/services-context';
+import { IconButton } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { openPaywall } from '../paywall';
+import { describeCalendarDay, type CalendarSource } from './calendar-day';
+import { CalendarLegend } from './calendar-legend';
+import { addMonths, getMonth, listWeeks, type Month } from './calendar-month';
+import { DayCell } from './day-cell';
+import { MonthPicker } from './month-picker';
+
+interface MonthCalendarProps {
+  month: Month;
+  source: CalendarSource;
+  selectedDate: CalendarDate | null;
+  onMonthChange: (month: Month) => void;
+  onDateChange: (date: CalendarDate) => void;
+}
+
+function MonthHeader({ month, source, onMonthChange }: MonthCalendarProps): ReactNode {
+  const monthName = useFormatter().formatDate(`${month}-01`, 'month');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const lastMonth = getMonth(source.predictedWindow?.endDate ?? source.today);
+  return (
+    <Row gap="none">
+      <IconButton
+        label="Previous month"
+        icon={ChevronLeft}
+        onPress={() => onMonthChange(addMonths(month, -1))}
+      />
+      <Touchable
+        label={`${monthName}. Choose a month`}
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.column}
+      >
+        <Row gap="xs" justify="center">
+          <Text variant="headline" isCentered>
+            {monthName}
+          </Text>
+          <Icon source={ChevronDown} color="textMuted" size={16} />
+        </Row>
+      </Touchable>
+      <IconButton
+        label="Next month"
+        icon={ChevronRight}
+        isDisabled={month >= lastMonth}
+        onPress={() => onMonthChange(addMonths(month, 1))}
+      />
+      {isPickerOpen && (
+        <MonthPicker
+          month={month}
+          lastMonth={lastMonth}
+          onChange={onMonthChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function MonthCalendar(props: MonthCalendarProps): ReactNode {
+  const { month, source, selectedDate, onDateChange } = props;
+  const { formatDate } = useFormatter();
+  const weeks = listWeeks(month, useServices().locale.firstWeekday);
+  const dayRows = weeks.map((week) =>
+    week.map((date) => (getMonth(date) === month ? describeCalendarDay(date, source) : null)),
+  );
+  return (
+    <Card gap="xxs" style={styles.card}>
+      <MonthHeader {...props} />
+      <Row gap="none" aria-hidden>
+        {weeks[0]?.map((date) => (
+          <Text key={date} variant="caption" color="textMuted" isCentered style={styles.column}>
+            {formatDate(date, 'weekdayInitial')}
+          </Text>
+        ))}
+      </Row>
+      {dayRows.map((days, weekIndex) => (
+        <Row key={weekIndex} gap="none" align="stretch">
+          {days.map((day, dayIndex) =>
+            day === null ? (
+              <View key={dayIndex} style={styles.column} />
+            ) : (
+              <DayCell
+                key={dayIndex}
+                day={day}
+                isSelected={day.date === selectedDate}
+                onPress={() =>
+                  day.state === 'locked' ? openPaywall('history_locked') : onDateChange(day.date)
+                }
+              />
+            ),
+          )}
+        </Row>
+      ))}
+      <CalendarLegend days={dayRows.flat().filter((day) => day !== null)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.xs, paddingBottom: SPACING.md, paddingHorizontal: SPACING.sm },
+  column: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import type { CalendarDate, DateRange } from '@pcos/core';
+import { groupBy, uniq } from 'es-toolkit';
+import { useState } from 'react';
+import { useEarliestVisibleDate } from '../../account/entitlements';
+import { useToday } from '../../services/use-today';
+import type { CalendarSource } from './calendar-day';
+import { getMonth, getMonthRange, type Month } from './calendar-month';
+import type { FilterOption } from './history-filters';
+import { useHistoryRows } from './use-history-rows';
+
+interface Selection {
+  month: Month;
+  /** `null` lists the whole month. */
+  date: CalendarDate | null;
+}
+
+interface HistoryView extends Pick<CalendarSource, 'today' | 'earliestDate' | 'rowsByDate'> {
+  month: Month;
+  selectedDate: CalendarDate | null;
+  /** The selected date, then the month's earlier dates that have a row. */
+  listedDates: CalendarDate[];
+  /** True when the month has unlocked days, and nothing to list for them. */
+  isEmpty: boolean;
+  selectMonth: (month: Month) => void;
+  selectDate: (date: CalendarDate) => void;
+}
+
+/** The range is empty, with its start after its end, when the whole month is locked. */
+function getUnlockedRange(month: Month, earliestDate: CalendarDate | null): DateRange {
+  const range = getMonthRange(month);
+  const isLimited = earliestDate !== null && earliestDate > range.startDate;
+  return isLimited ? { ...range, startDate: earliestDate } : range;
+}
+
+/** Reads one month, so the cost does not depend on the length of the history. */
+export function useHistoryView({ filter }: FilterOption): HistoryView {
+  const today = useToday();
+  const earliestDate = useEarliestVisibleDate();
+  // `null` follows today, also across midnight.
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const { month, date } = selection ?? { month: getMonth(today), date: today };
+
+  const range = getUnlockedRange(month, earliestDate);
+  const selectedDate = date !== null && date >= range.startDate ? date : null;
+  const rows = useHistoryRows(range)?.filter((row) => filter === 'all' || row.kind === filter);
+  const rowDates = rows?.map((row) => row.date) ?? [];
+  // Travel westwards can leave an entry on a date after today, so today lists those too.
+  const lastDate = selectedDate === null || selectedDate === today ? range.endDate : selectedDate;
+  const dates = [...(selectedDate === null ? [] : [selectedDate]), ...rowDates];
+  const listedDates = rows ? uniq(dates).filter((listedDate) => listedDate <= lastDate) : [];
+
+  return {
+    today,
+    earliestDate,
+    month,
+    selectedDate,
+    rowsByDate: groupBy(rows ?? [], (row) => row.date),
+    listedDates,
+    isEmpty: rows !== undefined && listedDates.length === 0 && range.startDate <= range.endDate,
+    selectMonth: (nextMonth) =>
+      setSelection(nextMonth === getMonth(today) ? null : { month: nextMonth, date: null }),
+    selectDate: (nextDate) =>
+      setSelection(nextDate === today ? null : { month: getMonth(nextDate), date: nextDate }),
+  };
+}

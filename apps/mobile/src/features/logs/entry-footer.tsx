@@ -1,0 +1,56 @@
+import type { EntryTime } from '@pcos/core';
+import { useField, useFormikContext } from 'formik';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../ui/button';
+import { Chip, ChipScroller } from '../../ui/chip';
+import { EntryTimeChips } from '../../ui/date-chips';
+import { FormTextField } from '../../ui/form';
+import { Sheet, SheetBody } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { FieldError } from '../../ui/text-field';
+import { SaveButtons } from './save-buttons';
+
+export interface EntryDetails {
+  time: EntryTime;
+  note: string;
+}
+
+// In a sheet of its own, the field stays above the keyboard however long the form is.
+function NoteSheet({ onClose }: { onClose: () => void }): ReactNode {
+  return (
+    <Sheet title="Note" closeLabel="Close" onClose={onClose}>
+      <SheetBody footer={<Button label="Done" onPress={onClose} />}>
+        <FormTextField name="note" label="Anything to remember?" multiline autoFocus />
+      </SheetBody>
+    </Sheet>
+  );
+}
+
+/** The date, time and note of an entry, above Save. */
+export function EntryFooter({ onDelete }: { onDelete?: () => unknown }): ReactNode {
+  const { values, errors } = useFormikContext<EntryDetails>();
+  const [, timeMeta, timeHelpers] = useField<EntryTime>('time');
+  const [isNoteOpen, setIsNoteOpen] = useState(false);
+  const hasNote = values.note.trim() !== '';
+  return (
+    <>
+      {hasNote && (
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
+          {values.note}
+        </Text>
+      )}
+      <ChipScroller>
+        <EntryTimeChips value={values.time} onChange={timeHelpers.setValue} />
+        <Chip
+          label={hasNote ? 'Edit note' : 'Add a note'}
+          icon={Pencil}
+          onPress={() => setIsNoteOpen(true)}
+        />
+      </ChipScroller>
+      <FieldError message={timeMeta.error ?? errors.note} />
+      <SaveButtons onDelete={onDelete} />
+      {isNoteOpen && <NoteSheet onClose={() => setIsNoteOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { supplementFormSchema, type Supplement } from '@pcos/core';
+import { FormikProvider, useFormik } from 'formik';
+import { useState, type ReactNode } from 'react';
+import { useDeleteRecord, useWriteRecords } from '../../account/use-write-records';
+import { createSave } from '../../sync/record-write';
+import { validateWithSchema } from '../../ui/form';
+import { Sheet, SheetBody } from '../../ui/sheet';
+import { DiscardChangesDialog } from '../../ui/use-leave-guard';
+import { SaveButtons } from './save-buttons';
+import { NameAndDoseFields, TimesOfDayField } from './supplement-fields';
+
+interface SupplementSheetProps {
+  supplement: Supplement;
+  isNew: boolean;
+  onClose: () => void;
+}
+
+/** Edits one item of the saved list. Entries that are already logged keep their name and dose. */
+export function SupplementSheet({ supplement, isNew, onClose }: SupplementSheetProps): ReactNode {
+  const writeRecords = useWriteRecords();
+  const deleteRecord = useDeleteRecord();
+  const [isDiscardAsked, setIsDiscardAsked] = useState(false);
+  const form = useFormik({
+    initialValues: supplement,
+    validateOnMount: true,
+    validate: (values) => validateWithSchema(supplementFormSchema, values),
+    onSubmit: async (values) => {
+      if (await writeRecords([createSave('supplement', values)])) onClose();
+    },
+  });
+
+  async function deleteSupplement(): Promise<void> {
+    onClose();
+    await deleteRecord('supplement', supplement, `${supplement.name} removed from your list`);
+  }
+
+  return (
+    <Sheet
+      title={isNew ? 'Add to your list' : 'Edit your list'}
+      onClose={form.dirty ? () => setIsDiscardAsked(true) : onClose}
+    >
+      <FormikProvider value={form}>
+        <SheetBody footer={<SaveButtons onDelete={isNew ? undefined : deleteSupplement} />}>
+          <NameAndDoseFields />
+          <TimesOfDayField />
+        </SheetBody>
+      </FormikProvider>
+      <DiscardChangesDialog
+        request={
+          isDiscardAsked ? { confirm: onClose, cancel: () => setIsDiscardAsked(false) } : null
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { UnsyncedScreen } from './unsynced-screen';
