@@ -52,6 +52,9 @@ export default defineConfig(
   },
   {
     files: ['**/*.cjs', '{apps/mobile,dev/phone,dev/preview}/*.js'],
-    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
+    languageOptions: {
+      sourceType: 'commonjs',
+      globals: { __dirname: 'readonly', jest: 'readonly', process: 'readonly' },
+    },
   },
 );

@@ -57,6 +57,7 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
     ],
     extra: {
       apiUrl: readSetting('API_URL'),
+      ...(process.env.TERMS_URL ? { termsUrl: readSetting('TERMS_URL') } : {}),
       googleClientIds: { webClientId: readSetting('GOOGLE_WEB_CLIENT_ID'), iosClientId },
     },
   };

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import { createFakeBilling } from '@pcos/dev-phone/fake-billing';
 import { fakeSignInProviders } from '@pcos/dev-phone/fake-sign-in';
 import { portableServices } from '@pcos/mobile/src/native/portable-services';
 import { registerApp } from '@pcos/mobile/src/register-app';
@@ -10,11 +11,15 @@ import { compressPhotoInBrowser } from './compress-photo-in-browser';
 import { shareTextInBrowser } from './share-text-in-browser';
 
 // An exported preview is served by the development server itself.
-const apiPort = String(process.env.EXPO_PUBLIC_API_PORT ?? location.port);
+const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? location.port;
+const apiUrl = `${location.protocol}//${location.hostname}:${apiPort}`;
+// Loading the page with `?store=none` shows the Paywall of an Android phone.
+const hasStore = new URLSearchParams(location.search).get('store') !== 'none';
 
 registerApp({
   ...portableServices,
-  apiUrl: `${location.protocol}//${location.hostname}:${apiPort}`,
+  apiUrl,
+  billing: hasStore ? createFakeBilling(apiUrl) : null,
   signInProviders: fakeSignInProviders,
   secureStorage: portableServices.plainStorage,
   databaseFiles: browserDatabaseFiles,

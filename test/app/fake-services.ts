@@ -4,6 +4,7 @@ import { memoize, noop } from 'es-toolkit';
 import { DEFAULT_TIME } from '../factories';
 import { createMemoryDatabaseFiles } from '../storage/memory-database-files';
 import { createMemoryPhotoFiles } from '../storage/memory-photo-files';
+import { createFakeBilling } from './fake-billing';
 import { createFakeCamera } from './fake-camera';
 import { FakeDateTimePicker } from './fake-date-time-picker';
 import { createFakeFetch } from './fake-fetch';
@@ -32,6 +33,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
         requestCredential: () => Promise.resolve({ provider: 'google', idToken: 'fake:test' }),
       },
     ],
+    billing: createFakeBilling(),
     secureStorage: createMemoryStorage(),
     plainStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),

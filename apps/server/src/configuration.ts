@@ -12,7 +12,7 @@ const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'
 /** The variables whose values may appear in an error message. */
 const PUBLIC_VARIABLES = new Set(['PORT', 'LOG_LEVEL', 'TRUSTED_PROXIES']);
 
-type Environment = Record<string, string | undefined>;
+export type Environment = Record<string, string | undefined>;
 
 export interface Configuration {
   databaseUrl: string;
@@ -33,7 +33,7 @@ function parsePrivateKey(pem: string): KeyObject | null {
   return key?.asymmetricKeyType === 'ec' ? key : null;
 }
 
-function splitList(list: string): string[] {
+export function splitList(list: string): string[] {
   return list.split(',').map((entry) => entry.trim());
 }
 
@@ -59,14 +59,16 @@ const baseSchema = z.object({
 });
 
 const PRIVATE_KEY_FORMAT = 'the PEM text of a .p8 key';
+export const privateKeySchema = z
+  .string(PRIVATE_KEY_FORMAT)
+  .transform(parsePrivateKey)
+  .pipe(z.custom<KeyObject>((key) => key !== null, PRIVATE_KEY_FORMAT));
+
 const appleSchema = z.object({
   APPLE_BUNDLE_ID: z.string("the app's bundle identifier"),
   APPLE_TEAM_ID: z.string('the Apple developer team ID'),
   APPLE_KEY_ID: z.string('the ID of the Sign in with Apple key'),
-  APPLE_PRIVATE_KEY: z
-    .string(PRIVATE_KEY_FORMAT)
-    .transform(parsePrivateKey)
-    .pipe(z.custom<KeyObject>((key) => key !== null, PRIVATE_KEY_FORMAT)),
+  APPLE_PRIVATE_KEY: privateKeySchema,
   APPLE_TOKEN_ENCRYPTION_KEY: z.string('64 hexadecimal digits').regex(/^[\da-f]{64}$/i),
 });
 
@@ -103,7 +105,7 @@ export function parseVariables<Values>(
   throw new Error(messages.join('\n'));
 }
 
-function hasAnyVariable(schema: z.ZodObject, environment: Environment): boolean {
+export function hasAnyVariable(schema: z.ZodObject, environment: Environment): boolean {
   return Object.keys(schema.shape).some((name) => environment[name]);
 }
 

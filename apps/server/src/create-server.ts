@@ -12,6 +12,11 @@ import {
   requireSession,
   type AccountDependencies,
 } from './features/accounts';
+import {
+  registerPurchaseRoutes,
+  registerStoreNotificationRoute,
+  type BillingDependencies,
+} from './features/billing';
 import { registerEntitlementRoutes } from './features/entitlements';
 import { registerHealthRoutes } from './features/health';
 import { createMealJobHandlers, registerMealRoutes, type MealDependencies } from './features/meals';
@@ -32,7 +37,8 @@ const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 /** The time to receive a whole request, which allows for a photo on a slow connection. */
 const REQUEST_TIMEOUT_MS = 120_000;
 
-export interface ServerDependencies extends AccountDependencies, MealDependencies {
+export interface ServerDependencies
+  extends AccountDependencies, BillingDependencies, MealDependencies {
   /** The addresses or CIDR ranges of proxies whose `X-Forwarded-For` header is trusted. */
   trustedProxies?: string[];
   appLinks?: AppLinks;
@@ -47,6 +53,7 @@ function registerSignedInRoutes(app: App, dependencies: ServerDependencies): Pro
   registerMealRoutes(app, dependencies);
   registerPartnerRoutes(app, dependencies);
   registerEntitlementRoutes(app, dependencies);
+  registerPurchaseRoutes(app, dependencies);
   return Promise.resolve();
 }
 
@@ -61,6 +68,7 @@ async function registerApi(app: App, dependencies: ServerDependencies): Promise<
 
   registerHealthRoutes(app, dependencies);
   registerSignInRoutes(app, dependencies);
+  registerStoreNotificationRoute(app, dependencies);
   registerInviteLinkRoutes(app, dependencies.appLinks);
   await app.register((scope: App) => registerSignedInRoutes(scope, dependencies));
 }

@@ -9,6 +9,7 @@ export { createDirectoryPhotoStore } from './features/meals';
 export { createMealAnalyser, type MealAnalyser } from './features/recognition';
 export { RECORD_TABLES } from './features/records';
 export { ApiError } from './http/api-error';
+export { createAppStore, type AppStore } from './features/billing';
 export type { App } from './http/app';
 export type { RateLimits } from './http/rate-limits';
 export { createLogger } from './logging/logger';

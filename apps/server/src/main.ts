@@ -11,6 +11,7 @@ import {
   GOOGLE_KEY_SET_URL,
   type SignInProviders,
 } from './features/accounts';
+import { createAppStore, readAppStoreConfiguration } from './features/billing';
 import { createDirectoryPhotoStore } from './features/meals';
 import { createMealAnalyser } from './features/recognition';
 import { DEFAULT_RATE_LIMITS } from './http/rate-limits';
@@ -29,6 +30,7 @@ function createSignInProviders({ apple, google, smtp }: Configuration): SignInPr
 
 async function startServer(): Promise<RunningService> {
   const configuration = readConfiguration(process.env);
+  const appStoreConfiguration = readAppStoreConfiguration(process.env);
   const logger = createLogger(configuration.logLevel);
   await migrateDatabase(configuration.databaseUrl, logger);
   const database = createDatabase(configuration.databaseUrl, logger);
@@ -43,6 +45,8 @@ async function startServer(): Promise<RunningService> {
     appLinks: configuration.appLinks,
     sessionSecret: configuration.sessionSecret,
     signInProviders: createSignInProviders(configuration),
+    appStore:
+      appStoreConfiguration && createAppStore({ ...appStoreConfiguration, isOcspEnabled: true }),
     photoStore: createDirectoryPhotoStore(configuration.photoDirectory),
     mealAnalyser,
     analysisTimeoutMs: MEAL_ANALYSIS_TIMEOUT_MS,

@@ -2,6 +2,7 @@ export * from './access/access';
 export * from './access/entitlement';
 export * from './accounts/sign-in';
 export * from './api-error';
+export * from './billing';
 export * from './content';
 export * from './cycle';
 export * from './decimal-text';

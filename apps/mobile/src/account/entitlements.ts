@@ -6,6 +6,7 @@ import {
   type EntitlementsResponse,
   type PaidFeature,
 } from '@pcos/core';
+import { Mutex } from 'es-toolkit';
 import { fetchEntitlements } from '../api/entitlement-api';
 import { useToday } from '../services/use-today';
 import type { LocalValue } from '../storage/local-values';
@@ -18,9 +19,17 @@ export const CACHED_ENTITLEMENTS: LocalValue<EntitlementsResponse> = {
   defaultValue: { entitlements: [], isTrialEligible: false },
 };
 
+/** Keeps a slow response from before a purchase from replacing the one that follows it. */
+const refreshMutex = new Mutex();
+
 /** Replaces the cached entitlements with the server's. A failure keeps the last known ones. */
 export async function refreshEntitlements(account: Account): Promise<void> {
-  await saveLocalValue(account, CACHED_ENTITLEMENTS, await fetchEntitlements(account.httpClient));
+  await refreshMutex.acquire();
+  try {
+    await saveLocalValue(account, CACHED_ENTITLEMENTS, await fetchEntitlements(account.httpClient));
+  } finally {
+    refreshMutex.release();
+  }
 }
 
 /** The account layout loads the cache before any screen mounts. */

@@ -19,7 +19,8 @@ export function openPhotoFiles(userId: string): PhotoFiles {
   }
 
   return {
-    save: (mealId, bytes) => Promise.resolve(getFile(durableDirectory, mealId).write(bytes)),
+    save: (mealId, bytes) =>
+      Promise.resolve().then(() => getFile(durableDirectory, mealId).write(bytes)),
     async markEvictable(mealId) {
       const file = getFile(durableDirectory, mealId);
       if (file.exists) await file.move(getFile(cacheDirectory, mealId), { overwrite: true });

@@ -1,5 +1,6 @@
 import type { Clock } from '@pcos/core';
 import type { ComponentType } from 'react';
+import type { Billing } from './billing';
 import type { Camera, PhotoCompressor } from './camera';
 import type { PhotoFiles } from './photo-files';
 import type { SignInProvider } from './sign-in-provider';
@@ -37,6 +38,10 @@ export interface Services {
   createId: () => string;
   locale: DeviceLocale;
   signInProviders: SignInProvider[];
+  /** `null` on Android, where nothing is sold. */
+  billing: Billing | null;
+  /** The operator's terms of use, when they replace Apple's standard licence. */
+  termsUrl?: string;
   secureStorage: KeyValueStorage;
   /** Unencrypted, so it holds no health data. */
   plainStorage: KeyValueStorage;

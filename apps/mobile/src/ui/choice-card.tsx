@@ -3,7 +3,7 @@ import { CheckMark } from './check-mark';
 import { ListRow } from './list-row';
 import { createStylesHook } from './theme';
 import { RADII, SIZES, SPACING } from './tokens';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
 interface ChoiceCardProps {
   title: string;
@@ -14,19 +14,30 @@ interface ChoiceCardProps {
   onPress: () => unknown;
 }
 
-export function ChoiceCard({ role, isSelected, onPress, ...row }: ChoiceCardProps): ReactNode {
+/** The outlined surface of one choice. */
+export function ChoiceFrame(props: TouchableProps & { isSelected: boolean }): ReactNode {
+  const { isSelected, ...touchableProps } = props;
   const styles = useStyles();
   return (
     <Touchable
+      {...touchableProps}
+      aria-checked={isSelected}
+      style={[styles.card, isSelected && styles.selected]}
+    />
+  );
+}
+
+export function ChoiceCard({ role, isSelected, onPress, ...row }: ChoiceCardProps): ReactNode {
+  return (
+    <ChoiceFrame
       label={row.title}
       accessibilityHint={row.subtitle}
       role={role}
-      aria-checked={isSelected}
+      isSelected={isSelected}
       onPress={onPress}
-      style={[styles.card, isSelected && styles.selected]}
     >
       <ListRow {...row} trailing={<CheckMark isChecked={isSelected} />} />
-    </Touchable>
+    </ChoiceFrame>
   );
 }
 

@@ -9,6 +9,7 @@ import { useSession } from '../../account/session-context';
 import { useSettingsCache } from '../../account/settings-context';
 import { useLocalValue } from '../../account/use-local-value';
 import { useRecord } from '../../account/use-records';
+import { useTransactionListener } from '../paywall';
 import { useBackgroundSync } from '../sync-status';
 import { STACK_OPTIONS } from './stack-options';
 
@@ -17,6 +18,7 @@ function AccountStack(): ReactNode {
   const entitlements = useLocalValue(CACHED_ENTITLEMENTS);
   const { cacheSettings } = useSettingsCache();
   useBackgroundSync();
+  useTransactionListener();
 
   useEffect(() => {
     if (profile) cacheSettings(settingsSchema.parse(profile));

@@ -1,9 +1,11 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useOpenPendingInvite } from '../partners';
 import { SHEET_OPTIONS, STACK_OPTIONS, TASK_OPTIONS } from './stack-options';
 
 /** The screens of a user who has finished Onboarding. Only those with options are listed. */
 export function TrackerLayout(): ReactNode {
+  useOpenPendingInvite();
   return (
     <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="(tabs)" />

@@ -15,6 +15,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SIZES, SPACING } from '../../ui/tokens';
 import { useAndroidBack } from '../../ui/use-android-back';
+import { OnboardingGate, PartnerEntryButton } from '../partners';
 import {
   createInitialDraft,
   createOnboardingWrites,
@@ -83,7 +84,12 @@ function OnboardingForm({ initialDraft }: { initialDraft: OnboardingDraft }): Re
             isDisabled={isSubmitting || step.isAnswered?.(values) === false}
             onPress={isLastStep ? submitForm : () => changeDraft({ stepIndex: stepIndex + 1 })}
           />
-          {stepIndex === 0 && <TextButton label="Sign out" onPress={endSession} />}
+          {stepIndex === 0 && (
+            <Row justify="space-around" isWrapping>
+              <PartnerEntryButton />
+              <TextButton label="Sign out" onPress={endSession} />
+            </Row>
+          )}
         </>
       }
     >
@@ -99,5 +105,9 @@ export function OnboardingScreen(): ReactNode {
   const { locale } = useServices();
   const storedDraft = useLocalValue(STORED_DRAFT);
   if (storedDraft === undefined) return null;
-  return <OnboardingForm initialDraft={storedDraft ?? createInitialDraft(locale)} />;
+  return (
+    <OnboardingGate>
+      <OnboardingForm initialDraft={storedDraft ?? createInitialDraft(locale)} />
+    </OnboardingGate>
+  );
 }

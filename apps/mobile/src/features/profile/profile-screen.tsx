@@ -9,6 +9,9 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { Tile } from '../../ui/tile';
+import { LegalLinks } from '../legal';
+import { SubscriptionSection } from '../paywall';
+import { PartnerSection } from '../partners';
 import { SyncBanners } from '../sync-status';
 import { PREFERENCE_SECTIONS } from './preference-sections';
 import { SignOutButton } from './sign-out-button';
@@ -25,6 +28,7 @@ export function ProfileScreen(): ReactNode {
   return (
     <Screen header={<NavigationHeader title="Profile" />}>
       <SyncBanners />
+      <SubscriptionSection />
       <SectionHeader title="About you" />
       <ListCard>
         {PREFERENCE_SECTIONS.map(({ id, title, icon, tone, describeValues }) => (
@@ -37,7 +41,9 @@ export function ProfileScreen(): ReactNode {
           />
         ))}
       </ListCard>
+      <PartnerSection />
       <SignOutButton />
+      <LegalLinks />
       <Text variant="caption" color="textMuted" isCentered>
         Signed in with {PROVIDER_NAMES[session.authProvider]}
       </Text>

@@ -9,6 +9,7 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
+import { LegalLinks } from '../legal';
 import { showSignInError, useAnonymousClient, useSignIn } from './use-sign-in';
 import { WelcomeArtwork } from './welcome-artwork';
 
@@ -44,6 +45,7 @@ function SignInButtons(): ReactNode {
       <Text variant="caption" color="textMuted" isCentered>
         No ads and no analytics. Your data stays yours.
       </Text>
+      <LegalLinks />
     </>
   );
 }

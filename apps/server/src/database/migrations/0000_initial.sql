@@ -242,6 +242,26 @@ CREATE TABLE "profiles" (
 	CONSTRAINT "profiles_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "store_transactions" (
+	"user_id" uuid NOT NULL,
+	"environment" text NOT NULL,
+	"transaction_id" text NOT NULL,
+	"original_transaction_id" text NOT NULL,
+	"product_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"source" text NOT NULL,
+	"purchased_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone,
+	"revoked_at" timestamp with time zone,
+	"is_trial" boolean NOT NULL,
+	"is_upgraded" boolean NOT NULL,
+	"signed_at" timestamp with time zone NOT NULL,
+	"will_renew" boolean,
+	"grace_ends_at" timestamp with time zone,
+	"renewal_signed_at" timestamp with time zone,
+	CONSTRAINT "store_transactions_environment_transaction_id_pk" PRIMARY KEY("environment","transaction_id")
+);
+--> statement-breakpoint
 CREATE TABLE "processed_mutations" (
 	"user_id" uuid NOT NULL,
 	"mutation_id" uuid NOT NULL,
@@ -281,6 +301,7 @@ ALTER TABLE "partner_follows" ADD CONSTRAINT "partner_follows_user_id_users_id_f
 ALTER TABLE "partner_follows" ADD CONSTRAINT "partner_follows_link_id_partner_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."partner_links"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partner_links" ADD CONSTRAINT "partner_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_transactions" ADD CONSTRAINT "store_transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "processed_mutations" ADD CONSTRAINT "processed_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_versions" ADD CONSTRAINT "record_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "email_codes_window_ends_at_index" ON "email_codes" USING btree ("window_ends_at");--> statement-breakpoint
@@ -290,6 +311,8 @@ CREATE INDEX "log_entries_user_id_local_date_index" ON "log_entries" USING btree
 CREATE INDEX "meals_user_id_logged_at_index" ON "meals" USING btree ("user_id","logged_at");--> statement-breakpoint
 CREATE INDEX "partner_follows_user_id_index" ON "partner_follows" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "partner_links_user_id_index" ON "partner_links" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "store_transactions_user_id_index" ON "store_transactions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "store_transactions_original_transaction_id_index" ON "store_transactions" USING btree ("original_transaction_id");--> statement-breakpoint
 CREATE EXTENSION IF NOT EXISTS "btree_gist";--> statement-breakpoint
 -- An open period occupies only its start date.
 ALTER TABLE "periods" ADD CONSTRAINT "periods_no_overlap" EXCLUDE USING gist (

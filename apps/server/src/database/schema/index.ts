@@ -8,4 +8,5 @@ export * from './logs';
 export * from './meals';
 export * from './partners';
 export * from './profiles';
+export * from './store-transactions';
 export * from './sync';

@@ -14,7 +14,7 @@ export const partnerLinks = pgTable(
     ...ownerColumns,
     partnerName: text().notNull(),
     ownerName: text().notNull(),
-    shareFields: text().$type<ShareField>().array().notNull(),
+    shareFields: text().array().$type<ShareField[]>().notNull(),
     code: text().notNull().unique(),
     expiresAt: instant().notNull(),
     isRedeemed: boolean().notNull().default(false),
