@@ -91,8 +91,10 @@ test('meal capture and search', async ({ page }) => {
   await getButton(page, 'Search foods').click();
   await captureScreen(page, 'meal-search-suggestions');
   await page.getByLabel('Food or dish').fill('chiken');
+  await expect(page.getByText('Foods', { exact: true })).toBeVisible();
   await captureScreen(page, 'meal-search-results');
   await page.getByLabel('Food or dish').fill('xqzv');
+  await expect(page.getByText('No foods found')).toBeVisible();
   await captureScreen(page, 'meal-search-empty');
 
   await searchFood(page, 'Chicken curry');

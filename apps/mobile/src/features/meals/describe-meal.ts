@@ -23,19 +23,20 @@ export function formatGrams(grams: number, { formatNumber }: Formatter): string 
   return `${formatNumber(grams, grams < MIN_WHOLE_GRAMS ? 1 : 0)} g`;
 }
 
-/** Returns `null` when the nutrient is unknown for every item. */
+/** Returns `null` when an item's value is unknown and the known values add up to 0. */
 export function describeTotal(
   items: readonly Nutrients[],
   key: NutrientKey,
   formatter: Formatter,
 ): TotalDescription | null {
-  if (items.every((item) => item[key] === null)) return null;
   const { amounts, incompleteKeys } = sumNutrients(items);
   const amount = amounts[key];
+  const isLowerBound = incompleteKeys.includes(key);
+  if (isLowerBound && amount === 0) return null;
   return {
     amountText:
       key === 'calories' ? formatter.formatNumber(amount) : formatGrams(amount, formatter),
-    isLowerBound: incompleteKeys.includes(key),
+    isLowerBound,
   };
 }
 

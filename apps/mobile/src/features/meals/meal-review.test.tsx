@@ -202,6 +202,7 @@ describe('figures', () => {
   it.each([
     [[null], 'Fibre: Unknown'],
     [[null, 3], 'Fibre: at least 3 g'],
+    [[null, 0], 'Fibre: Unknown'],
     [[0], 'Fibre: 0 g'],
   ])('shows fibre values %j as "%s"', async (amounts, expectedLabel) => {
     await openSavedMeal({ items: amounts.map((fibreG) => buildMealItem({ fibreG })) });

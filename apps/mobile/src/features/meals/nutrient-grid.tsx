@@ -22,14 +22,14 @@ function NutrientCell(props: { label: string; total: TotalDescription | null }):
       role="group"
       aria-label={`${label}: ${prefix}${amountText}`}
       justify="flex-end"
-      style={{ width: fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '50%' : '33.3%' }}
+      style={[styles.cell, { width: fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '50%' : '33.3%' }]}
     >
+      {total?.isLowerBound && (
+        <Text variant="caption" color="textMuted">
+          at least
+        </Text>
+      )}
       <Text variant={total ? 'headline' : 'body'} color={total ? 'text' : 'textMuted'}>
-        {prefix !== '' && (
-          <Text variant="caption" color="textMuted">
-            {prefix}
-          </Text>
-        )}
         {amountText}
       </Text>
       <Text variant="caption" color="textMuted">
@@ -44,8 +44,8 @@ export function NutrientGrid({ items }: { items: readonly Nutrients[] }): ReactN
   const formatter = useFormatter();
   const keys = useVisibleNutrientKeys();
   return (
-    <Card>
-      <Row isWrapping gap="none" align="stretch" style={styles.grid}>
+    <Card style={styles.card}>
+      <Row isWrapping gap="none" align="stretch">
         {keys.map((key) => (
           <NutrientCell
             key={key}
@@ -58,4 +58,7 @@ export function NutrientGrid({ items }: { items: readonly Nutrients[] }): ReactN
   );
 }
 
-const styles = StyleSheet.create({ grid: { rowGap: SPACING.md } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.md },
+  cell: { paddingVertical: SPACING.xs },
+});

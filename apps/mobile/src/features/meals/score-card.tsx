@@ -7,7 +7,7 @@ import {
   type Nutrients,
 } from '@pcos/core';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSettings } from '../../account/settings-context';
 import { useFormatter } from '../../format/formatter';
 import { Card } from '../../ui/card';
@@ -26,6 +26,8 @@ import {
 import { ScoreRing } from './score-ring';
 
 const ABOUT_LABEL = 'About our rule of thumb';
+/** On a narrower screen, or with larger text, the reasons go under the ring. */
+const MIN_SIDE_BY_SIDE_WIDTH = 340;
 
 function PointsLine({ text, points }: { text: string; points: number }): ReactNode {
   return (
@@ -64,13 +66,46 @@ function ScoreRulesSheet({ onClose }: { onClose: () => void }): ReactNode {
   );
 }
 
-/** The score of `items` with its reasons. Renders nothing when the user hides the meal score. */
-export function ScoreCard({ items }: { items: readonly Nutrients[] }): ReactNode {
+function ScoreDetails({ items }: { items: readonly Nutrients[] }): ReactNode {
   const formatter = useFormatter();
   const [isAboutOpen, setIsAboutOpen] = useState(false);
+  const { reasons } = scoreMealItems(items);
+  return (
+    <Column gap="xs">
+      {reasons.length > 0 && (
+        <Column gap="xs" role="list" aria-label="Score reasons">
+          {reasons.map((reason) => (
+            <PointsLine
+              key={reason.rule}
+              text={describeReason(reason, formatter)}
+              points={reason.points}
+            />
+          ))}
+        </Column>
+      )}
+      {listSuggestedRules(items).map((rule) => (
+        <Text key={rule} variant="caption" color="textMuted">
+          {describeSuggestion(rule)}
+        </Text>
+      ))}
+      <Touchable label={ABOUT_LABEL} onPress={() => setIsAboutOpen(true)} style={styles.link}>
+        <Text variant="captionStrong" color="primary">
+          {ABOUT_LABEL}
+        </Text>
+      </Touchable>
+      {isAboutOpen && <ScoreRulesSheet onClose={() => setIsAboutOpen(false)} />}
+    </Column>
+  );
+}
+
+/** The score of `items` with its reasons. Renders nothing when the user hides the meal score. */
+export function ScoreCard({ items }: { items: readonly Nutrients[] }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   if (useSettings().hideMealScore) return null;
 
-  const { score, reasons } = scoreMealItems(items);
+  const { score } = scoreMealItems(items);
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const details = <ScoreDetails items={items} />;
   return (
     <Card>
       <Row gap="lg">
@@ -79,30 +114,10 @@ export function ScoreCard({ items }: { items: readonly Nutrients[] }): ReactNode
           <Text variant="section" role="heading">
             {getScoreHeadline(score)}
           </Text>
-          {reasons.length > 0 && (
-            <Column gap="xs" role="list" aria-label="Score reasons">
-              {reasons.map((reason) => (
-                <PointsLine
-                  key={reason.rule}
-                  text={describeReason(reason, formatter)}
-                  points={reason.points}
-                />
-              ))}
-            </Column>
-          )}
-          {listSuggestedRules(items).map((rule) => (
-            <Text key={rule} variant="caption" color="textMuted">
-              {describeSuggestion(rule)}
-            </Text>
-          ))}
-          <Touchable label={ABOUT_LABEL} onPress={() => setIsAboutOpen(true)} style={styles.link}>
-            <Text variant="captionStrong" color="primary">
-              {ABOUT_LABEL}
-            </Text>
-          </Touchable>
+          {!isStacked && details}
         </Column>
       </Row>
-      {isAboutOpen && <ScoreRulesSheet onClose={() => setIsAboutOpen(false)} />}
+      {isStacked && details}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { CustomFood, MealItem } from '@pcos/core';
-import Replace from 'lucide-react-native/icons/replace';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useWriteRecords } from '../../../account/use-write-records';
@@ -81,7 +81,7 @@ export function FoodSheet({ initialPage, onSubmit, onClose }: FoodSheetProps): R
           submitLabel="Done"
           actions={
             <>
-              <Chip label="Swap food" icon={Replace} onPress={() => setPage(SEARCH_PAGE)} />
+              <Chip label="Swap food" icon={ArrowLeftRight} onPress={() => setPage(SEARCH_PAGE)} />
               <Chip label="Remove" icon={Trash} onPress={page.onRemove} />
             </>
           }

@@ -10,8 +10,11 @@ import { Card } from '../../../ui/card';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
 
-/** Why a photo has no detected foods: `queued` waits for a connection. */
-export type AnalysisObstacle = 'queued' | 'analysing' | AnalysisFailureReason;
+/**
+ * Why a photo has no detected foods. `queued` waits for a connection, and `rejected` for the server
+ * to accept its meal.
+ */
+export type AnalysisObstacle = 'queued' | 'rejected' | 'analysing' | AnalysisFailureReason;
 
 const MANUAL_ENTRY_MESSAGE = 'Your meal is still here. Add its foods below.';
 const RETRY_MESSAGE = 'Your photo is safe. Try again, or add the foods yourself.';
@@ -24,6 +27,10 @@ const NOTICES: Record<AnalysisObstacle, { title: string; message: string; canRet
   queued: {
     title: 'Saved, pending analysis',
     message: "We'll look at this photo when you're back online. You can also add the foods now.",
+  },
+  rejected: {
+    title: "This meal isn't in your account yet",
+    message: "Check its date and time, and we'll look at the photo once it's saved.",
   },
   no_food: { title: "We couldn't spot any food", message: MANUAL_ENTRY_MESSAGE },
   unreadable_photo: { title: "We couldn't read this photo", message: MANUAL_ENTRY_MESSAGE },

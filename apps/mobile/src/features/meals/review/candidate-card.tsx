@@ -17,7 +17,6 @@ interface CandidateCardProps {
 /** Asks which food an item is, when the analyser is unsure. */
 export function CandidateCard({ draft, draftItem, onSearch }: CandidateCardProps): ReactNode {
   const isOnlyItem = draft.items.length === 1;
-  const hint = isOnlyItem ? "We're not sure about this one." : "We're not sure about one food.";
   return (
     <Card tone="meal">
       <Column gap="xxs">
@@ -25,7 +24,7 @@ export function CandidateCard({ draft, draftItem, onSearch }: CandidateCardProps
           Which is it?
         </Text>
         <Text variant="caption" color="textMuted">
-          {hint} Our best guess is first.
+          We're not sure, so our best guess is first.
         </Text>
       </Column>
       <Row isWrapping>

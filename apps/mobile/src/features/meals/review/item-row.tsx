@@ -14,7 +14,8 @@ import { describeItemPortion, formatGrams } from '../describe-meal';
 import { chooseCandidate, resizeDraftItem, type DraftItem } from './draft-item';
 
 const EDIT_ICON_SIZE = 13;
-/** Below this width the stepper wraps under the name. */
+/** The stepper wraps under a name that is longer, or has less room, than these. */
+const MAX_INLINE_NAME_LENGTH = 32;
 const MIN_NAME_WIDTH = 96;
 
 interface ItemRowProps {
@@ -55,7 +56,11 @@ export function ItemRow({ draftItem, onChange, onEdit }: ItemRowProps): ReactNod
   return (
     <Column gap="sm" style={styles.row}>
       <Row isWrapping justify="space-between">
-        <Touchable label={`Edit ${item.name}`} onPress={onEdit} style={styles.name}>
+        <Touchable
+          label={`Edit ${item.name}`}
+          onPress={onEdit}
+          style={item.name.length > MAX_INLINE_NAME_LENGTH ? styles.longName : styles.name}
+        >
           <Text variant="bodyStrong">{item.name}</Text>
           <Row gap="xs">
             <Text variant="caption" color="textMuted">
@@ -79,6 +84,7 @@ export function ItemRow({ draftItem, onChange, onEdit }: ItemRowProps): ReactNod
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
   name: { flexGrow: 1, flexBasis: MIN_NAME_WIDTH },
+  longName: { width: '100%' },
   // Clips the scroller at the edges of the card.
   alternatives: {
     overflow: 'hidden',

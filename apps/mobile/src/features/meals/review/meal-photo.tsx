@@ -9,7 +9,7 @@ import { Illustration } from '../../../ui/illustration';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { createStylesHook } from '../../../ui/theme';
-import { RADII, SPACING } from '../../../ui/tokens';
+import { RADII, SIZES, SPACING } from '../../../ui/tokens';
 import { getFoodIllustration } from '../food-illustration';
 import { useMealPhoto } from '../use-meal-photo';
 import { TappablePhoto } from './tappable-photo';
@@ -94,7 +94,7 @@ export function MealPhoto({ draft, isAnalysing, isAnalysed, onSearch }: MealPhot
   const canIdentify = isAnalysed && !draft.isFull;
   return (
     <Column gap="sm">
-      <View style={styles.frame}>
+      <View style={[styles.frame, styles.photoFrame]}>
         <TappablePhoto
           uri={uri}
           isCropped={isCropped}
@@ -118,6 +118,7 @@ export function MealPhoto({ draft, isAnalysing, isAnalysed, onSearch }: MealPhot
 
 const useStyles = createStylesHook((colors) => ({
   frame: { overflow: 'hidden', borderRadius: RADII.card, backgroundColor: colors.mealContainer },
+  photoFrame: { borderWidth: SIZES.border, borderColor: colors.outline },
   substitute: { padding: SPACING.xl },
   caption: {
     position: 'absolute',

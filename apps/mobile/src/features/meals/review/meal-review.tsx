@@ -34,8 +34,8 @@ export function MealReview({ meal, analysis, origin }: MealReviewProps): ReactNo
   const saveMeal = useSaveMeal();
   const deleteMeal = useDeleteMeal();
   const draft = useMealDraft(meal, analysis);
-  const obstacle = useAnalysisObstacle(meal, analysis);
-  const isQueued = obstacle === 'queued';
+  const obstacle = useAnalysisObstacle(meal, analysis, origin === 'rejected');
+  const isQueued = obstacle === 'queued' || obstacle === 'rejected';
   const isDraft = origin === 'draft' && !meal.isConfirmed && !isQueued;
   const isSavedMeal = origin === 'stored' && meal.isConfirmed;
   const { request, leaveScreen } = useLeaveGuard(draft.hasEdits || isDraft || origin === 'unsaved');

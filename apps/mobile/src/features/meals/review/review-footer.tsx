@@ -9,7 +9,7 @@ interface ReviewFooterProps {
   draft: MealDraft;
   /** The problem that prevents saving, in the user's words. */
   error: string | undefined;
-  /** True while the photo waits for a connection, when the meal can be stored without foods. */
+  /** True while the photo waits for its upload, when the meal can be stored without foods. */
   isQueued: boolean;
   isRepeatable: boolean;
   onFinish: () => void;

@@ -7,10 +7,12 @@ import type { AnalysisObstacle } from './analysis-notice';
 export function useAnalysisObstacle(
   meal: Meal,
   analysis: MealAnalysis | null,
+  isRejected: boolean,
 ): AnalysisObstacle | null {
   const isOffline = isDisconnected(useSyncStatus());
   const status = getMealStatus(meal, analysis);
   if (status === 'ready') return null;
   if (status === 'failed') return analysis?.failureReason ?? 'analyser_error';
+  if (status === 'pending' && isRejected) return 'rejected';
   return isOffline ? 'queued' : 'analysing';
 }
