@@ -1,0 +1,3 @@
+export { registerContentRoutes } from './content-routes';
+export { loadCatalogue } from './load-catalogue';
+export { seedCatalogue } from './stored-catalogue';
