@@ -1,0 +1,1 @@
+export { PartnerViewScreen as default } from '../../../features/partners';

@@ -1,0 +1,60 @@
+import { inviteCodeSchema, redeemInviteRequestSchema } from '@pcos/core';
+import { router } from 'expo-router';
+import { useFormik } from 'formik';
+import type { ReactNode } from 'react';
+import { Button } from '../../ui/button';
+import { validateWithSchema } from '../../ui/form';
+import { NavigationHeader, QuestionHeader } from '../../ui/headers';
+import { Screen } from '../../ui/screen';
+import { TextField } from '../../ui/text-field';
+import { describeError, REDEEM_MESSAGES } from './error-messages';
+import { useRedeemInvite } from './use-follows';
+
+export function EnterCodeScreen(): ReactNode {
+  const redeemInvite = useRedeemInvite();
+  const form = useFormik({
+    initialValues: { code: '' },
+    validate: (values) => validateWithSchema(redeemInviteRequestSchema, values),
+    onSubmit({ code }) {
+      if (redeemInvite.isPending) return;
+      redeemInvite.mutate(inviteCodeSchema.parse(code), {
+        onSuccess: ({ id }) =>
+          router.dismissTo({ pathname: '/following', params: { followId: id } }),
+      });
+    },
+  });
+  // A code that is still being typed is too short, so its error waits for a submit.
+  const formatError = form.submitCount > 0 ? form.errors.code : undefined;
+  const { error, isPending } = redeemInvite;
+
+  function changeCode(code: string): void {
+    redeemInvite.reset();
+    void form.setValues({ code });
+  }
+
+  return (
+    <Screen
+      header={<NavigationHeader title="" />}
+      footer={<Button label="Accept invite" isLoading={isPending} onPress={form.submitForm} />}
+    >
+      <QuestionHeader
+        title="Enter your invite code"
+        hint="It's in the message they sent you. You'll see only what they choose to share, and they see nothing of yours."
+      />
+      <TextField
+        label="Invite code"
+        placeholder="XXXX-XXXX"
+        value={form.values.code}
+        onChangeText={changeCode}
+        onSubmitEditing={() => void form.submitForm()}
+        error={error ? describeError(error, REDEEM_MESSAGES) : formatError}
+        editable={!isPending}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="go"
+        autoFocus
+      />
+    </Screen>
+  );
+}

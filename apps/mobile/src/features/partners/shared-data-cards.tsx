@@ -1,0 +1,132 @@
+import lock from '@lobehub/fluent-emoji-3d/assets/1f512.webp';
+import {
+  countDaysBetween,
+  getSeverityName,
+  SHARED_SYMPTOM_DAY_COUNT,
+  type CompleteSharedData,
+  type SharedData,
+  type ShareField,
+} from '@pcos/core';
+import type { ReactNode } from 'react';
+import { formatCount } from '../../format/format-count';
+import { useFormatter } from '../../format/formatter';
+import { useToday } from '../../services/use-today';
+import { Badge } from '../../ui/badge';
+import { Card, Divider } from '../../ui/card';
+import { EmptyCard } from '../../ui/empty-state';
+import { Overline } from '../../ui/headers';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { Tile } from '../../ui/tile';
+import { PhaseCard } from './phase-card';
+import { SHARE_FIELD_LABELS } from './share-field-labels';
+import { SupportTips } from './support-tips';
+
+interface FieldCardProps {
+  field: ShareField;
+  headline: string;
+  detail?: string;
+  rows?: { label: string; trailing: ReactNode }[];
+}
+
+function FieldCard({ field, headline, detail, rows = [] }: FieldCardProps): ReactNode {
+  const { title, icon, tone } = SHARE_FIELD_LABELS[field];
+  return (
+    <Card>
+      <Row gap="md">
+        <Tile tone={tone} icon={icon} />
+        <Column isFlexible gap="xxs">
+          <Overline>{title}</Overline>
+          <Text variant="headline">{headline}</Text>
+          {detail !== undefined && (
+            <Text variant="caption" color="textMuted">
+              {detail}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      {rows.length > 0 && <Divider />}
+      {rows.map(({ label, trailing }) => (
+        <Row key={label} justify="space-between" accessible>
+          <Text>{label}</Text>
+          {trailing}
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+function NextPeriodCard({ nextPeriod }: Pick<CompleteSharedData, 'nextPeriod'>): ReactNode {
+  const { formatDate } = useFormatter();
+  const today = useToday();
+  if (nextPeriod === null) return <FieldCard field="nextPeriod" headline="No date right now" />;
+
+  const { startDate, windowStartDate, windowEndDate } = nextPeriod;
+  return (
+    <FieldCard
+      field="nextPeriod"
+      headline={startDate < today ? 'Could be any day' : `Around ${formatDate(startDate, 'long')}`}
+      detail={`Most likely between ${formatDate(windowStartDate, 'short')} and ${formatDate(windowEndDate, 'short')}`}
+    />
+  );
+}
+
+function PeriodDatesCard({ periodDates }: Pick<CompleteSharedData, 'periodDates'>): ReactNode {
+  const { formatDate, formatRelativeDate } = useFormatter();
+  const today = useToday();
+  const [latestPeriod] = periodDates;
+  if (!latestPeriod) return <FieldCard field="periodDates" headline="None logged yet" />;
+
+  const rows = periodDates.map(({ startDate, endDate }) => {
+    const startText = formatRelativeDate(startDate, today);
+    const isRange = endDate !== null && endDate !== startDate;
+    return {
+      label: isRange ? `${startText} – ${formatRelativeDate(endDate, today)}` : startText,
+      trailing: (
+        <Text color="textMuted">
+          {endDate === null
+            ? 'No end logged'
+            : formatCount(countDaysBetween(startDate, endDate) + 1, 'day')}
+        </Text>
+      ),
+    };
+  });
+  const headline = `Last started ${formatDate(latestPeriod.startDate, 'long')}`;
+  return <FieldCard field="periodDates" headline={headline} rows={rows} />;
+}
+
+function SymptomsCard({ symptoms }: Pick<CompleteSharedData, 'symptoms'>): ReactNode {
+  const countText = symptoms.length === 0 ? 'None' : String(symptoms.length);
+  return (
+    <FieldCard
+      field="symptoms"
+      headline={`${countText} in the last ${SHARED_SYMPTOM_DAY_COUNT} days`}
+      detail={symptoms.length === 0 ? 'Only what they log shows here' : 'Each at its strongest'}
+      rows={symptoms.map(({ name, severity }) => ({
+        label: name,
+        trailing: <Badge label={getSeverityName(severity)} tone="luteal" />,
+      }))}
+    />
+  );
+}
+
+/** The content of Partner view, and of the owner's preview of it. */
+export function SharedDataCards({ sharedData }: { sharedData: SharedData }): ReactNode {
+  const { phase, nextPeriod, periodDates, symptoms } = sharedData;
+  return (
+    <>
+      {Object.keys(sharedData).length === 0 && (
+        <EmptyCard
+          illustration={lock}
+          title="Nothing is shared right now"
+          message="Whatever they choose to share will appear here."
+        />
+      )}
+      {phase && <PhaseCard phase={phase} />}
+      {nextPeriod !== undefined && <NextPeriodCard nextPeriod={nextPeriod} />}
+      {periodDates && <PeriodDatesCard periodDates={periodDates} />}
+      {symptoms && <SymptomsCard symptoms={symptoms} />}
+      <SupportTips phase={phase} />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './invite-code';
+export * from './partner-link';
+export * from './shared-data';
