@@ -20,9 +20,7 @@ export function describePrice(product: StoreProduct): string {
 }
 
 export function describeBilling(product: StoreProduct): string {
-  const frequency = `${product.period.count === 1 ? 'once ' : ''}${describePeriod(product)}`;
-  const contents = product.id === 'partner_pass' ? 'Sharing only' : 'Premium';
-  return `${contents}, billed ${frequency}`;
+  return `Billed ${product.period.count === 1 ? 'once ' : ''}${describePeriod(product)}`;
 }
 
 export function describeRenewalTerms(
@@ -30,10 +28,11 @@ export function describeRenewalTerms(
   today: CalendarDate,
   { formatDate }: Formatter,
 ): string {
-  const { trialDayCount } = product;
+  const { id, trialDayCount } = product;
+  const name = id === 'partner_pass' ? 'Partner Pass, for sharing only,' : 'Premium';
   const trial =
     trialDayCount === null
       ? ''
-      : `Free until ${formatDate(addDays(today, trialDayCount), 'long')}, then `;
-  return `${trial}${describePrice(product)}. Renews automatically until you cancel, at least a day before it is due.`;
+      : `free until ${formatDate(addDays(today, trialDayCount), 'long')}, then `;
+  return `${name} is ${trial}${describePrice(product)}. Renews automatically until you cancel.`;
 }

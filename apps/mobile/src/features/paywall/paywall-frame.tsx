@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { NavigationHeader } from '../../ui/headers';
 import { Illustration } from '../../ui/illustration';
 import { Column } from '../../ui/layout';
@@ -12,8 +12,8 @@ import type { PaywallPlacement } from './open-paywall';
 import { PLACEMENTS } from './placements';
 
 const ILLUSTRATION_SIZE = 56;
-/** Breaks every title into two balanced lines. */
-const MAX_TITLE_WIDTH = 290;
+/** In a shorter window the benefits would push the prices out of view, so they come second. */
+const MIN_TALL_WINDOW_HEIGHT = 800;
 
 interface PaywallFrameProps {
   placement: PaywallPlacement;
@@ -24,6 +24,12 @@ interface PaywallFrameProps {
 
 export function PaywallFrame(props: PaywallFrameProps): ReactNode {
   const { title, illustration, features } = PLACEMENTS[props.placement];
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const benefits = (
+    <View style={styles.benefits}>
+      <BenefitList leadingFeatures={features} />
+    </View>
+  );
   const footer = (
     <>
       {props.footer}
@@ -39,18 +45,19 @@ export function PaywallFrame(props: PaywallFrameProps): ReactNode {
     >
       <Column align="center" gap="xs">
         <Illustration source={illustration} size={ILLUSTRATION_SIZE} />
-        <Text variant="title" role="heading" isCentered style={styles.title}>
+        <Text variant="title" role="heading" isCentered>
           {title}
         </Text>
       </Column>
-      <BenefitList leadingFeatures={features} />
+      {isTallWindow && benefits}
       {props.children}
+      {!isTallWindow && benefits}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { maxWidth: MAX_TITLE_WIDTH },
+  benefits: { paddingVertical: SPACING.xs },
   // The links' touch targets already provide the space around their text.
   links: { marginVertical: -SPACING.md },
 });

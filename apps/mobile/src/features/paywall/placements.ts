@@ -15,38 +15,38 @@ interface Placement {
   features: PaidFeature[];
 }
 
-const PLAN_HEADING = { title: 'A plan that fits your life', illustration: pottedPlant };
+const PLAN_HEADING = { title: 'A plan that fits\nyour life', illustration: pottedPlant };
 
 export const PLACEMENTS: Record<PaywallPlacement, Placement> = {
   open_path: { ...PLAN_HEADING, features: ['path'] },
   profile: { ...PLAN_HEADING, features: ['path', 'full_history'] },
   history_locked: {
-    title: 'See your whole story, from day one',
+    title: 'See your whole story,\nfrom day one',
     illustration: calendar,
     features: ['full_history'],
   },
   partner_invite: {
-    title: 'Let someone close support you',
+    title: 'Let someone close\nsupport you',
     illustration: hearts,
     features: ['partner_sharing'],
   },
   discoveries: {
-    title: 'See everything your logs can tell you',
+    title: 'See everything your\nlogs can tell you',
     illustration: sparkles,
     features: ['all_discoveries'],
   },
   body_insights: {
-    title: "Get to know your body's rhythms",
+    title: "Get to know your\nbody's rhythms",
     illustration: crescentMoon,
     features: ['body_insights'],
   },
   doctor_report: {
-    title: 'Be ready for your next appointment',
+    title: 'Be ready for your\nnext appointment',
     illustration: stethoscope,
     features: ['doctor_report'],
   },
   premium_content: {
-    title: 'More to cook, more ways to move',
+    title: 'More to cook,\nmore ways to move',
     illustration: salad,
     features: ['premium_content'],
   },

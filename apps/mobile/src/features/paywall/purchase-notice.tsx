@@ -22,7 +22,7 @@ const NOTICES: Partial<Record<PurchaseStatus, ComponentProps<typeof Banner>>> = 
   },
   pending: {
     ...WAITING,
-    message: 'Waiting for approval. You can carry on: it unlocks as soon as it is approved.',
+    message: 'Waiting for approval. It unlocks by itself.',
   },
   unverified: {
     ...WAITING,
