@@ -49,6 +49,7 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
     plugins: [
       ...(config.plugins ?? []),
       'expo-apple-authentication',
+      ['expo-notifications', { icon: './assets/adaptive-icon.png', color: palette.light.primary }],
       ['expo-splash-screen', splashScreen],
       [
         '@react-native-google-signin/google-signin',

@@ -6,6 +6,8 @@ import { registerApp } from '@pcos/mobile/src/register-app';
 import { toast } from 'sonner-native';
 import { browserDatabaseFiles } from './browser-database-files';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { browserDeviceLock } from './browser-device-lock';
+import { browserNotifications } from './browser-notifications';
 import { openBrowserPhotoFiles } from './browser-photo-files';
 import { compressPhotoInBrowser } from './compress-photo-in-browser';
 import { shareTextInBrowser } from './share-text-in-browser';
@@ -24,6 +26,8 @@ registerApp({
   secureStorage: portableServices.plainStorage,
   databaseFiles: browserDatabaseFiles,
   openPhotoFiles: openBrowserPhotoFiles,
+  notifications: browserNotifications,
+  deviceLock: browserDeviceLock,
   compressPhoto: compressPhotoInBrowser,
   shareText: shareTextInBrowser,
   openSystemSettings() {

@@ -1,18 +1,23 @@
 import cors from '@fastify/cors';
 import { MEAL_ANALYSIS_TIMEOUT_MS, systemClock } from '@pcos/core';
 import {
+  CONTENT_DIRECTORY,
   createDatabase,
   createDirectoryPhotoStore,
   createLogger,
   createMealAnalyser,
   createServer,
   createSmtpCodeSender,
+  loadCatalogue,
   migrateDatabase,
+  seedCatalogue,
   MODEL_DIRECTORY,
   type RunningService,
 } from '@pcos/server';
 import { seedDemoAccount } from './demo/seed-demo-account';
 import { createFakeSignInProviders } from './fake-sign-in';
+import { createFakeStore } from './fake-store/fake-store';
+import { registerFakeStoreRoutes } from './fake-store/fake-store-routes';
 import { createDatabaseIfMissing } from './postgres';
 import { RELAXED_RATE_LIMITS } from './rate-limits';
 import { servePreview } from './serve-preview';
@@ -52,7 +57,9 @@ export async function startDevelopmentServer(
   await createDatabaseIfMissing(databaseUrl);
   await migrateDatabase(databaseUrl, logger);
   const database = createDatabase(databaseUrl, logger);
+  await seedCatalogue(database, await loadCatalogue(CONTENT_DIRECTORY));
   const mealAnalyser = await createMealAnalyser({ modelDirectory: MODEL_DIRECTORY });
+  const fakeStore = await createFakeStore();
   const codesByEmail = new Map<string, string>();
   const smtpServer = await startSmtpServer(({ recipient, code }) => {
     codesByEmail.set(recipient, code);
@@ -71,11 +78,13 @@ export async function startDevelopmentServer(
       ),
       email: createSmtpCodeSender({ url: smtpServer.url, senderAddress: 'sign-in@example.com' }),
     },
+    appStore: fakeStore.appStore,
     photoStore: createDirectoryPhotoStore(photoDirectory),
     mealAnalyser,
     analysisTimeoutMs: MEAL_ANALYSIS_TIMEOUT_MS,
     configureApp: async (app) => {
       await app.register(cors, CORS_OPTIONS);
+      registerFakeStoreRoutes(app, fakeStore);
       if (staticDirectory) await servePreview(app, staticDirectory);
     },
   });

@@ -7,6 +7,7 @@ import { createMemoryPhotoFiles } from '../storage/memory-photo-files';
 import { createFakeBilling } from './fake-billing';
 import { createFakeCamera } from './fake-camera';
 import { FakeDateTimePicker } from './fake-date-time-picker';
+import { createFakeDeviceLock, createFakeNotifications } from './fake-device';
 import { createFakeFetch } from './fake-fetch';
 
 function createMemoryStorage(): KeyValueStorage {
@@ -38,6 +39,8 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     plainStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),
     openPhotoFiles: memoize<Services['openPhotoFiles']>(createMemoryPhotoFiles),
+    notifications: createFakeNotifications(),
+    deviceLock: createFakeDeviceLock(),
     camera: createFakeCamera(),
     compressPhoto: () => Promise.resolve(Uint8Array.of(0xff, 0xd8, 0xff)),
     subscribeToNetworkChanges: () => noop,

@@ -23,6 +23,7 @@ await build({
   absWorkingDir: SERVER_DIRECTORY,
   entryPoints: {
     main: 'src/main.ts',
+    grant: 'src/grant-command.ts',
     'inference-worker': 'src/features/recognition/inference-worker.ts',
   },
   outdir: OUTPUT_DIRECTORY,

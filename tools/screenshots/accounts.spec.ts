@@ -47,8 +47,29 @@ test('Onboarding', async ({ page }) => {
 test('Profile', async ({ page }) => {
   await openToday(page, 'free');
   await getButton(page, 'Profile').click();
-  await captureScreen(page, 'profile');
+  await captureScreenAtSize(page, 'profile', { height: 2000 });
 
   await getButton(page, /^Units and appearance/).click();
   await captureScreen(page, 'profile-display');
+});
+
+test('Reminders', async ({ page }) => {
+  await openToday(page, 'free');
+  await getButton(page, 'Profile').click();
+  await getButton(page, 'Reminders').click();
+  await page.getByRole('switch', { name: 'Supplements and medicines' }).click();
+  await page.getByRole('switch', { name: 'Daily check-in' }).click();
+  await captureScreen(page, 'reminders');
+});
+
+test('App lock', async ({ page }) => {
+  await openToday(page, 'free');
+  await getButton(page, 'Profile').click();
+  page.once('dialog', (dialog) => void dialog.accept());
+  await page.getByRole('switch', { name: 'App lock' }).click();
+  await page.getByRole('switch', { name: 'App lock', checked: true }).waitFor();
+
+  await page.reload();
+  await getButton(page, 'Unlock').waitFor();
+  await captureScreen(page, 'app-lock');
 });

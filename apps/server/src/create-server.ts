@@ -17,6 +17,8 @@ import {
   registerStoreNotificationRoute,
   type BillingDependencies,
 } from './features/billing';
+import { registerDiscoveryRoutes } from './features/discoveries';
+import { registerContentRoutes } from './features/content';
 import { registerEntitlementRoutes } from './features/entitlements';
 import { registerHealthRoutes } from './features/health';
 import { createMealJobHandlers, registerMealRoutes, type MealDependencies } from './features/meals';
@@ -52,7 +54,9 @@ function registerSignedInRoutes(app: App, dependencies: ServerDependencies): Pro
   registerSyncRoutes(app, dependencies);
   registerMealRoutes(app, dependencies);
   registerPartnerRoutes(app, dependencies);
+  registerDiscoveryRoutes(app, dependencies);
   registerEntitlementRoutes(app, dependencies);
+  registerContentRoutes(app, dependencies);
   registerPurchaseRoutes(app, dependencies);
   return Promise.resolve();
 }

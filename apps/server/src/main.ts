@@ -1,5 +1,6 @@
 import { MEAL_ANALYSIS_TIMEOUT_MS, systemClock } from '@pcos/core';
 import { readConfiguration, type Configuration } from './configuration';
+import { CONTENT_DIRECTORY } from './content-directory';
 import { createServer } from './create-server';
 import { createDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate-database';
@@ -12,6 +13,7 @@ import {
   type SignInProviders,
 } from './features/accounts';
 import { createAppStore, readAppStoreConfiguration } from './features/billing';
+import { loadCatalogue, seedCatalogue } from './features/content';
 import { createDirectoryPhotoStore } from './features/meals';
 import { createMealAnalyser } from './features/recognition';
 import { DEFAULT_RATE_LIMITS } from './http/rate-limits';
@@ -33,7 +35,9 @@ async function startServer(): Promise<RunningService> {
   const appStoreConfiguration = readAppStoreConfiguration(process.env);
   const logger = createLogger(configuration.logLevel);
   await migrateDatabase(configuration.databaseUrl, logger);
+  const catalogue = await loadCatalogue(CONTENT_DIRECTORY);
   const database = createDatabase(configuration.databaseUrl, logger);
+  await seedCatalogue(database, catalogue);
   const mealAnalyser = await createMealAnalyser({ modelDirectory: MODEL_DIRECTORY });
 
   const server = await createServer({

@@ -31,6 +31,7 @@ export interface Formatter {
   formatRelativeDate: (date: CalendarDate, today: CalendarDate) => string;
   /** The time that the clock showed where the entry was made. */
   formatTime: (entryTime: EntryTime) => string;
+  formatMinuteOfDay: (minuteOfDay: number) => string;
   formatNumber: (value: number, maxFractionDigits?: number) => string;
   /** Without digit grouping, for the initial text of a field. */
   formatInputNumber: (value: number, maxFractionDigits?: number) => string;
@@ -57,6 +58,10 @@ export function createFormatter({ languageTag, uses24HourClock }: DeviceLocale):
     return getDateFormat(style).format(new Date(date));
   }
 
+  function formatMinuteOfDay(minuteOfDay: number): string {
+    return timeFormat.format(Date.UTC(2000, 0, 1, 0, minuteOfDay));
+  }
+
   function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
     const ageDays = countDaysBetween(date, today);
     if (ageDays === 0) return 'Today';
@@ -67,8 +72,8 @@ export function createFormatter({ languageTag, uses24HourClock }: DeviceLocale):
   return {
     formatDate,
     formatRelativeDate,
-    formatTime: (entryTime) =>
-      timeFormat.format(Date.UTC(2000, 0, 1, 0, getMinuteOfDay(entryTime))),
+    formatMinuteOfDay,
+    formatTime: (entryTime) => formatMinuteOfDay(getMinuteOfDay(entryTime)),
     formatNumber: (value, maxFractionDigits = 0) =>
       getNumberFormat(maxFractionDigits).format(value),
     formatInputNumber: (value, maximumFractionDigits = 0) =>

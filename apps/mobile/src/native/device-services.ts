@@ -2,7 +2,9 @@ import { Linking } from 'react-native';
 import type { Services } from '../services/services';
 import { compressPhoto } from './compress-photo';
 import { DateTimePicker } from './date-time-picker';
+import { deviceLock } from './device-lock';
 import { encryptedDatabaseFiles } from './encrypted-database-files';
+import { notifications } from './notifications';
 import { openPhotoFiles } from './photo-files';
 import { portableServices } from './portable-services';
 import { secureStorage } from './secure-storage';
@@ -14,6 +16,8 @@ export const deviceServices = {
   secureStorage,
   databaseFiles: encryptedDatabaseFiles,
   openPhotoFiles,
+  notifications,
+  deviceLock,
   compressPhoto,
   shareText,
   openSystemSettings: () => Linking.openSettings(),

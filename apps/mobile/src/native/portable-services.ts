@@ -7,6 +7,7 @@ import { addNetworkStateListener } from 'expo-network';
 import type { Services } from '../services/services';
 import { camera } from './camera';
 import { getDeviceLocale } from './device-locale';
+import { keepScreenAwake } from './keep-screen-awake';
 
 /** The adapters whose libraries need no native build of their own. */
 export const portableServices = {
@@ -16,6 +17,7 @@ export const portableServices = {
   locale: getDeviceLocale(),
   plainStorage: AsyncStorage,
   camera,
+  keepScreenAwake,
   subscribeToNetworkChanges(listener) {
     const subscription = addNetworkStateListener(listener);
     return () => subscription.remove();

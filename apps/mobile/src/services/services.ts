@@ -2,6 +2,8 @@ import type { Clock } from '@pcos/core';
 import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { Camera, PhotoCompressor } from './camera';
+import type { DeviceLock } from './device-lock';
+import type { Notifications } from './notifications';
 import type { PhotoFiles } from './photo-files';
 import type { SignInProvider } from './sign-in-provider';
 import type { DatabaseFiles } from './sqlite';
@@ -47,6 +49,8 @@ export interface Services {
   plainStorage: KeyValueStorage;
   databaseFiles: DatabaseFiles;
   openPhotoFiles: (userId: string) => PhotoFiles;
+  notifications: Notifications;
+  deviceLock: DeviceLock;
   camera: Camera;
   compressPhoto: PhotoCompressor;
   /** Returns a function that removes the listener. */

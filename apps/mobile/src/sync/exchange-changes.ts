@@ -7,7 +7,11 @@ import { matchRecordKey, upsertRecordRows, type RecordKey } from '../storage/rec
 import { outbox, records, rejections } from '../storage/schema';
 import { listNextMutations } from './outbox';
 
-const SYNC_CURSOR: LocalValue<number> = { key: 'syncCursor', schema: z.int(), defaultValue: 0 };
+export const SYNC_CURSOR: LocalValue<number> = {
+  key: 'syncCursor',
+  schema: z.int(),
+  defaultValue: 0,
+};
 
 export interface ExchangeResult {
   response: SyncResponse;

@@ -63,6 +63,7 @@ const useStyles = createStylesHook((colors) => ({
   chip: {
     maxWidth: '100%',
     paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.pill,
     borderWidth: SIZES.border,
     borderColor: colors.outline,

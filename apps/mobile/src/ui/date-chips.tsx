@@ -66,6 +66,41 @@ export function DateChip(props: DateChipProps): ReactNode {
   );
 }
 
+interface TimeChipProps {
+  /** Names the time for the picker and screen readers. */
+  label: string;
+  minuteOfDay: number;
+  onChange: (minuteOfDay: number) => unknown;
+}
+
+export function TimeChip({ label, minuteOfDay, onChange }: TimeChipProps): ReactNode {
+  const { DateTimePicker } = useServices();
+  const text = useFormatter().formatMinuteOfDay(minuteOfDay);
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        label={text}
+        accessibilityLabel={`${label}: ${text}`}
+        icon={Clock}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DateTimePicker
+          mode="time"
+          title={label}
+          value={new Date(2000, 0, 15, 0, minuteOfDay)}
+          onCancel={() => setIsOpen(false)}
+          onConfirm={(time) => {
+            setIsOpen(false);
+            onChange(time.getHours() * MINUTES_PER_HOUR + time.getMinutes());
+          }}
+        />
+      )}
+    </>
+  );
+}
+
 interface EntryTimeChipsProps {
   value: EntryTime;
   onChange: (value: EntryTime) => unknown;
@@ -73,9 +108,6 @@ interface EntryTimeChipsProps {
 
 /** The date and time of a log or meal, as two chips for a wrapping row. Keeps the UTC offset. */
 export function EntryTimeChips({ value, onChange }: EntryTimeChipsProps): ReactNode {
-  const { DateTimePicker } = useServices();
-  const timeText = useFormatter().formatTime(value);
-  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <DateChip
@@ -83,25 +115,11 @@ export function EntryTimeChips({ value, onChange }: EntryTimeChipsProps): ReactN
         value={value.localDate}
         onChange={(localDate) => onChange(moveEntryTime(value, { localDate }))}
       />
-      <Chip
-        label={timeText}
-        accessibilityLabel={`Time: ${timeText}`}
-        icon={Clock}
-        onPress={() => setIsOpen(true)}
+      <TimeChip
+        label="Time"
+        minuteOfDay={getMinuteOfDay(value)}
+        onChange={(minuteOfDay) => onChange(moveEntryTime(value, { minuteOfDay }))}
       />
-      {isOpen && (
-        <DateTimePicker
-          mode="time"
-          title="Time"
-          value={new Date(2000, 0, 15, 0, getMinuteOfDay(value))}
-          onCancel={() => setIsOpen(false)}
-          onConfirm={(time) => {
-            setIsOpen(false);
-            const minuteOfDay = time.getHours() * MINUTES_PER_HOUR + time.getMinutes();
-            onChange(moveEntryTime(value, { minuteOfDay }));
-          }}
-        />
-      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { useSession } from '../../account/session-context';
 import { useSettingsCache } from '../../account/settings-context';
 import { useLocalValue } from '../../account/use-local-value';
 import { useRecord } from '../../account/use-records';
+import { AppLockGate } from '../app-lock';
 import { useTransactionListener } from '../paywall';
 import { useBackgroundSync } from '../sync-status';
 import { STACK_OPTIONS } from './stack-options';
@@ -46,7 +47,9 @@ export function AccountLayout(): ReactNode {
   return (
     <AccountContext key={account.session.userId} value={account}>
       <QueryClientProvider client={account.queryClient}>
-        <AccountStack />
+        <AppLockGate>
+          <AccountStack />
+        </AppLockGate>
       </QueryClientProvider>
     </AccountContext>
   );

@@ -1,11 +1,16 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useContent } from '../library';
 import { useOpenPendingInvite } from '../partners';
+import { useReminders } from '../reminders';
 import { SHEET_OPTIONS, STACK_OPTIONS, TASK_OPTIONS } from './stack-options';
 
 /** The screens of a user who has finished Onboarding. Only those with options are listed. */
 export function TrackerLayout(): ReactNode {
+  // Downloads the content for offline use before any screen asks for it.
+  useContent();
   useOpenPendingInvite();
+  useReminders();
   return (
     <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="(tabs)" />

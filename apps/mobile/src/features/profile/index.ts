@@ -1,2 +1,3 @@
+export { LicencesScreen } from './licences-screen';
 export { PreferenceScreen } from './preference-screen';
 export { ProfileScreen } from './profile-screen';

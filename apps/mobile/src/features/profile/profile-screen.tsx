@@ -1,19 +1,17 @@
 import type { AuthProvider } from '@pcos/core';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../account/account-context';
 import { useProfile } from '../../account/profile-context';
 import { ListCard } from '../../ui/card';
 import { NavigationHeader, SectionHeader } from '../../ui/headers';
-import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { Tile } from '../../ui/tile';
 import { LegalLinks } from '../legal';
 import { SubscriptionSection } from '../paywall';
 import { PartnerSection } from '../partners';
 import { SyncBanners } from '../sync-status';
 import { PREFERENCE_SECTIONS } from './preference-sections';
+import { CareLinks, LinkRow, PrivacyLinks } from './profile-links';
 import { SignOutButton } from './sign-out-button';
 
 const PROVIDER_NAMES: Record<AuthProvider, string> = {
@@ -29,19 +27,20 @@ export function ProfileScreen(): ReactNode {
     <Screen header={<NavigationHeader title="Profile" />}>
       <SyncBanners />
       <SubscriptionSection />
+      <CareLinks />
       <SectionHeader title="About you" />
       <ListCard>
         {PREFERENCE_SECTIONS.map(({ id, title, icon, tone, describeValues }) => (
-          <ListRow
+          <LinkRow
             key={id}
-            leading={<Tile tone={tone} icon={icon} />}
-            title={title}
+            {...{ title, icon, tone }}
             subtitle={describeValues(profile)}
-            onPress={() => router.push(`/profile/${id}`)}
+            href={`/profile/${id}`}
           />
         ))}
       </ListCard>
       <PartnerSection />
+      <PrivacyLinks />
       <SignOutButton />
       <LegalLinks />
       <Text variant="caption" color="textMuted" isCentered>

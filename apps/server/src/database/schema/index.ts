@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './content';
 export * from './cycle';
+export * from './discoveries';
 export * from './entitlements';
 export * from './health-samples';
 export * from './lab-results';

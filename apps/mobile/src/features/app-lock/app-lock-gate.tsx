@@ -1,0 +1,62 @@
+import lock from '@lobehub/fluent-emoji-3d/assets/1f512.webp';
+import type { ReactNode } from 'react';
+import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useLocalValue } from '../../account/use-local-value';
+import { EmptyState } from '../../ui/empty-state';
+import { Column } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { IS_LOCK_ENABLED } from './lock-setting';
+import { useAppLock } from './use-app-lock';
+
+/** Covers open sheets and dialogs too. On iOS a Modal cannot open over another one. */
+function WindowOverlay({ children }: { children: ReactNode }): ReactNode {
+  if (Platform.OS !== 'ios') {
+    return (
+      <Modal
+        statusBarTranslucent
+        navigationBarTranslucent
+        onRequestClose={() => BackHandler.exitApp()}
+      >
+        {children}
+      </Modal>
+    );
+  }
+  return (
+    <FullWindowOverlay>
+      <View aria-modal style={StyleSheet.absoluteFill}>
+        {children}
+      </View>
+    </FullWindowOverlay>
+  );
+}
+
+// The screens stay mounted under the cover, so that locking loses no typed text.
+function LockableContent(props: { isEnabled: boolean; children: ReactNode }): ReactNode {
+  const { isLocked, requestUnlock } = useAppLock(props.isEnabled);
+  return (
+    <>
+      <Column isFlexible aria-hidden={isLocked} style={isLocked && { opacity: 0 }}>
+        {props.children}
+      </Column>
+      {isLocked && (
+        <WindowOverlay>
+          <Screen>
+            <EmptyState
+              illustration={lock}
+              title="Locked"
+              message="Use your face, fingerprint or passcode to carry on."
+              action={{ label: 'Unlock', onPress: requestUnlock }}
+            />
+          </Screen>
+        </WindowOverlay>
+      )}
+    </>
+  );
+}
+
+export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
+  const isEnabled = useLocalValue(IS_LOCK_ENABLED);
+  if (isEnabled === undefined) return null;
+  return <LockableContent isEnabled={isEnabled}>{children}</LockableContent>;
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Pill from 'lucide-react-native/icons/pill';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactNode } from 'react';
+import { ListCard } from '../../ui/card';
+import { SectionHeader } from '../../ui/headers';
+import type { IconSource } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { Tile } from '../../ui/tile';
+import type { Tone } from '../../ui/tokens';
+import { AppLockRow } from '../app-lock';
+
+interface LinkRowProps {
+  title: string;
+  subtitle?: string;
+  icon: IconSource;
+  tone: Tone;
+  href: string;
+}
+
+export function LinkRow({ icon, tone, href, ...row }: LinkRowProps): ReactNode {
+  return (
+    <ListRow
+      {...row}
+      leading={<Tile tone={tone} icon={icon} />}
+      onPress={() => router.push(href)}
+    />
+  );
+}
+
+export function CareLinks(): ReactNode {
+  return (
+    <>
+      <SectionHeader title="Your care" />
+      <ListCard>
+        <LinkRow title="Supplements and medicines" icon={Pill} tone="primary" href="/supplements" />
+        <LinkRow title="Reminders" icon={Bell} tone="meal" href="/reminders" />
+      </ListCard>
+    </>
+  );
+}
+
+export function PrivacyLinks(): ReactNode {
+  return (
+    <>
+      <SectionHeader title="Privacy and your data" />
+      <ListCard>
+        <AppLockRow />
+        <LinkRow title="Licences" icon={ScrollText} tone="meal" href="/licences" />
+      </ListCard>
+    </>
+  );
+}

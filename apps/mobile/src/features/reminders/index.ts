@@ -1,0 +1,2 @@
+export { RemindersScreen } from './reminders-screen';
+export { useReminders } from './use-reminders';

@@ -1,0 +1,81 @@
+import type { Reminder } from '@pcos/core';
+import { screen, waitFor } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
+import { pickDateOrTime } from '../../../../../test/app/fake-date-time-picker';
+import { createFakeNotifications } from '../../../../../test/app/fake-device';
+import { pressControl, renderApp, type AppOptions } from '../../../../../test/app/render-app';
+import { buildPeriod } from '../../../../../test/factories';
+
+async function renderReminders(options: AppOptions = {}) {
+  const scheduleReminders = jest.fn<Promise<void>, [Reminder[]]>().mockResolvedValue();
+  const notifications = createFakeNotifications({ scheduleReminders });
+  await renderApp({ url: '/profile', ...options, services: { notifications } });
+  await pressControl('Reminders');
+  return scheduleReminders;
+}
+
+it('schedules the check-in at the chosen time', async () => {
+  const scheduleReminders = await renderReminders();
+
+  await pressControl('Daily check-in', 'switch');
+  await pressControl('Check-in reminder: 20:00');
+  await pickDateOrTime('21:30');
+
+  await waitFor(() =>
+    expect(scheduleReminders).toHaveBeenLastCalledWith([
+      { kind: 'check_in', minuteOfDay: 1290, date: null },
+    ]),
+  );
+});
+
+it('schedules the cycle reminder again when a period is logged', async () => {
+  const period = ['2026-03-20', '2026-04-19', '2026-05-19'].map((startDate) =>
+    buildPeriod({ startDate }),
+  );
+  const scheduleReminders = await renderReminders({ url: '/profile', records: { period } });
+  await pressControl('Period window', 'switch');
+  await pressControl('Back');
+  await pressControl('Back');
+
+  await pressControl('Log a period');
+  await pressControl('Save');
+
+  await waitFor(() => expect(scheduleReminders.mock.lastCall?.[0][0]?.date).toMatch(/^2026-07/));
+});
+
+it('cancels every reminder at sign-out', async () => {
+  const scheduleReminders = await renderReminders();
+  await pressControl('Daily check-in', 'switch');
+  await pressControl('Back');
+
+  await pressControl('Sign out');
+
+  await screen.findByRole('button', { name: 'Continue with Google' });
+  expect(scheduleReminders).toHaveBeenLastCalledWith([]);
+});
+
+it('says when notifications are refused', async () => {
+  const refuse = () => Promise.resolve(false);
+  const notifications = createFakeNotifications({
+    hasPermission: refuse,
+    requestPermission: refuse,
+  });
+  await renderApp({ url: '/reminders', services: { notifications } });
+
+  await pressControl('Daily check-in', 'switch');
+
+  expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
+});
+
+it('opens the Log sheet when a check-in reminder launches the app', async () => {
+  const notifications = createFakeNotifications({
+    subscribeToTaps(listener) {
+      listener('check_in');
+      return noop;
+    },
+  });
+
+  await renderApp({ services: { notifications } });
+
+  expect(await screen.findByRole('heading', { name: 'How are you feeling?' })).toBeOnTheScreen();
+});

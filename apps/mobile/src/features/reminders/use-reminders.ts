@@ -1,0 +1,43 @@
+import { createEntryTime, getCycleStatus, planReminders, type ReminderKind } from '@pcos/core';
+import { noop } from 'es-toolkit';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { toast } from 'sonner-native';
+import { useLocalValue } from '../../account/use-local-value';
+import { useRecords } from '../../account/use-records';
+import { useServices } from '../../services/services-context';
+import { useCycleRecords } from '../cycle';
+import { REMINDER_SETTINGS } from './reminder-settings';
+
+const ROUTES: Record<ReminderKind, string> = {
+  supplements: '/',
+  check_in: '/log?tab=symptom',
+  cycle: '/cycle',
+};
+
+/** Keeps the phone's schedule equal to the plan, and opens the screen of a tapped reminder. */
+export function useReminders(): void {
+  const { notifications, clock } = useServices();
+  const settings = useLocalValue(REMINDER_SETTINGS);
+  const supplements = useRecords('supplement');
+  const cycleRecords = useCycleRecords();
+  const isLoaded = cycleRecords !== undefined;
+
+  useEffect(() => {
+    if (!settings || !supplements || !cycleRecords) return;
+    const cycleStatus = getCycleStatus(cycleRecords);
+    const now = createEntryTime(clock.getTime());
+    notifications
+      .scheduleReminders(planReminders({ settings, supplements, cycleStatus, now }))
+      .catch(() => toast.error("Couldn't update your reminders"));
+  }, [notifications, clock, settings, supplements, cycleRecords]);
+
+  // The navigator has mounted by the time that the records have loaded.
+  useEffect(() => {
+    if (isLoaded) return notifications.subscribeToTaps((kind) => router.navigate(ROUTES[kind]));
+  }, [notifications, isLoaded]);
+
+  // The account's screens unmount at sign-out, and not when the system closes the app.
+  const { scheduleReminders } = notifications;
+  useEffect(() => () => void scheduleReminders([]).catch(noop), [scheduleReminders]);
+}
