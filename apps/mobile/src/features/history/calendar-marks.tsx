@@ -57,7 +57,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.water,
   },
   predicted: {
-    borderRadius: RADII.pill,
+    borderRadius: RADII.tile,
     borderWidth: SIZES.border,
     borderStyle: 'dashed',
     borderColor: colors.menstrual,

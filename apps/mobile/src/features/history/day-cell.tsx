@@ -11,7 +11,7 @@ import { Touchable } from '../../ui/touchable';
 import { MARK_NAMES, type CalendarDay } from './calendar-day';
 import { BandShape, MarkerShape } from './calendar-marks';
 
-const CIRCLE_SIZE = 36;
+const DISC_SIZE = 30;
 const LOCK_SIZE = 10;
 // Seven columns cannot grow with the text size; the label and the list carry the same facts.
 const MAX_FONT_SCALE = 1.3;
@@ -29,7 +29,7 @@ interface DayCellProps {
 
 function getTextColor({ band, state }: CalendarDay, isSelected: boolean): ColorName {
   if (isSelected) return 'onPrimary';
-  if (band !== null) return 'menstrual';
+  if (band === 'period') return 'menstrual';
   return state === 'locked' || state === 'future' ? 'textMuted' : 'text';
 }
 
@@ -53,19 +53,14 @@ export function DayCell({ day, isSelected, onPress }: DayCellProps): ReactNode {
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View style={styles.circle}>
-        {band === 'predicted' && <BandShape band={band} style={StyleSheet.absoluteFill} />}
-        <View
-          style={[styles.disc, state === 'today' && styles.today, isSelected && styles.selected]}
+      <View style={[styles.disc, state === 'today' && styles.today, isSelected && styles.selected]}>
+        <Text
+          variant={isSelected || band === 'period' ? 'bodyStrong' : 'label'}
+          color={getTextColor(day, isSelected)}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          <Text
-            variant={isSelected || band === 'period' ? 'bodyStrong' : 'label'}
-            color={getTextColor(day, isSelected)}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {formatNumber(Number(date.slice(-2)))}
-          </Text>
-        </View>
+          {formatNumber(Number(date.slice(-2)))}
+        </Text>
       </View>
       <Row justify="center" style={styles.markers}>
         {state === 'locked' && <Icon source={Lock} color="textMuted" size={LOCK_SIZE} />}
@@ -92,15 +87,20 @@ export function DayCell({ day, isSelected, onPress }: DayCellProps): ReactNode {
 const centered = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const useStyles = createStylesHook((colors) => ({
-  cell: { ...centered, flex: 1, minWidth: 0, minHeight: SIZES.touchTarget },
-  circle: { ...centered, width: CIRCLE_SIZE, height: CIRCLE_SIZE },
+  cell: {
+    ...centered,
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.xxs,
+  },
   disc: {
     ...centered,
-    width: CIRCLE_SIZE - SPACING.xs,
-    height: CIRCLE_SIZE - SPACING.xs,
+    width: DISC_SIZE,
+    height: DISC_SIZE,
     borderRadius: RADII.pill,
   },
   today: { borderWidth: SIZES.selection, borderColor: colors.primary },
   selected: { backgroundColor: colors.primary },
-  markers: { gap: 3, height: LOCK_SIZE, marginTop: -SPACING.xxs, marginBottom: SPACING.xxs },
+  markers: { gap: 3, height: LOCK_SIZE },
 }));

@@ -14,8 +14,9 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { openPaywall } from '../paywall';
-import { describeCalendarDay, type CalendarSource } from './calendar-day';
+import { describeCalendarDay, type CalendarDay, type CalendarSource } from './calendar-day';
 import { CalendarLegend } from './calendar-legend';
+import { BandShape } from './calendar-marks';
 import { addMonths, getMonth, listWeeks, type Month } from './calendar-month';
 import { DayCell } from './day-cell';
 import { MonthPicker } from './month-picker';
@@ -69,6 +70,16 @@ function MonthHeader({ month, source, onMonthChange }: MonthCalendarProps): Reac
   );
 }
 
+/** Outlines the predicted days of one week, which are consecutive. */
+function PredictedOutline({ days }: { days: (CalendarDay | null)[] }): ReactNode {
+  const startIndex = days.findIndex((day) => day?.band === 'predicted');
+  if (startIndex === -1) return null;
+  const dayCount = days.filter((day) => day?.band === 'predicted').length;
+  const start = `${(100 * startIndex) / days.length}%` as const;
+  const width = `${(100 * dayCount) / days.length}%` as const;
+  return <BandShape band="predicted" style={[styles.outline, { start, width }]} />;
+}
+
 export function MonthCalendar(props: MonthCalendarProps): ReactNode {
   const { month, source, selectedDate, onDateChange } = props;
   const { formatDate } = useFormatter();
@@ -77,7 +88,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
     week.map((date) => (getMonth(date) === month ? describeCalendarDay(date, source) : null)),
   );
   return (
-    <Card gap="xxs" style={styles.card}>
+    <Card gap="xs" style={styles.card}>
       <MonthHeader {...props} />
       <Row gap="none" aria-hidden>
         {weeks[0]?.map((date) => (
@@ -88,6 +99,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
       </Row>
       {dayRows.map((days, weekIndex) => (
         <Row key={weekIndex} gap="none" align="stretch">
+          <PredictedOutline days={days} />
           {days.map((day, dayIndex) =>
             day === null ? (
               <View key={dayIndex} style={styles.column} />
@@ -112,4 +124,5 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs, paddingBottom: SPACING.md, paddingHorizontal: SPACING.sm },
   column: { flex: 1 },
+  outline: { position: 'absolute', top: 0, bottom: 0 },
 });

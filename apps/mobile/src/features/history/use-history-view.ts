@@ -6,6 +6,7 @@ import { useToday } from '../../services/use-today';
 import type { CalendarSource } from './calendar-day';
 import { getMonth, getMonthRange, type Month } from './calendar-month';
 import type { FilterOption } from './history-filters';
+import type { HistoryRow } from './history-row';
 import { useHistoryRows } from './use-history-rows';
 
 interface Selection {
@@ -32,6 +33,18 @@ function getUnlockedRange(month: Month, earliestDate: CalendarDate | null): Date
   return isLimited ? { ...range, startDate: earliestDate } : range;
 }
 
+function listDates(
+  rows: HistoryRow[],
+  selectedDate: CalendarDate | null,
+  today: CalendarDate,
+): CalendarDate[] {
+  const rowDates = uniq(rows.map((row) => row.date));
+  if (selectedDate === null) return rowDates;
+  // Travel westwards can leave an entry on a date after today, so today lists those too.
+  const otherDates = rowDates.filter((date) => selectedDate === today || date < selectedDate);
+  return uniq([selectedDate, ...otherDates]);
+}
+
 /** Reads one month, so the cost does not depend on the length of the history. */
 export function useHistoryView({ filter }: FilterOption): HistoryView {
   const today = useToday();
@@ -43,11 +56,7 @@ export function useHistoryView({ filter }: FilterOption): HistoryView {
   const range = getUnlockedRange(month, earliestDate);
   const selectedDate = date !== null && date >= range.startDate ? date : null;
   const rows = useHistoryRows(range)?.filter((row) => filter === 'all' || row.kind === filter);
-  const rowDates = rows?.map((row) => row.date) ?? [];
-  // Travel westwards can leave an entry on a date after today, so today lists those too.
-  const lastDate = selectedDate === null || selectedDate === today ? range.endDate : selectedDate;
-  const dates = [...(selectedDate === null ? [] : [selectedDate]), ...rowDates];
-  const listedDates = rows ? uniq(dates).filter((listedDate) => listedDate <= lastDate) : [];
+  const listedDates = rows ? listDates(rows, selectedDate, today) : [];
 
   return {
     today,

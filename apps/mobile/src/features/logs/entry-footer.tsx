@@ -2,13 +2,16 @@ import type { EntryTime } from '@pcos/core';
 import { useField, useFormikContext } from 'formik';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../ui/button';
+import { Divider } from '../../ui/card';
 import { Chip, ChipScroller } from '../../ui/chip';
 import { EntryTimeChips } from '../../ui/date-chips';
 import { FormTextField } from '../../ui/form';
 import { Sheet, SheetBody } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { FieldError } from '../../ui/text-field';
+import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { SaveButtons } from './save-buttons';
 
 export interface EntryDetails {
@@ -35,6 +38,9 @@ export function EntryFooter({ onDelete }: { onDelete?: () => unknown }): ReactNo
   const hasNote = values.note.trim() !== '';
   return (
     <>
+      <View style={{ marginHorizontal: -SCREEN_MARGIN, marginTop: -SPACING.sm }}>
+        <Divider />
+      </View>
       {hasNote && (
         <Text variant="caption" color="textMuted" numberOfLines={2}>
           {values.note}

@@ -7,7 +7,7 @@ import {
   type LogEntry,
 } from '@pcos/core';
 import { pick } from 'es-toolkit';
-import { FormikProvider, useFormik, type FormikErrors } from 'formik';
+import { FormikProvider, useFormik } from 'formik';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
 import type { z } from 'zod';
@@ -69,11 +69,11 @@ export function EntryForm<Fields extends object, Output>(
     return { fields, otherEntries: dayEntries.filter(({ id }) => id !== entry?.id) };
   }
 
-  async function validateValues(values: Values): Promise<FormikErrors<Values>> {
+  async function validateValues(values: Values): Promise<object> {
     const timeError = validateEntryTime(values.time, clock.getTime(), entry);
     return {
-      ...validateWithSchema(createSchema(await readContext(values)), values),
-      ...validateWithSchema(noteFormSchema, values),
+      ...validateWithSchema<object>(createSchema(await readContext(values)), values),
+      ...validateWithSchema<object>(noteFormSchema, values),
       ...(timeError !== undefined && { time: timeError }),
     };
   }

@@ -47,7 +47,7 @@ describe('weight', () => {
     await typeIntoField('Weight in lb', '400');
     await saveAndClose();
 
-    expect(screen.getByRole('button', { name: 'Weight, 12:00 · 400 lb' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Weight, 12:00 · 400 lb' })).toBeOnTheScreen();
   });
 
   it('stores a backdated weight on the chosen date', async () => {
@@ -127,7 +127,7 @@ describe('symptoms', () => {
     await pressControl('Cramps: 5, Severe', 'radio');
     await saveAndClose();
 
-    expect(screen.getByRole('button', { name: 'Acne, 12:00 · Moderate' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Acne, 12:00 · Moderate' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Cramps, 12:00 · Severe' })).toBeOnTheScreen();
   });
 
@@ -185,6 +185,7 @@ describe('symptoms', () => {
     await pressControl('Spotting', 'checkbox');
     await saveAndClose();
 
+    await screen.findByRole('button', { name: /^Spotting, / });
     expect(screen.getByRole('button', { name: cardLabel })).toBeOnTheScreen();
   });
 });
@@ -198,7 +199,7 @@ describe('supplements', () => {
     await pressControl('Midday', 'checkbox');
     await saveAndClose();
 
-    expect(screen.getByRole('checkbox', { name: 'Metformin, Midday' })).toBeChecked();
+    expect(await screen.findByRole('checkbox', { name: 'Metformin, Midday' })).toBeChecked();
   });
 
   it('changes the times of a saved item', async () => {

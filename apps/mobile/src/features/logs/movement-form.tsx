@@ -21,7 +21,7 @@ const DEFAULT_NAMES = [
   'Pilates',
   'Dancing',
 ];
-const SUGGESTED_MINUTES = ['10', '20', '30', '45', '60'];
+const SUGGESTED_MINUTES = ['15', '30', '45', '60'];
 
 interface SuggestionChipsProps {
   /** The text field that a chip fills. */

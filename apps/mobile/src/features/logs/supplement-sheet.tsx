@@ -36,7 +36,7 @@ export function SupplementSheet({ supplement, isNew, onClose }: SupplementSheetP
 
   return (
     <Sheet
-      title={isNew ? 'Add to your list' : 'Edit your list'}
+      title={isNew ? 'Add to your list' : 'Edit item'}
       onClose={form.dirty ? () => setIsDiscardAsked(true) : onClose}
     >
       <FormikProvider value={form}>

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useToday } from '../../services/use-today';
 import { Card } from '../../ui/card';
@@ -23,7 +22,7 @@ export function SymptomCheckIn(): ReactNode {
     <Card tone="luteal">
       <Text variant="bodyStrong">How are you feeling?</Text>
       <Row isWrapping>
-        <Chip label="No symptoms today" icon={Check} onPress={checkIn} />
+        <Chip label="No symptoms today" onPress={checkIn} />
         <Chip
           label="I have some"
           accessibilityLabel="I have some symptoms"

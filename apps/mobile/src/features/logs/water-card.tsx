@@ -3,7 +3,6 @@ import {
   createEntryTime,
   exceedsDailyWaterLimit,
   filterLogEntries,
-  formatTotalVolume,
   formatVolume,
   getWaterLimitMessage,
   sumWaterMl,
@@ -18,17 +17,13 @@ import { useToday } from '../../services/use-today';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
-import { ProgressBar } from '../../ui/progress-bar';
-import { Text } from '../../ui/text';
-import { Tile } from '../../ui/tile';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { LOG_TABS } from './log-labels';
 import { openLogSheet } from './open-log-sheet';
 import { useDayLogEntries, useReadDayLogEntries } from './use-day-log-entries';
 import { useLogNow } from './use-log-now';
+import { useWaterTotal, WaterProgress } from './water-progress';
 
-const STEPS_PER_FULL_BAR = 8;
 const MIN_SUMMARY_WIDTH = 140;
 
 export function WaterCard(): ReactNode {
@@ -40,11 +35,8 @@ export function WaterCard(): ReactNode {
   const logNow = useLogNow();
 
   const stepMl = convertVolumeToMl(WATER_STEPS[volumeUnit], volumeUnit);
-  const totalMl = sumWaterMl(filterLogEntries(entries, 'water'));
-  const fullBarMl = STEPS_PER_FULL_BAR * stepMl;
   const stepText = formatVolume(stepMl, volumeUnit, formatNumber);
-  const totalText = formatTotalVolume(totalMl, volumeUnit, formatNumber);
-  const fullBarText = formatTotalVolume(fullBarMl, volumeUnit, formatNumber);
+  const total = useWaterTotal(sumWaterMl(filterLogEntries(entries, 'water')));
 
   async function addStep(): Promise<void> {
     // `useToday` can lag midnight by one poll, so the limit is checked on the clock's own date.
@@ -60,23 +52,14 @@ export function WaterCard(): ReactNode {
     <Card style={{ paddingVertical: SPACING.md }}>
       <Row gap="md" isWrapping justify="flex-end">
         <Touchable
-          label={`Water today: ${totalText} of ${fullBarText}`}
+          label={`Water today: ${total.totalText} of ${total.fullBarText}`}
           accessibilityHint="Adds another amount"
           onPress={() => openLogSheet({ tab: 'water' })}
           style={{ flex: 1, minWidth: MIN_SUMMARY_WIDTH }}
         >
-          <Row gap="md" aria-hidden>
-            <Tile tone="water" icon={LOG_TABS.water.icon} />
-            <Column isFlexible gap="sm">
-              <Text variant="bodyStrong">
-                {totalText}{' '}
-                <Text variant="caption" color="textMuted">
-                  of {fullBarText}
-                </Text>
-              </Text>
-              <ProgressBar label="Water today" progress={totalMl / fullBarMl} color="water" />
-            </Column>
-          </Row>
+          <Column aria-hidden>
+            <WaterProgress {...total} />
+          </Column>
         </Touchable>
         <Button
           label={`+${stepText}`}

@@ -4,60 +4,80 @@ import {
   filterLogEntries,
   MAX_TYPED_FRACTION_DIGITS,
   parseDecimal,
+  sumWaterMl,
   VOLUME_UNIT_SYMBOLS,
   WATER_STEPS,
   type LogEntryOf,
 } from '@pcos/core';
-import { useField } from 'formik';
+import { useField, useFormikContext } from 'formik';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { useEarliestVisibleDate } from '../../account/entitlements';
 import { useSettings } from '../../account/settings-context';
 import { useFormatter } from '../../format/formatter';
 import { createSave } from '../../sync/record-write';
-import { Button } from '../../ui/button';
-import { FormTextField } from '../../ui/form';
-import { Row } from '../../ui/layout';
+import { IconButton } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Overline } from '../../ui/headers';
+import { AmountCard } from './amount-card';
+import type { EntryDetails } from './entry-footer';
 import { EntryForm, type LogFormProps } from './entry-form';
+import { useDayLogEntries } from './use-day-log-entries';
+import { useWaterTotal, WaterProgress } from './water-progress';
 
 function VolumeField(): ReactNode {
   const { volumeUnit } = useSettings();
   const { formatInputNumber } = useFormatter();
-  const [{ value }, , { setValue }] = useField<string>('volume');
+  const [{ value }, { error }, { setValue }] = useField<string>('volume');
   const symbol = VOLUME_UNIT_SYMBOLS[volumeUnit];
   const step = WATER_STEPS[volumeUnit];
   const volume = parseDecimal(value) ?? 0;
   const changeVolume = (difference: number): Promise<unknown> =>
     setValue(formatInputNumber(volume + difference, MAX_TYPED_FRACTION_DIGITS));
-  const buttonProps = { label: `${step} ${symbol}`, variant: 'tonal', tone: 'water' } as const;
+  const buttonColors = { color: 'water', backgroundColor: 'waterContainer' } as const;
   return (
-    <>
-      <FormTextField
-        name="volume"
-        label={`Amount in ${symbol}`}
-        suffix={symbol}
-        inputMode="decimal"
-        selectTextOnFocus
-      />
-      <Row align="stretch">
-        <Button
-          {...buttonProps}
-          accessibilityLabel={`${step} ${symbol} less`}
+    <AmountCard
+      label={`Amount in ${symbol}`}
+      value={value}
+      onChangeText={(text) => void setValue(text)}
+      error={value === '' ? undefined : error}
+      hint={`Type an amount, or step by ${step} ${symbol}`}
+      leading={
+        <IconButton
+          {...buttonColors}
+          label={`${step} ${symbol} less`}
           icon={Minus}
           isDisabled={volume <= step}
           onPress={() => changeVolume(-step)}
-          style={{ flex: 1 }}
         />
-        <Button
-          {...buttonProps}
-          accessibilityLabel={`${step} ${symbol} more`}
+      }
+      trailing={
+        <IconButton
+          {...buttonColors}
+          label={`${step} ${symbol} more`}
           icon={Plus}
           onPress={() => changeVolume(step)}
-          style={{ flex: 1 }}
         />
-      </Row>
-    </>
+      }
+    />
+  );
+}
+
+/** The chosen date's total so far. Renders nothing for a locked date. */
+function DayTotalCard(): ReactNode {
+  const { values } = useFormikContext<EntryDetails>();
+  const { localDate } = values.time;
+  const earliestDate = useEarliestVisibleDate();
+  const storedMl = sumWaterMl(filterLogEntries(useDayLogEntries(localDate) ?? [], 'water'));
+  const total = useWaterTotal(storedMl);
+  if (earliestDate !== null && localDate < earliestDate) return null;
+  return (
+    <Card>
+      <Overline>Already logged</Overline>
+      <WaterProgress {...total} />
+    </Card>
   );
 }
 
@@ -85,6 +105,7 @@ export function WaterForm(props: LogFormProps<LogEntryOf<'water'>>): ReactNode {
       }}
     >
       <VolumeField />
+      {!entry && <DayTotalCard />}
     </EntryForm>
   );
 }

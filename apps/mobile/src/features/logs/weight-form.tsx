@@ -16,50 +16,39 @@ import { useFormatter } from '../../format/formatter';
 import { useToday } from '../../services/use-today';
 import { createSave } from '../../sync/record-write';
 import { Banner } from '../../ui/banner';
-import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
+import { AmountCard } from './amount-card';
 import { EntryForm, type LogFormProps } from './entry-form';
 import { useRecentLogEntries } from './use-recent-log-entries';
 
-/** Text that further digits could still make valid. */
+/** Text that further digits could still make valid, so its message is a hint and not an error. */
 const PARTIAL_WEIGHT_PATTERN = /^\d{0,2}$/;
 
-function WeightField({ isNew }: { isNew: boolean }): ReactNode {
-  const { weightUnit } = useSettings();
-  const [{ value }, { error }, { setValue }] = useField<string>('weight');
-  const isPartial = PARTIAL_WEIGHT_PATTERN.test(value);
-  return (
-    <>
-      <TextField
-        label={`Weight in ${weightUnit}`}
-        suffix={weightUnit}
-        value={value}
-        onChangeText={(text) => void setValue(text)}
-        error={isPartial ? undefined : error}
-        inputMode="decimal"
-        autoFocus={isNew}
-      />
-      {isPartial && value !== '' && error !== undefined && (
-        <Text variant="caption" color="textMuted" aria-live="polite">
-          {error}
-        </Text>
-      )}
-    </>
-  );
-}
-
-function LatestWeight(): ReactNode {
-  const { weightUnit } = useSettings();
+/** Returns `undefined` when weight is hidden, or none is on a day that every user can see. */
+function useLatestWeightText(): string | undefined {
+  const { weightUnit, hideWeight } = useSettings();
   const { formatNumber, formatRelativeDate } = useFormatter();
   const today = useToday();
   const entries = useRecentLogEntries('weight', FREE_HISTORY_DAY_COUNT) ?? [];
   const latest = maxBy(entries, (entry) => entry.loggedAt);
-  if (!latest) return null;
+  if (!latest || hideWeight) return undefined;
+  const weightText = formatWeight(latest.weightKg, weightUnit, formatNumber);
+  return `Last logged: ${weightText} · ${formatRelativeDate(latest.localDate, today)}`;
+}
+
+function WeightField({ isNew }: { isNew: boolean }): ReactNode {
+  const { weightUnit, hideWeight } = useSettings();
+  const latestWeightText = useLatestWeightText();
+  const [{ value }, { error }, { setValue }] = useField<string>('weight');
+  const typedError = value === '' ? undefined : error;
   return (
-    <Text variant="caption" color="textMuted">
-      Last logged: {formatWeight(latest.weightKg, weightUnit, formatNumber)} ·{' '}
-      {formatRelativeDate(latest.localDate, today)}
-    </Text>
+    <AmountCard
+      label={`Weight in ${weightUnit}`}
+      value={value}
+      onChangeText={(text) => void setValue(text)}
+      error={PARTIAL_WEIGHT_PATTERN.test(value) ? undefined : typedError}
+      hint={typedError ?? (isNew ? latestWeightText : undefined)}
+      autoFocus={isNew && !hideWeight}
+    />
   );
 }
 
@@ -100,8 +89,7 @@ export function WeightForm(props: LogFormProps<LogEntryOf<'weight'>>): ReactNode
           }
         />
       )}
-      <WeightField isNew={!entry && !hideWeight} />
-      {!entry && !hideWeight && <LatestWeight />}
+      <WeightField isNew={!entry} />
     </EntryForm>
   );
 }

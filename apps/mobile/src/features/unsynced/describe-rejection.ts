@@ -46,21 +46,26 @@ export function describeReason(reason: RejectionReason, { volumeUnit }: Settings
   }
 }
 
+function listNames(payload: Rejection['payload']): string[] {
+  return typeof payload?.name === 'string' ? [payload.name] : [];
+}
+
 export function describeRejectedEntry(
   { recordType, recordId, payload }: Rejection,
   settings: Settings,
   formatter: Formatter,
 ): RejectedEntry {
   const formatDate = (date: string): string => formatter.formatDate(date, 'shortWithYear');
-  if (payload !== null && recordType === 'logEntry') {
-    const entry = logEntrySchema.parse(payload);
+  const entry = recordType === 'logEntry' && logEntrySchema.safeParse(payload).data;
+  if (entry) {
     const tab = getLogTab(entry.type);
     const { title, detail } = describeLogEntry(entry, settings, formatter);
     const details = [formatDate(entry.localDate), formatter.formatTime(entry), detail];
     return { ...LOG_TABS[tab], title, details, editorHref: `/log?tab=${tab}&recordId=${recordId}` };
   }
-  if (payload !== null && recordType === 'period') {
-    const { startDate, endDate } = periodSchema.parse(payload);
+  const period = recordType === 'period' && periodSchema.safeParse(payload).data;
+  if (period) {
+    const { startDate, endDate } = period;
     const dates =
       endDate === null
         ? `From ${formatDate(startDate)}`
@@ -68,8 +73,8 @@ export function describeRejectedEntry(
     const editorHref = `/log?tab=period&recordId=${recordId}`;
     return { ...LOG_TABS.period, title: 'Period', details: [dates], editorHref };
   }
-  if (payload !== null && recordType === 'meal') {
-    const meal = mealSchema.parse(payload);
+  const meal = recordType === 'meal' && mealSchema.safeParse(payload).data;
+  if (meal) {
     return {
       title: meal.items.map((item) => item.name).join(', ') || 'Meal photo',
       details: [formatDate(meal.localDate), formatter.formatTime(meal)],
@@ -80,7 +85,7 @@ export function describeRejectedEntry(
   }
   return {
     title: RECORD_NAMES[recordType] ?? 'A change you made',
-    details: typeof payload?.name === 'string' ? [payload.name] : [],
+    details: listNames(payload),
     icon: CircleAlert,
     tone: 'meal',
   };
