@@ -26,7 +26,7 @@ import {
 } from '../../test/factories';
 import { captureScreen, captureScreenAtSize } from './capture-screen';
 
-const PIZZA = { name: 'Pizza', foodId: 'pizza', portionG: 220, calories: 560, carbsG: 68 };
+const PAELLA = { name: 'Paella', foodId: 'paella', portionG: 350, calories: 560, carbsG: 68 };
 const SALAD = { name: 'Green salad', foodId: 'green_salad', portionG: 80, calories: 20, fibreG: 2 };
 const LONG_NAME = "Grandmother's slow-cooked aubergine and chickpea tagine with preserved lemons";
 
@@ -35,9 +35,9 @@ function buildItems(...names: string[]): MealItem[] {
 }
 
 function buildPlate(overrides: Partial<DetectedItem> = {}): DetectedItem[] {
-  const alternativeFoodIds = ['quiche', 'garlic_bread', 'lasagna', 'quesadilla'];
+  const alternativeFoodIds = ['risotto', 'biryani', 'fried_rice', 'shakshuka'];
   return [
-    buildDetectedItem({ ...PIZZA, proteinG: 24, fibreG: 6, alternativeFoodIds, ...overrides }),
+    buildDetectedItem({ ...PAELLA, proteinG: 24, fibreG: 6, alternativeFoodIds, ...overrides }),
     buildDetectedItem({ ...SALAD, proteinG: 1, fatG: 0, alternativeFoodIds: ['leafy_greens'] }),
   ];
 }
@@ -110,7 +110,7 @@ test('meal capture and search', async ({ page }) => {
 
 test('meal review', async ({ page }) => {
   await openPhotoReview(page, { items: buildPlate() });
-  await expect(getButton(page, 'Edit Pizza')).toBeVisible();
+  await expect(getButton(page, 'Edit Paella')).toBeVisible();
   await captureScreen(page, 'meal-review');
   await captureScreenAtSize(page, 'meal-review-whole', { height: 1250 });
 
@@ -119,7 +119,7 @@ test('meal review', async ({ page }) => {
   await getButton(page, 'Done').click();
   await getButton(page, /^Show the whole photo/).click();
   await captureScreen(page, 'meal-photo-areas');
-  await getButton(page, 'Edit Pizza').click();
+  await getButton(page, 'Edit Paella').click();
   await captureScreen(page, 'meal-edit-food');
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Back').click();

@@ -4,13 +4,14 @@ import sharp from 'sharp';
 import { getButton } from './app-actions';
 
 const PHOTO_SIZE = { width: 640, height: 480 };
-const PIZZA_PICTURE = '@lobehub/fluent-emoji-3d/assets/1f355.webp';
+const PAELLA_PICTURE = '@lobehub/fluent-emoji-3d/assets/1f958.webp';
+const TABLE_COLOR = '#8a5a33';
 
-/** Returns a JPEG of a slice of pizza, from the app's own illustrations. */
+/** Returns a JPEG of an illustrated paella. The model rejects many illustrations as non-food. */
 export function createFoodPhoto(): Promise<Buffer> {
-  return sharp(fileURLToPath(import.meta.resolve(PIZZA_PICTURE)))
-    .resize({ ...PHOTO_SIZE, fit: 'contain', background: 'white' })
-    .flatten({ background: 'white' })
+  return sharp(fileURLToPath(import.meta.resolve(PAELLA_PICTURE)))
+    .resize({ ...PHOTO_SIZE, fit: 'cover', background: TABLE_COLOR })
+    .flatten({ background: TABLE_COLOR })
     .jpeg()
     .toBuffer();
 }

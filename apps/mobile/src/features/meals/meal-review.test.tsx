@@ -42,7 +42,7 @@ function openAnalysedMeal(overrides: Partial<MealAnalysis>, options: AppOptions 
 /** Presses Save and returns the stored meal. */
 async function saveMeal(app: RenderedApp) {
   await pressControl('Save meal');
-  await waitFor(() => expect(screen).toHavePathname('/'));
+  await screen.findByRole('button', { name: 'Profile' });
   return (await app.listStoredRecords('meal')).find(({ id }) => id === MEAL_ID);
 }
 

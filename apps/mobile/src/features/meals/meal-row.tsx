@@ -12,9 +12,9 @@ import { ScoreBadge } from './score-badge';
 
 const UNCONFIRMED_TEXTS: Record<MealStatus, { detail: string; badge: string }> = {
   pending: { detail: 'Pending analysis', badge: 'Pending' },
-  analysing: { detail: 'Looking at your photo', badge: 'Analysing' },
+  analysing: { detail: 'In progress', badge: 'Analysing' },
   ready: { detail: 'Ready to review', badge: 'Check this' },
-  failed: { detail: "Couldn't be analysed", badge: 'Add foods' },
+  failed: { detail: 'No foods yet', badge: 'Add foods' },
 };
 
 function openMeal(meal: Meal): void {

@@ -76,7 +76,7 @@ export function ItemRow({ draftItem, onChange, onEdit }: ItemRowProps): ReactNod
           onIncrease={createResizer(largerG)}
         />
       </Row>
-      <Alternatives draftItem={draftItem} onChange={onChange} />
+      {draftItem.isConfident && <Alternatives draftItem={draftItem} onChange={onChange} />}
     </Column>
   );
 }
