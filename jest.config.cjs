@@ -13,6 +13,7 @@ const UNCOMPILED_PACKAGES = [
   'sonner-native',
   'standard-navigation',
   'color',
+  'uuid',
 ];
 
 function createProject(platform) {

@@ -10,6 +10,7 @@ import { browserDeviceLock } from './browser-device-lock';
 import { browserNotifications } from './browser-notifications';
 import { openBrowserPhotoFiles } from './browser-photo-files';
 import { compressPhotoInBrowser } from './compress-photo-in-browser';
+import { openPrintablePage } from './open-printable-page';
 import { shareTextInBrowser } from './share-text-in-browser';
 
 // An exported preview is served by the development server itself.
@@ -29,6 +30,7 @@ registerApp({
   notifications: browserNotifications,
   deviceLock: browserDeviceLock,
   compressPhoto: compressPhotoInBrowser,
+  sharePdf: openPrintablePage,
   shareText: shareTextInBrowser,
   openSystemSettings() {
     toast("Use the browser's site settings to change this");

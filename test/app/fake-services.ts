@@ -46,6 +46,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     subscribeToNetworkChanges: () => noop,
     keepScreenAwake: () => () => undefined,
     playHaptic: noop,
+    sharePdf: () => Promise.resolve(),
     shareText: () => Promise.resolve(),
     openSystemSettings: () => Promise.resolve(),
     DateTimePicker: FakeDateTimePicker,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 
-const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
+export const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 const ANIMATION_SETTLE_MS = 600;
 
 /** Writes `screenshots/<name>-light.png` and `<name>-dark.png` of the current state. */

@@ -8,6 +8,7 @@ import { notifications } from './notifications';
 import { openPhotoFiles } from './photo-files';
 import { portableServices } from './portable-services';
 import { secureStorage } from './secure-storage';
+import { sharePdf } from './share-pdf';
 import { shareText } from './share-text';
 
 /** The adapters that need a phone and no vendor account. */
@@ -20,6 +21,7 @@ export const deviceServices = {
   deviceLock,
   compressPhoto,
   shareText,
+  sharePdf,
   openSystemSettings: () => Linking.openSettings(),
   DateTimePicker,
 } satisfies Partial<Services>;

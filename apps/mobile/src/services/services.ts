@@ -5,6 +5,7 @@ import type { Camera, PhotoCompressor } from './camera';
 import type { DeviceLock } from './device-lock';
 import type { Notifications } from './notifications';
 import type { PhotoFiles } from './photo-files';
+import type { SharePdf } from './share-pdf';
 import type { SignInProvider } from './sign-in-provider';
 import type { DatabaseFiles } from './sqlite';
 
@@ -51,6 +52,7 @@ export interface Services {
   openPhotoFiles: (userId: string) => PhotoFiles;
   notifications: Notifications;
   deviceLock: DeviceLock;
+  sharePdf: SharePdf;
   camera: Camera;
   compressPhoto: PhotoCompressor;
   /** Returns a function that removes the listener. */

@@ -8,6 +8,8 @@ import { supplementSchema } from '../logs/supplement';
 import { customSymptomSchema } from '../logs/symptom';
 import { customFoodSchema, mealSchema } from '../meals/meal';
 import { mealAnalysisSchema } from '../meals/meal-analysis';
+import { pathPlanSchema } from '../path/plan';
+import { pathTaskSchema, shoppingTickSchema } from '../path/task';
 import { profileSchema } from '../profile/profile';
 
 const schemasByType = {
@@ -23,6 +25,9 @@ const schemasByType = {
   healthSample: healthSampleSchema,
   labResult: labResultSchema,
   favourite: favouriteSchema,
+  pathPlan: pathPlanSchema,
+  pathTask: pathTaskSchema,
+  shoppingTick: shoppingTickSchema,
 };
 
 export const recordTypeSchema = z.object(schemasByType).keyof();

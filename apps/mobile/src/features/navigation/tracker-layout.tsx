@@ -15,6 +15,7 @@ export function TrackerLayout(): ReactNode {
     <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="log" options={SHEET_OPTIONS} />
+      <Stack.Screen name="lab-result" options={SHEET_OPTIONS} />
       <Stack.Screen name="meal/capture" options={TASK_OPTIONS} />
       <Stack.Screen name="paywall" options={TASK_OPTIONS} />
     </Stack>

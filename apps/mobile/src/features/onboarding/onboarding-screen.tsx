@@ -1,19 +1,16 @@
 import { noop } from 'es-toolkit';
 import { useFormik } from 'formik';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, type ReactNode } from 'react';
 import { useAccount } from '../../account/account-context';
 import { useSession } from '../../account/session-context';
 import { saveLocalValue, useLocalValue } from '../../account/use-local-value';
 import { useWriteRecords } from '../../account/use-write-records';
 import { useServices } from '../../services/services-context';
-import { Button, IconButton, TextButton } from '../../ui/button';
+import { Button, TextButton } from '../../ui/button';
 import { QuestionHeader } from '../../ui/headers';
-import { Column, Row } from '../../ui/layout';
-import { ProgressBar } from '../../ui/progress-bar';
+import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { SIZES, SPACING } from '../../ui/tokens';
+import { StepProgress } from '../../ui/step-progress';
 import { useAndroidBack } from '../../ui/use-android-back';
 import { OnboardingGate, PartnerEntryButton } from '../partners';
 import {
@@ -23,28 +20,6 @@ import {
   type OnboardingDraft,
 } from './onboarding-draft';
 import { ONBOARDING_STEPS } from './onboarding-steps';
-
-function StepProgress(props: { stepIndex: number; onBack: (() => void) | null }): ReactNode {
-  const stepNumber = props.stepIndex + 1;
-  return (
-    <Row gap="md" style={{ minHeight: SIZES.touchTarget, marginTop: SPACING.sm }}>
-      {props.onBack && (
-        <IconButton
-          label="Back"
-          icon={ChevronLeft}
-          onPress={props.onBack}
-          style={{ marginHorizontal: -SPACING.md }}
-        />
-      )}
-      <Column isFlexible>
-        <ProgressBar label="Progress" progress={stepNumber / ONBOARDING_STEPS.length} />
-      </Column>
-      <Text variant="caption" color="textMuted">
-        {stepNumber} of {ONBOARDING_STEPS.length}
-      </Text>
-    </Row>
-  );
-}
 
 function OnboardingForm({ initialDraft }: { initialDraft: OnboardingDraft }): ReactNode {
   const account = useAccount();
@@ -75,7 +50,13 @@ function OnboardingForm({ initialDraft }: { initialDraft: OnboardingDraft }): Re
 
   return (
     <Screen
-      header={<StepProgress stepIndex={stepIndex} onBack={showPreviousStep} />}
+      header={
+        <StepProgress
+          stepIndex={stepIndex}
+          stepCount={ONBOARDING_STEPS.length}
+          onBack={showPreviousStep}
+        />
+      }
       scrollKey={stepIndex}
       footer={
         <>

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
+import FileText from 'lucide-react-native/icons/file-text';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Pill from 'lucide-react-native/icons/pill';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
@@ -34,6 +36,14 @@ export function CareLinks(): ReactNode {
     <>
       <SectionHeader title="Your care" />
       <ListCard>
+        <LinkRow
+          title="Doctor report"
+          subtitle="A summary for your next visit"
+          icon={FileText}
+          tone="luteal"
+          href="/report"
+        />
+        <LinkRow title="Lab results" icon={FlaskConical} tone="water" href="/labs" />
         <LinkRow title="Supplements and medicines" icon={Pill} tone="primary" href="/supplements" />
         <LinkRow title="Reminders" icon={Bell} tone="meal" href="/reminders" />
       </ListCard>

@@ -231,6 +231,42 @@ CREATE TABLE "partner_links" (
 	CONSTRAINT "partner_links_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "path_plans" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"start_date" date NOT NULL,
+	"goal" text NOT NULL,
+	"start_value" double precision NOT NULL,
+	"target_value" double precision NOT NULL,
+	"has_food_concern" boolean NOT NULL,
+	"is_stopped" boolean NOT NULL,
+	"preferences" jsonb NOT NULL,
+	"weeks" jsonb NOT NULL,
+	CONSTRAINT "path_plans_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "path_tasks" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"local_date" date NOT NULL,
+	"slot" text NOT NULL,
+	"content_id" text NOT NULL,
+	"is_done" boolean NOT NULL,
+	CONSTRAINT "path_tasks_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "shopping_ticks" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"local_date" date NOT NULL,
+	"ingredient_id" text NOT NULL,
+	"quantity" double precision NOT NULL,
+	CONSTRAINT "shopping_ticks_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -309,6 +345,9 @@ ALTER TABLE "invite_attempts" ADD CONSTRAINT "invite_attempts_user_id_users_id_f
 ALTER TABLE "partner_follows" ADD CONSTRAINT "partner_follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partner_follows" ADD CONSTRAINT "partner_follows_link_id_partner_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."partner_links"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partner_links" ADD CONSTRAINT "partner_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "path_plans" ADD CONSTRAINT "path_plans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "path_tasks" ADD CONSTRAINT "path_tasks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shopping_ticks" ADD CONSTRAINT "shopping_ticks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_transactions" ADD CONSTRAINT "store_transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "processed_mutations" ADD CONSTRAINT "processed_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -8,6 +8,7 @@ export * from './lab-results';
 export * from './logs';
 export * from './meals';
 export * from './partners';
+export * from './path';
 export * from './profiles';
 export * from './store-transactions';
 export * from './sync';

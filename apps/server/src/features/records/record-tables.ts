@@ -57,4 +57,7 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordPayloads[T
   labResult: defineRecordTable(schema.labResults, (result) => result),
   pause: defineRecordTable(schema.pauses, (pause) => pause),
   favourite: defineRecordTable(schema.favourites, (favourite) => favourite),
+  pathPlan: defineRecordTable(schema.pathPlans, (plan) => plan),
+  pathTask: defineRecordTable(schema.pathTasks, (task) => task),
+  shoppingTick: defineRecordTable(schema.shoppingTicks, (tick) => tick),
 };

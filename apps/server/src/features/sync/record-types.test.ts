@@ -2,6 +2,7 @@ import { writableRecordTypeSchema, type RecordPayloads, type WritableRecordType 
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import * as factories from '../../../../../test/factories';
+import * as pathFactories from '../../../../../test/path-factories';
 import { setUpTestDatabase, signInTestUser, startTestServer } from '../../../../../test/server';
 import { meals } from '../../database/schema';
 import { RECORD_TABLES } from '../records';
@@ -22,6 +23,9 @@ const BUILDERS: {
   healthSample: factories.buildHealthSample,
   labResult: factories.buildLabResult,
   pause: factories.buildPause,
+  pathPlan: pathFactories.buildPathPlan,
+  pathTask: pathFactories.buildPathTask,
+  shoppingTick: pathFactories.buildShoppingTick,
   favourite: ({ id }) => ({ id, contentId: 'red_lentil_dal' }),
 };
 

@@ -1,0 +1,1 @@
+export { LabResultSheet as default } from '../../../features/labs';

@@ -1,0 +1,2 @@
+export * from './report-options';
+export * from './summarise-report';
