@@ -110,7 +110,7 @@
         - So even among people who were ovulating, day 14 was just one possibility among many.
     - heading: The first part is the stretchy one
       paragraphs:
-        - The study found that differences in cycle length come mainly from the timing of ovulation. A long cycle is mostly a long wait at the beginning. If you do ovulate in a 50-day cycle, it is far more likely to be somewhere in the late thirties than on day 14, or at the halfway point.
+        - The study found that differences in cycle length come mainly from the timing of ovulation. A long cycle is mostly a long wait at the beginning. If you do ovulate in a 50-day cycle, it is far more likely to be somewhere around day 38 than on day 14, or at the halfway point.
         - The catch is that you can only count backwards once the next period has arrived. And with PCOS, some cycles pass without an egg being released at all. Dates alone can't show which kind you had.
         - That is why the app describes phases as likely, works them out backwards from a period, and shows none when a cycle is very long or uncertain.
     - heading: What about wearables?

@@ -7,3 +7,4 @@ export * from './path-content';
 export * from './recipe';
 export * from './routine';
 export * from './routine-timeline';
+export * from './routine-timer';

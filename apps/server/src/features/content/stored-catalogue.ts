@@ -26,16 +26,14 @@ export async function readCatalogue(executor: Executor): Promise<Catalogue> {
  */
 export async function seedCatalogue(database: Database, catalogue: Catalogue): Promise<void> {
   const hash = createHash('sha256').update(JSON.stringify(catalogue)).digest('hex');
-  const rows = catalogueSchema
-    .keyof()
-    .options.flatMap((collection) =>
-      catalogue[collection].map((payload, position) => ({
-        collection,
-        id: payload.id,
-        position,
-        payload,
-      })),
-    );
+  const rows = catalogueSchema.keyof().options.flatMap((collection) =>
+    catalogue[collection].map((payload, position) => ({
+      collection,
+      id: payload.id,
+      position,
+      payload,
+    })),
+  );
   await database.runTransaction(async (transaction) => {
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('content'))`);
     if ((await readCatalogueHash(transaction)) === hash) return;

@@ -1,0 +1,1 @@
+export { RoutineTimerScreen as default } from '../../../features/library';

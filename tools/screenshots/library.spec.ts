@@ -1,0 +1,98 @@
+import { test, type Page } from '@playwright/test';
+import { noop } from 'es-toolkit';
+import {
+  getButton,
+  getTab,
+  openTodayWithNewAccount,
+} from '../../test/acceptance/support/app-actions';
+import { captureScreen, captureScreenAtSize } from './capture-screen';
+
+const CONTENT_URL_PATTERN = '**/v1/content?*';
+const SMALL_PHONE = { width: 320, height: 568 };
+const PREMIUM = { entitlement: { kind: 'premium', source: 'subscription' } } as const;
+
+async function openItem(page: Page, section: string, title: string): Promise<void> {
+  await page.getByLabel('Search the Library').fill(title);
+  await page.getByRole('radio', { name: section }).click();
+  await getButton(page, new RegExp(`^${title}`)).click();
+}
+
+test('Library', async ({ page }) => {
+  await openTodayWithNewAccount(page);
+  await getTab(page, 'Library').click();
+  await page.getByRole('radio', { name: 'Favourites' }).click();
+  await captureScreen(page, 'library-no-favourites');
+
+  await page.getByRole('radio', { name: 'Recipes' }).click();
+  await page.getByRole('checkbox', { name: 'Save to favourites: Berry chia pot' }).click();
+  await captureScreen(page, 'library');
+  await captureScreenAtSize(page, 'library-small', SMALL_PHONE);
+
+  await page.getByRole('radio', { name: 'Routines' }).click();
+  await captureScreen(page, 'library-routines');
+
+  await page.getByRole('radio', { name: 'Lessons' }).click();
+  await captureScreen(page, 'library-lessons');
+
+  await page.getByLabel('Search the Library').fill('salmon');
+  await captureScreen(page, 'library-no-results');
+
+  await getButton(page, 'Show recipes').click();
+  await page.getByRole('checkbox', { name: 'Dinner' }).click();
+  await captureScreen(page, 'library-search');
+
+  await getButton(page, /^Miso salmon/).click();
+  await captureScreen(page, 'library-recipe-locked');
+});
+
+test('Library before the first download', async ({ page }) => {
+  await page.route(CONTENT_URL_PATTERN, (route) => route.abort());
+  await openTodayWithNewAccount(page);
+  await getTab(page, 'Library').click();
+  await captureScreen(page, 'library-offline');
+
+  await page.route(CONTENT_URL_PATTERN, (route) => route.fulfill({ status: 503 }));
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'library-error');
+
+  await page.route(CONTENT_URL_PATTERN, noop);
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'library-loading');
+});
+
+test('Recipe and lesson', async ({ page }) => {
+  await openTodayWithNewAccount(page, PREMIUM);
+  await getTab(page, 'Library').click();
+  await openItem(page, 'Recipes', 'White bean shakshuka');
+  await page.getByRole('checkbox', { name: /^Olive oil/ }).click();
+  await captureScreen(page, 'library-recipe');
+  await captureScreenAtSize(page, 'library-recipe-whole', { width: 320, height: 2900 });
+
+  await getButton(page, 'Back').click();
+  await openItem(page, 'Lessons', 'Why fibre helps');
+  await captureScreen(page, 'library-lesson');
+  await captureScreenAtSize(page, 'library-lesson-whole', { height: 2300 });
+});
+
+test('Routine', async ({ page }) => {
+  await page.clock.install();
+  await openTodayWithNewAccount(page);
+  await getTab(page, 'Library').click();
+  await openItem(page, 'Routines', 'Steady ten');
+  await captureScreen(page, 'library-routine');
+
+  await getButton(page, 'Start routine').click();
+  await getButton(page, 'Pause').waitFor();
+  await page.clock.fastForward('01:10');
+  await captureScreen(page, 'library-timer');
+  await captureScreenAtSize(page, 'library-timer-small', SMALL_PHONE);
+
+  await page.clock.fastForward('00:34');
+  await captureScreen(page, 'library-timer-rest');
+
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'library-timer-leave');
+
+  await getButton(page, /^Finish and log/).click();
+  await captureScreen(page, 'library-timer-finished');
+});
