@@ -1,0 +1,1 @@
+export { registerDiscoveryRoutes } from './discovery-routes';
