@@ -11,37 +11,40 @@ import { Text } from '../../ui/text';
 import { Tile } from '../../ui/tile';
 import notice from './privacy-notice.json';
 
-function Summary(): ReactNode {
-  return (
-    <ListCard>
-      <ListRow
-        leading={<Tile tone="primary" icon={EyeOff} />}
-        title="No analytics or advertising"
-        subtitle="Nothing tracks you, and nothing is sold"
-      />
-      <ListRow
-        leading={<Tile tone="menstrual" icon={HeartHandshake} />}
-        title="Shared only when you say so"
-        subtitle="You choose who sees what"
-      />
-      <ListRow
-        leading={<Tile tone="water" icon={Download} />}
-        title="Yours to take or delete"
-        subtitle="Both are free, in Profile"
-      />
-    </ListCard>
-  );
-}
+const COMMITMENTS = [
+  {
+    tone: 'primary',
+    icon: EyeOff,
+    title: 'No analytics or advertising',
+    subtitle: 'Nothing tracks you, and nothing is sold',
+  },
+  {
+    tone: 'menstrual',
+    icon: HeartHandshake,
+    title: 'Shared only when you say so',
+    subtitle: 'You choose who sees what',
+  },
+  {
+    tone: 'water',
+    icon: Download,
+    title: 'Yours to take or delete',
+    subtitle: 'Both are free, in Profile',
+  },
+] as const;
 
 export function PrivacyScreen(): ReactNode {
   const { account } = useSession();
   return (
     <Screen header={<NavigationHeader title="Privacy notice" />}>
       <QuestionHeader
-        title="Your health data stays yours"
+        title="Your data stays yours"
         hint="What this app stores, why, and who can see it."
       />
-      <Summary />
+      <ListCard>
+        {COMMITMENTS.map(({ tone, icon, ...row }) => (
+          <ListRow key={row.title} leading={<Tile tone={tone} icon={icon} />} {...row} />
+        ))}
+      </ListCard>
       <SectionHeader title="What we store" />
       <ListCard>
         {notice.storedData.map(({ title, text }) => (
