@@ -4,7 +4,7 @@ import {
   findSymptomKey,
   type CustomSymptom,
 } from '@pcos/core';
-import { FormikProvider, useFormik } from 'formik';
+import { useFormik } from 'formik';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useDeleteRecord, useWriteRecords } from '../../account/use-write-records';
@@ -14,9 +14,8 @@ import { Button, IconButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { FormTextField, validateWithSchema } from '../../ui/form';
 import { ListRow } from '../../ui/list-row';
-import { Sheet, SheetBody } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { DiscardChangesDialog } from '../../ui/use-leave-guard';
+import { FormSheet } from './form-sheet';
 
 interface CustomSymptomSheetProps {
   customSymptoms: CustomSymptom[];
@@ -58,7 +57,6 @@ export function CustomSymptomSheet(props: CustomSymptomSheetProps): ReactNode {
   const { createId } = useServices();
   const writeRecords = useWriteRecords();
   const [id] = useState(createId);
-  const [isDiscardAsked, setIsDiscardAsked] = useState(false);
   const form = useFormik({
     initialValues: { id, name: '' },
     validate: (values) => validateWithSchema(customSymptomSchema, values),
@@ -71,24 +69,20 @@ export function CustomSymptomSheet(props: CustomSymptomSheetProps): ReactNode {
     },
   });
   return (
-    <Sheet title="Your own symptoms" onClose={form.dirty ? () => setIsDiscardAsked(true) : onClose}>
-      <FormikProvider value={form}>
-        <SheetBody footer={<Button label="Add symptom" onPress={form.submitForm} />}>
-          <FormTextField
-            name="name"
-            label="Name of the symptom"
-            returnKeyType="done"
-            onSubmitEditing={() => form.handleSubmit()}
-            autoFocus
-          />
-          <CustomSymptomList customSymptoms={customSymptoms} />
-        </SheetBody>
-      </FormikProvider>
-      <DiscardChangesDialog
-        request={
-          isDiscardAsked ? { confirm: onClose, cancel: () => setIsDiscardAsked(false) } : null
-        }
+    <FormSheet
+      title="Your own symptoms"
+      form={form}
+      footer={<Button label="Add symptom" onPress={form.submitForm} />}
+      onClose={onClose}
+    >
+      <FormTextField
+        name="name"
+        label="Name of the symptom"
+        returnKeyType="done"
+        onSubmitEditing={() => form.handleSubmit()}
+        autoFocus
       />
-    </Sheet>
+      <CustomSymptomList customSymptoms={customSymptoms} />
+    </FormSheet>
   );
 }

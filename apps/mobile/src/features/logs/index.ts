@@ -1,6 +1,6 @@
 export { describeLogEntry } from './describe-log-entry';
 export { LogEntryRow } from './log-entry-row';
-export { getLogTab, LOG_TABS } from './log-labels';
+export { getLogTab, LOG_TABS, TIME_OF_DAY_NAMES } from './log-labels';
 export { LogSheet } from './log-sheet';
 export { openLogSheet, type LogTab } from './open-log-sheet';
 export { SupplementChecklist } from './supplement-checklist';

@@ -1,11 +1,10 @@
 import { supplementFormSchema, type Supplement } from '@pcos/core';
-import { FormikProvider, useFormik } from 'formik';
-import { useState, type ReactNode } from 'react';
+import { useFormik } from 'formik';
+import type { ReactNode } from 'react';
 import { useDeleteRecord, useWriteRecords } from '../../account/use-write-records';
 import { createSave } from '../../sync/record-write';
 import { validateWithSchema } from '../../ui/form';
-import { Sheet, SheetBody } from '../../ui/sheet';
-import { DiscardChangesDialog } from '../../ui/use-leave-guard';
+import { FormSheet } from './form-sheet';
 import { SaveButtons } from './save-buttons';
 import { NameAndDoseFields, TimesOfDayField } from './supplement-fields';
 
@@ -19,7 +18,6 @@ interface SupplementSheetProps {
 export function SupplementSheet({ supplement, isNew, onClose }: SupplementSheetProps): ReactNode {
   const writeRecords = useWriteRecords();
   const deleteRecord = useDeleteRecord();
-  const [isDiscardAsked, setIsDiscardAsked] = useState(false);
   const form = useFormik({
     initialValues: supplement,
     validateOnMount: true,
@@ -35,21 +33,14 @@ export function SupplementSheet({ supplement, isNew, onClose }: SupplementSheetP
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={isNew ? 'Add to your list' : 'Edit item'}
-      onClose={form.dirty ? () => setIsDiscardAsked(true) : onClose}
+      form={form}
+      footer={<SaveButtons onDelete={isNew ? undefined : deleteSupplement} />}
+      onClose={onClose}
     >
-      <FormikProvider value={form}>
-        <SheetBody footer={<SaveButtons onDelete={isNew ? undefined : deleteSupplement} />}>
-          <NameAndDoseFields />
-          <TimesOfDayField />
-        </SheetBody>
-      </FormikProvider>
-      <DiscardChangesDialog
-        request={
-          isDiscardAsked ? { confirm: onClose, cancel: () => setIsDiscardAsked(false) } : null
-        }
-      />
-    </Sheet>
+      <NameAndDoseFields />
+      <TimesOfDayField />
+    </FormSheet>
   );
 }
