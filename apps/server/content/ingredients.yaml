@@ -527,7 +527,7 @@
   gramsPerUnit: 1
   origin: animal_product
   allergens: [milk]
-  labelAdvice: Choose cheese marked as suitable for vegetarians, if that matters to you.
+  labelAdvice: For a vegetarian or halal meal, choose cheese made without animal rennet.
 
 - id: egg
   name: Eggs
@@ -546,7 +546,7 @@
   gramsPerUnit: 1
   origin: animal_product
   allergens: [milk]
-  labelAdvice: Choose cheese marked as suitable for vegetarians, if that matters to you.
+  labelAdvice: For a vegetarian or halal meal, choose cheese made without animal rennet.
 
 - id: firm_tofu
   name: Extra-firm tofu
@@ -574,7 +574,7 @@
   gramsPerUnit: 1
   origin: animal_product
   allergens: [milk]
-  labelAdvice: Choose cheese marked as suitable for vegetarians, if that matters to you.
+  labelAdvice: For a vegetarian or halal meal, choose cheese made without animal rennet.
 
 - id: hummus
   name: Hummus
@@ -698,7 +698,7 @@
   allergens: [tree_nuts, peanuts]
 
 - id: black_beans
-  name: Black beans (400 g tin)
+  name: Black beans (400g tin)
   foodId: black_beans
   aisle: tins_and_jars
   unit: tin
@@ -708,7 +708,7 @@
   foodGroups: [pulses]
 
 - id: butter_beans
-  name: Butter beans (400 g tin)
+  name: Butter beans (400g tin)
   foodId: butter_beans
   aisle: tins_and_jars
   unit: tin
@@ -718,7 +718,7 @@
   foodGroups: [pulses]
 
 - id: cannellini_beans
-  name: Cannellini beans (400 g tin)
+  name: Cannellini beans (400g tin)
   foodId: cannellini_beans
   aisle: tins_and_jars
   unit: tin
@@ -737,7 +737,7 @@
   allergens: [sulphites]
 
 - id: chickpeas
-  name: Chickpeas (400 g tin)
+  name: Chickpeas (400g tin)
   foodId: chickpeas
   aisle: tins_and_jars
   unit: tin
@@ -747,7 +747,7 @@
   foodGroups: [pulses]
 
 - id: chopped_tomatoes
-  name: Chopped tomatoes (400 g tin)
+  name: Chopped tomatoes (400g tin)
   foodId: tinned_tomatoes
   aisle: tins_and_jars
   unit: tin
@@ -778,7 +778,7 @@
   labelAdvice: Dijon mustard is often made with wine.
 
 - id: green_lentils
-  name: Green lentils (400 g tin)
+  name: Green lentils (400g tin)
   foodId: lentils
   aisle: tins_and_jars
   unit: tin
@@ -797,7 +797,7 @@
   allergens: []
 
 - id: kidney_beans
-  name: Kidney beans (400 g tin)
+  name: Kidney beans (400g tin)
   foodId: kidney_beans
   aisle: tins_and_jars
   unit: tin
@@ -846,7 +846,7 @@
   allergens: [peanuts, tree_nuts]
 
 - id: sardines
-  name: Sardines in oil (120 g tin)
+  name: Sardines in oil (120g tin)
   foodId: sardines
   aisle: tins_and_jars
   unit: tin
@@ -874,7 +874,7 @@
   foodGroups: [tomatoes]
 
 - id: tuna
-  name: Tuna in spring water (145 g tin)
+  name: Tuna in spring water (145g tin)
   foodId: tuna
   aisle: tins_and_jars
   unit: tin

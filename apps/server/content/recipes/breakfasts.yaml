@@ -23,7 +23,7 @@
   tip: It keeps for three days in the fridge without its topping, so make several jars at once.
 
 - id: apple_overnight_oats
-  title: Apple and cinnamon overnight oats
+  title: Apple overnight oats
   summary: Grated apple does the sweetening in this take on Bircher muesli.
   illustration: apple
   minutes: 5

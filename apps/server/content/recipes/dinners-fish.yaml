@@ -27,7 +27,7 @@
 - id: cod_butter_beans
   title: Cod with tomatoes and butter beans
   summary: The fish steams on top of its own sauce, all in one pan.
-  illustration: fish
+  illustration: pan
   minutes: 20
   servingCount: 2
   mealTypes: [dinner]
@@ -81,7 +81,7 @@
 - id: salmon_potato_traybake
   title: Salmon, potato and green bean traybake
   summary: Crisp potatoes and roast salmon with a cool dill sauce.
-  illustration: lemon
+  illustration: fish
   minutes: 40
   servingCount: 2
   mealTypes: [dinner]

@@ -111,7 +111,7 @@
 - id: lentil_ragu_polenta
   title: Lentil and mushroom ragù on polenta
   summary: It tastes as though it simmered all afternoon.
-  illustration: mushroom
+  illustration: stew
   minutes: 20
   servingCount: 2
   mealTypes: [dinner]

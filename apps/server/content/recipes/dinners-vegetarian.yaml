@@ -86,7 +86,7 @@
 - id: barley_risotto
   title: Mushroom and leek barley risotto
   summary: Creamy and nutty, and it needs hardly any stirring.
-  illustration: mushroom
+  illustration: bowl
   minutes: 55
   servingCount: 4
   mealTypes: [dinner]

@@ -27,7 +27,7 @@
 - id: chickpea_tahini_salad
   title: Chopped chickpea salad with tahini
   summary: Everything is cut to the size of a chickpea, so each forkful has a bit of it all.
-  illustration: cucumber
+  illustration: tomato
   minutes: 12
   servingCount: 2
   mealTypes: [lunch]

@@ -15,7 +15,6 @@ import chicken from '@lobehub/fluent-emoji-3d/assets/1f357.webp';
 import chilli from '@lobehub/fluent-emoji-3d/assets/1f336-fe0f.webp';
 import chocolate from '@lobehub/fluent-emoji-3d/assets/1f36b.webp';
 import coconut from '@lobehub/fluent-emoji-3d/assets/1f965.webp';
-import cucumber from '@lobehub/fluent-emoji-3d/assets/1f952.webp';
 import curry from '@lobehub/fluent-emoji-3d/assets/1f35b.webp';
 import falafel from '@lobehub/fluent-emoji-3d/assets/1f9c6.webp';
 import fish from '@lobehub/fluent-emoji-3d/assets/1f41f.webp';
@@ -25,7 +24,6 @@ import greens from '@lobehub/fluent-emoji-3d/assets/1f96c.webp';
 import lemon from '@lobehub/fluent-emoji-3d/assets/1f34b.webp';
 import mango from '@lobehub/fluent-emoji-3d/assets/1f96d.webp';
 import meat from '@lobehub/fluent-emoji-3d/assets/1f969.webp';
-import mushroom from '@lobehub/fluent-emoji-3d/assets/1f344.webp';
 import noodles from '@lobehub/fluent-emoji-3d/assets/1f35c.webp';
 import pan from '@lobehub/fluent-emoji-3d/assets/1f958.webp';
 import pancakes from '@lobehub/fluent-emoji-3d/assets/1f95e.webp';
@@ -99,7 +97,6 @@ export const CONTENT_ARTWORK: Record<IllustrationName, { illustration: number; t
   chilli: { illustration: chilli, tone: 'meal' },
   chocolate: { illustration: chocolate, tone: 'menstrual' },
   coconut: { illustration: coconut, tone: 'water' },
-  cucumber: { illustration: cucumber, tone: 'menstrual' },
   curry: { illustration: curry, tone: 'luteal' },
   falafel: { illustration: falafel, tone: 'water' },
   fish: { illustration: fish, tone: 'water' },
@@ -109,7 +106,6 @@ export const CONTENT_ARTWORK: Record<IllustrationName, { illustration: number; t
   lemon: { illustration: lemon, tone: 'primary' },
   mango: { illustration: mango, tone: 'primary' },
   meat: { illustration: meat, tone: 'meal' },
-  mushroom: { illustration: mushroom, tone: 'meal' },
   noodles: { illustration: noodles, tone: 'menstrual' },
   pan: { illustration: pan, tone: 'meal' },
   pancakes: { illustration: pancakes, tone: 'water' },

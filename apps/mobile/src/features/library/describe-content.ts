@@ -34,7 +34,7 @@ export function describeItem(item: LibraryItem): string {
   switch (item.kind) {
     case 'recipe': {
       const { fibreG } = item.nutrientsPerServing;
-      return fibreG === null ? duration : `${duration} · ${Math.floor(fibreG)} g fibre`;
+      return fibreG === null ? duration : `${duration} · ${Math.round(fibreG)} g fibre`;
     }
     case 'routine':
       return `${duration} · ${CATEGORY_LABELS[item.category]}`;

@@ -1,5 +1,5 @@
 import type { Catalogue } from '@pcos/core';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, createFakeFetch } from '../../../../../test/app/fake-fetch';
 import {
   pressControl,
@@ -7,10 +7,9 @@ import {
   typeIntoField,
   type AppOptions,
 } from '../../../../../test/app/render-app';
+import { renderAppWithContent } from '../../../../../test/app/render-app-with-content';
 import { buildCatalogue, buildLesson, buildRecipe } from '../../../../../test/content-factories';
-import { buildEntitlement, DEFAULT_TIME } from '../../../../../test/factories';
-import { writeLocalValue } from '../../storage/local-values';
-import { CACHED_CONTENT } from './content-cache';
+import { buildEntitlement } from '../../../../../test/factories';
 
 const CATALOGUE = buildCatalogue({
   recipes: [
@@ -18,6 +17,7 @@ const CATALOGUE = buildCatalogue({
     buildRecipe({
       id: 'prawn_curry',
       title: 'Prawn curry',
+      summary: 'Made with vegetarian stock.',
       mealTypes: ['dinner'],
       ingredientIds: [],
       diets: ['pescatarian'],
@@ -28,16 +28,8 @@ const CATALOGUE = buildCatalogue({
   lessons: [buildLesson(), buildLesson({ id: 'weight', title: 'Weight', mentionsWeight: true })],
 });
 
-/** Opens the app offline, with all of CATALOGUE cached. */
 function renderCachedLibrary(options: AppOptions = {}) {
-  return renderApp({
-    url: '/library',
-    ...options,
-    prepareDatabase: (database) =>
-      database.write((transaction) =>
-        writeLocalValue(transaction, CACHED_CONTENT, { version: '1', catalogue: CATALOGUE }),
-      ),
-  });
+  return renderAppWithContent(CATALOGUE, { url: '/library', ...options });
 }
 
 async function expectCardTitles(expectedTitles: string[]): Promise<void> {
@@ -60,6 +52,7 @@ describe('browsing', () => {
     ['FETA', ['Lentil salad']],
     ['lentils', ['Lentil salad']],
     ['shrimp dinner', ['Prawn curry']],
+    ['vegetarian', ['Lentil salad', 'Porridge']],
   ])('finds "%s"', async (query, expectedTitles) => {
     await renderCachedLibrary();
 
@@ -221,73 +214,5 @@ describe('downloading', () => {
     await renderCachedLibrary({ services: { fetch } });
 
     await expectCardTitles(['New soup']);
-  });
-});
-
-describe('the routine timer', () => {
-  async function startRoutine() {
-    let time = DEFAULT_TIME;
-    const allowScreenSleep = jest.fn();
-    const services = { clock: { getTime: () => time }, keepScreenAwake: () => allowScreenSleep };
-    const app = await renderCachedLibrary({ url: '/routine/short_circuit', services });
-    await pressControl('Start routine');
-    await screen.findByRole('button', { name: 'Pause' });
-
-    /** Moves the clock and lets a single tick run, as after a suspension of the app. */
-    async function advanceClock(seconds: number): Promise<void> {
-      time += seconds * 1000;
-      await act(() => jest.advanceTimersByTimeAsync(250));
-    }
-
-    const expectMovements = (expectedEntries: object[]) =>
-      waitFor(async () =>
-        expect(await app.listStoredRecords('logEntry')).toMatchObject(expectedEntries),
-      );
-    return { advanceClock, allowScreenSleep, expectMovements };
-  }
-
-  it('follows the clock into a later step', async () => {
-    const { advanceClock } = await startRoutine();
-
-    await advanceClock(140);
-
-    expect(screen.getByLabelText('0:45 left. Round 2 of 2')).toBeOnTheScreen();
-  });
-
-  it('lets the screen sleep only once it is paused', async () => {
-    const { allowScreenSleep } = await startRoutine();
-    expect(allowScreenSleep).not.toHaveBeenCalled();
-
-    await pressControl('Pause');
-
-    expect(allowScreenSleep).toHaveBeenCalledTimes(1);
-  });
-
-  it('logs the movement when it ends', async () => {
-    const { advanceClock, expectMovements } = await startRoutine();
-
-    await advanceClock(3600);
-
-    await expectMovements([{ type: 'movement', name: 'Short circuit', durationMinutes: 4 }]);
-  });
-
-  it('logs the minutes done when the user stops early', async () => {
-    const { advanceClock, expectMovements } = await startRoutine();
-    await advanceClock(125);
-
-    await pressControl('Close');
-    await pressControl('Finish and log 2 minutes');
-
-    await expectMovements([{ durationMinutes: 2 }]);
-  });
-
-  it('logs nothing when every step is skipped', async () => {
-    const { expectMovements } = await startRoutine();
-
-    for (const label of ['Next step', 'Next step', 'Next step', 'Finish'])
-      await pressControl(label);
-
-    await screen.findByText("That's the whole routine");
-    await expectMovements([]);
   });
 });

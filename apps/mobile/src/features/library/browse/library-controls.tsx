@@ -15,7 +15,7 @@ export function LibraryControls({ browser }: { browser: LibraryBrowser }): React
         label="Search the Library"
         isLabelHidden
         icon={Search}
-        placeholder="Search recipes and routines"
+        placeholder="Search the Library"
         value={query}
         onChangeText={browser.setQuery}
         autoCorrect={false}

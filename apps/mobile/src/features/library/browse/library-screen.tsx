@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN - CELL_PADDING,
     paddingBottom: SCREEN_MARGIN,
   },
-  header: { paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.xxs },
+  header: { paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.xs },
 });

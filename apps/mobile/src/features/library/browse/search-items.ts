@@ -1,6 +1,5 @@
-import type { Ingredient } from '@pcos/core';
+import { dietPreferenceSchema, type Ingredient } from '@pcos/core';
 import { deburr, partition } from 'es-toolkit';
-import { DIETS } from '../../preferences';
 import {
   CATEGORY_LABELS,
   EQUIPMENT_LABELS,
@@ -23,6 +22,11 @@ const SYNONYMS = new Map([
   ['zucchini', 'courgette'],
 ]);
 
+const DIET_PATTERN = new RegExp(
+  `\\b(${dietPreferenceSchema.options.join('|').replaceAll('_', ' ')})\\b`,
+  'g',
+);
+
 function splitWords(text: string): string[] {
   return (
     deburr(text)
@@ -43,7 +47,6 @@ function listKeywords(item: LibraryItem, ingredients: readonly Ingredient[]): st
       return [
         item.cuisine,
         ...item.mealTypes.map((mealType) => MEAL_TYPE_LABELS[mealType]),
-        ...item.diets.map((diet) => DIETS[diet].title),
         ...ingredients.filter(({ id }) => item.ingredientIds.includes(id)).map(({ name }) => name),
       ];
     case 'routine':
@@ -57,22 +60,33 @@ function listKeywords(item: LibraryItem, ingredients: readonly Ingredient[]): st
   }
 }
 
-/** Returns the items that have every word of `query`, those with all of them in the title first. */
+function suitsDiet(item: LibraryItem, dietName: string): boolean {
+  return item.kind === 'recipe' && item.diets.some((diet) => diet.replace('_', ' ') === dietName);
+}
+
+/**
+ * Returns the items that have every word of `query`, those with all of them in the title first.
+ * A diet's name matches only the diet tags: "gluten-free stock" does not make a dish gluten-free.
+ */
 export function searchItems(
   items: LibraryItem[],
   ingredients: readonly Ingredient[],
   query: string,
 ): LibraryItem[] {
-  const prefixes = splitWords(query).map(toSearchPrefix);
-  if (prefixes.length === 0) return items;
+  const normalisedQuery = splitWords(query).join(' ');
+  if (normalisedQuery === '') return items;
+  const dietNames: string[] = normalisedQuery.match(DIET_PATTERN) ?? [];
+  const prefixes = splitWords(normalisedQuery.replace(DIET_PATTERN, '')).map(toSearchPrefix);
 
-  function matchesQuery(texts: string[]): boolean {
+  function hasEveryPrefix(texts: string[]): boolean {
     const words = splitWords(texts.join(' '));
     return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
   }
 
-  const matches = items.filter((item) =>
-    matchesQuery([item.kind, item.title, item.summary, ...listKeywords(item, ingredients)]),
+  const matches = items.filter(
+    (item) =>
+      dietNames.every((dietName) => suitsDiet(item, dietName)) &&
+      hasEveryPrefix([item.kind, item.title, item.summary, ...listKeywords(item, ingredients)]),
   );
-  return partition(matches, (item) => matchesQuery([item.title])).flat();
+  return partition(matches, (item) => hasEveryPrefix([item.title])).flat();
 }

@@ -1,14 +1,11 @@
-import { createRecipeMealItem, type Recipe } from '@pcos/core';
-import { useMutation } from '@tanstack/react-query';
 import Clock from 'lucide-react-native/icons/clock';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Moon from 'lucide-react-native/icons/moon';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
-import { Button } from '../../../ui/button';
 import { SectionHeader } from '../../../ui/headers';
 import { Text } from '../../../ui/text';
-import { NutrientGrid, ScoreCard, useLogMealNow } from '../../meals';
+import { NutrientGrid, ScoreCard } from '../../meals';
 import { MEAL_TYPE_LABELS } from '../describe-content';
 import { ItemScreen, MissingBody, MissingItemScreen } from '../item-screen';
 import { NoteCard } from '../note-card';
@@ -16,23 +13,8 @@ import { useContent } from '../use-content';
 import { useOpenedItem } from '../use-opened-item';
 import { AllergenCard, DietBadges } from './diet-information';
 import { IngredientList } from './ingredient-list';
+import { LogMealButton } from './log-meal-button';
 import { MethodSteps } from './method-steps';
-
-function LogMealButton({ recipe }: { recipe: Recipe }): ReactNode {
-  const { mutate: logMeal, isPending } = useMutation({ mutationFn: useLogMealNow() });
-  return (
-    <>
-      <Button
-        label="Log this meal"
-        isLoading={isPending}
-        onPress={() => logMeal([createRecipeMealItem(recipe)])}
-      />
-      <Text variant="caption" color="textMuted" isCentered>
-        Adds one serving to today
-      </Text>
-    </>
-  );
-}
 
 export function RecipeScreen(): ReactNode {
   const { catalogue } = useContent();

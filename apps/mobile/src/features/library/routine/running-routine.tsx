@@ -33,13 +33,12 @@ function TimerButtons({ timeline, interval, timer }: RunningRoutineProps): React
   const steps = timeline.filter(({ isRest }) => !isRest);
   const previousStep = steps.filter(({ endSeconds }) => endSeconds <= interval.startSeconds).at(-1);
   const nextStep = steps.find(({ startSeconds }) => startSeconds >= interval.endSeconds);
+  const nextStepText = nextStep ? `Next: ${nextStep.step.name}` : 'Last step';
   return (
     <>
-      {!interval.isRest && (
-        <Text variant="caption" color="textMuted" isCentered>
-          {nextStep ? `Next: ${nextStep.step.name}` : 'Last step'}
-        </Text>
-      )}
+      <Text variant="caption" color="textMuted" isCentered>
+        {interval.isRest ? 'Get into position' : nextStepText}
+      </Text>
       <Row gap="md">
         <IconButton
           label="Previous step"
