@@ -21,7 +21,11 @@ export const pathPlans = pgTable(
 );
 
 // `planId` has no foreign key, because each synced record is applied or rejected on its own.
-const planEntryColumns = { ...recordColumns, planId: uuid().notNull(), localDate: date().notNull() };
+const planEntryColumns = {
+  ...recordColumns,
+  planId: uuid().notNull(),
+  localDate: date().notNull(),
+};
 
 export const pathTasks = pgTable(
   'path_tasks',
