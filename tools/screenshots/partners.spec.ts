@@ -1,5 +1,6 @@
 import { shareFieldSchema, type LinkSettings, type PartnerLink } from '@pcos/core';
 import { test, type Page } from '@playwright/test';
+import { noop } from 'es-toolkit';
 import {
   createInvite,
   deleteFollow,
@@ -53,7 +54,7 @@ test('Creating an invite', async ({ page }) => {
   await openToday(page, (await createOwner()).accountName);
   await getButton(page, 'Profile').click();
   await getButton(page, /^Partner sharing/).click();
-  await captureWithText(page, 'Let someone you trust in', 'sharing-empty');
+  await captureWithText(page, 'Share with someone you trust', 'sharing-empty');
 
   await getButton(page, 'Invite someone').click();
   await page.getByLabel('Their name').fill('Mum');
@@ -85,12 +86,22 @@ test('Managing partners', async ({ page }) => {
 
   await getButton(page, new RegExp(LONG_NAME)).click();
   await captureWithText(page, 'Sharing with', 'sharing-partner');
+  await getButton(page, 'Edit names').click();
+  await captureWithText(page, 'Their name', 'sharing-names');
+  await page.getByLabel('Their name').fill('Friend');
+  await getButton(page, 'Save').click();
+  await page.getByRole('heading', { name: 'Friend', exact: true }).waitFor();
   await getButton(page, 'Revoke access').click();
   await captureWithText(page, 'Revoke their access?', 'sharing-revoke');
 
   await queryDatabase('delete from entitlements where user_id = $1', [owner.session.userId]);
   await page.goto('/sharing');
   await captureWithText(page, 'Sharing is on hold', 'sharing-locked');
+
+  await page.route('**/v1/partner-links', noop);
+  await page.reload();
+  await page.getByLabel('Loading').waitFor();
+  await captureScreen(page, 'sharing-loading');
 
   await disconnectNetwork(page);
   await page.reload();

@@ -14,10 +14,9 @@ export function describeLink(link: PartnerLink, canShare: boolean, formatter: Fo
   return describeShareFields(link.shareFields);
 }
 
-/** The text for the share sheet. It can appear on a lock screen, so it names no condition. */
 export function createInviteMessage({ ownerName, code }: PartnerLink, apiUrl: string): string {
   return [
-    `${ownerName} has invited you to be their partner in the app.`,
+    `${ownerName} has invited you to follow along in PCOS Tracker.`,
     `Open ${apiUrl}${getInvitePath(code)}`,
     `or enter the code ${formatInviteCode(code)}`,
   ].join('\n');

@@ -140,6 +140,15 @@ describe('a partner without a profile', () => {
   });
 });
 
+it('shows the chosen person to a user who follows two', async () => {
+  const otherFollow = { id: crypto.randomUUID(), ownerName: 'Friend' };
+  await renderApp({ url: '/following', services: createServer([otherFollow, FOLLOW]).services });
+
+  await pressControl('Sister', 'radio');
+
+  expect(await findOwnerHeading()).toBeOnTheScreen();
+});
+
 describe('Partner view', () => {
   async function renderView(sharedData: SharedData) {
     const server = createServer([FOLLOW], sharedData);

@@ -33,7 +33,7 @@ export const SHARE_FIELD_LABELS: Record<ShareField, ShareFieldLabels> = {
   },
   phase: {
     title: 'Current phase',
-    description: 'With tips, and when you are on your period',
+    description: "Also shows when you're on your period",
     icon: Orbit,
     tone: 'primary',
   },

@@ -48,7 +48,9 @@ function FieldCard({ field, headline, detail, rows = [] }: FieldCardProps): Reac
       {rows.length > 0 && <Divider />}
       {rows.map(({ label, trailing }) => (
         <Row key={label} justify="space-between" accessible>
-          <Text>{label}</Text>
+          <Column isFlexible>
+            <Text>{label}</Text>
+          </Column>
           {trailing}
         </Row>
       ))}
@@ -78,10 +80,11 @@ function PeriodDatesCard({ periodDates }: Pick<CompleteSharedData, 'periodDates'
   if (!latestPeriod) return <FieldCard field="periodDates" headline="None logged yet" />;
 
   const rows = periodDates.map(({ startDate, endDate }) => {
-    const startText = formatRelativeDate(startDate, today);
     const isRange = endDate !== null && endDate !== startDate;
     return {
-      label: isRange ? `${startText} – ${formatRelativeDate(endDate, today)}` : startText,
+      label: isRange
+        ? `${formatDate(startDate, 'short')} – ${formatRelativeDate(endDate, today)}`
+        : formatRelativeDate(startDate, today),
       trailing: (
         <Text color="textMuted">
           {endDate === null

@@ -44,8 +44,8 @@ function Introduction(): ReactNode {
     <>
       <EmptyState
         illustration={loveLetter}
-        title="Let someone you trust in"
-        message={`Share as much or as little of your cycle as you like, with up to ${MAX_ACTIVE_PARTNER_COUNT} people.`}
+        title="Share with someone you trust"
+        message={`Invite up to ${MAX_ACTIVE_PARTNER_COUNT} people to follow as much or as little of your cycle as you like.`}
       />
       <ListCard>
         <ListRow

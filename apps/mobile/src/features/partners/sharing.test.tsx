@@ -114,7 +114,7 @@ it('lets an owner without an entitlement revoke', async () => {
   await pressControl('Revoke access');
   await pressControl('Revoke');
 
-  expect(await screen.findByText('Let someone you trust in')).toBeOnTheScreen();
+  expect(await screen.findByText('Share with someone you trust')).toBeOnTheScreen();
 });
 
 it('disables inviting with three partners', async () => {
