@@ -1,0 +1,40 @@
+import type { Goal, GoalMetric } from '@pcos/core';
+import type { LogTab } from '../../logs';
+
+export const GOAL_HEADINGS: Record<Goal, { title: string; measure: string }> = {
+  cycle_regularity: { title: 'Steadier cycles', measure: 'Average of recent cycle lengths' },
+  fertility: { title: 'Knowing your cycle', measure: 'Average of recent cycle lengths' },
+  energy: { title: 'More energy', measure: 'Average daily tiredness, 0 to 5' },
+  skin: { title: 'Calmer skin', measure: 'Average daily severity, 0 to 5' },
+  weight: { title: 'Gentle weight change', measure: 'From the weights you log' },
+};
+
+interface MetricText {
+  caveat: string;
+  actualLabel: string;
+  /** Shown until the plan has a measured value. */
+  emptyHint: string;
+  logAction: { label: string; tab: LogTab } | null;
+}
+
+export const METRIC_TEXT: Record<GoalMetric, MetricText> = {
+  weight: {
+    caveat:
+      'Milestones are aims, not forecasts. Healthy habits help even if your weight stays the same.',
+    actualLabel: 'Logged',
+    emptyHint: 'Your own line appears when you log a weight.',
+    logAction: { label: 'Log a weight', tab: 'weight' },
+  },
+  cycle_regularity: {
+    caveat: 'Milestones are aims, not forecasts. No plan can promise a cycle length.',
+    actualLabel: 'Your average',
+    emptyHint: 'Your own line appears each time a cycle ends.',
+    logAction: null,
+  },
+  symptom_score: {
+    caveat: 'Milestones are aims, not forecasts.',
+    actualLabel: 'Your week',
+    emptyHint: 'Your own line appears as you log how you feel.',
+    logAction: { label: 'Log symptoms', tab: 'symptom' },
+  },
+};

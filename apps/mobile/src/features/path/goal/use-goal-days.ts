@@ -1,0 +1,14 @@
+import { summariseDays, type DateRange, type DaySummary } from '@pcos/core';
+import { useMemo } from 'react';
+import { useRecords } from '../../../account/use-records';
+
+/** Returns the symptoms and weights of each day in `dateRange`; `undefined` until SQLite answers. */
+export function useGoalDays(dateRange: DateRange): DaySummary[] | undefined {
+  const logEntries = useRecords('logEntry', { dateRange });
+  const healthSamples = useRecords('healthSample', { dateRange });
+  return useMemo(
+    () =>
+      logEntries && healthSamples && summariseDays({ logEntries, healthSamples, meals: [] }, []),
+    [logEntries, healthSamples],
+  );
+}

@@ -1,0 +1,6 @@
+export { PathChecklist } from './activities/day-activities';
+export { ShoppingListScreen } from './meals/shopping-list-screen';
+export { PathScreen } from './path-screen';
+export { PlanScreen } from './plan-screen';
+export { AdjustScreen } from './setup/adjust-screen';
+export { SetupScreen } from './setup/setup-screen';

@@ -1,0 +1,157 @@
+import {
+  ALLERGEN_LABELS,
+  allergenSchema,
+  equipmentSchema,
+  foodGroupSchema,
+  getMaxWorkoutMinutes,
+  listMealShortages,
+  listSuitableRecipes,
+  type AvoidedFood,
+  type Catalogue,
+  type FoodGroup,
+  type IllustrationName,
+  type PlanPreferences,
+} from '@pcos/core';
+import { xor } from 'es-toolkit';
+import Info from 'lucide-react-native/icons/info';
+import Utensils from 'lucide-react-native/icons/utensils';
+import type { ReactNode } from 'react';
+import { useProfile } from '../../../account/profile-context';
+import { Banner } from '../../../ui/banner';
+import { Chip } from '../../../ui/chip';
+import { ChoiceCard } from '../../../ui/choice-card';
+import { Overline } from '../../../ui/headers';
+import { Column, Row } from '../../../ui/layout';
+import { SegmentedControl } from '../../../ui/segmented-control';
+import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/tokens';
+import { EQUIPMENT_LABELS } from '../../library';
+import { DIETS, type PreferenceFieldsProps } from '../../preferences';
+import { ContentTile } from '../content-tile';
+import { describeShortages } from '../meals/describe-shortages';
+
+const DAILY_OPTIONS: { minutes: number; illustration: IllustrationName }[] = [
+  { minutes: 15, illustration: 'feather' },
+  { minutes: 25, illustration: 'shoe' },
+  { minutes: 35, illustration: 'mountain' },
+];
+
+const COOKING_OPTIONS = [
+  { value: 20, label: '20 min' },
+  { value: 30, label: '30 min' },
+  { value: 60, label: 'An hour' },
+];
+
+const FOOD_GROUP_LABELS: Record<FoodGroup, string> = {
+  aubergine: 'Aubergine',
+  avocado: 'Avocado',
+  chilli: 'Chilli',
+  coconut: 'Coconut',
+  coriander: 'Coriander',
+  mushrooms: 'Mushrooms',
+  olives: 'Olives',
+  onion_and_garlic: 'Onion and garlic',
+  peppers: 'Peppers',
+  pork: 'Pork',
+  poultry: 'Poultry',
+  pulses: 'Beans and lentils',
+  red_meat: 'Red meat',
+  tomatoes: 'Tomatoes',
+};
+const FOOD_LABELS: Record<AvoidedFood, string> = { ...ALLERGEN_LABELS, ...FOOD_GROUP_LABELS };
+
+type FieldsProps = PreferenceFieldsProps<PlanPreferences>;
+
+function FieldGroup({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <Column gap="sm" style={{ paddingTop: SPACING.xs }}>
+      <Overline>{title}</Overline>
+      {children}
+    </Column>
+  );
+}
+
+export function TimeFields({ values, onChange }: FieldsProps): ReactNode {
+  return (
+    <>
+      {DAILY_OPTIONS.map(({ minutes, illustration }) => (
+        <ChoiceCard
+          key={minutes}
+          role="radio"
+          title={`${minutes} minutes a day`}
+          subtitle={`Workouts of up to ${getMaxWorkoutMinutes(minutes)} minutes`}
+          leading={<ContentTile illustration={illustration} />}
+          isSelected={values.dailyMinutes === minutes}
+          onPress={() => onChange({ dailyMinutes: minutes })}
+        />
+      ))}
+      <FieldGroup title="Kit you have">
+        <Row isWrapping>
+          {equipmentSchema.options.map((item) => (
+            <Chip
+              key={item}
+              role="checkbox"
+              label={EQUIPMENT_LABELS[item]}
+              isSelected={values.equipment.includes(item)}
+              onPress={() => onChange({ equipment: xor(values.equipment, [item]) })}
+            />
+          ))}
+        </Row>
+        <Text variant="caption" color="textMuted">
+          None is fine. A chair and a wall are enough.
+        </Text>
+      </FieldGroup>
+    </>
+  );
+}
+
+export function FoodFields({ values, onChange }: FieldsProps): ReactNode {
+  const createChips = (foods: readonly AvoidedFood[]): ReactNode => (
+    <Row isWrapping>
+      {foods.map((food) => (
+        <Chip
+          key={food}
+          role="checkbox"
+          label={FOOD_LABELS[food]}
+          isSelected={values.avoidedFoods.includes(food)}
+          onPress={() => onChange({ avoidedFoods: xor(values.avoidedFoods, [food]) })}
+        />
+      ))}
+    </Row>
+  );
+  return (
+    <>
+      <FieldGroup title="Most time to cook a meal">
+        <SegmentedControl
+          label="Most time to cook a meal"
+          options={COOKING_OPTIONS}
+          value={values.cookingMinutes}
+          onChange={(cookingMinutes) => onChange({ cookingMinutes })}
+        />
+      </FieldGroup>
+      <FieldGroup title="Foods to leave out">{createChips(foodGroupSchema.options)}</FieldGroup>
+      <FieldGroup title="Allergens to leave out">
+        {createChips(allergenSchema.options)}
+        <Text variant="caption" color="textMuted">
+          Brands differ, so always check the label if you have an allergy.
+        </Text>
+      </FieldGroup>
+    </>
+  );
+}
+
+/** Says how many recipes suit `preferences` and the profile's diet, or what they cannot fill. */
+export function RecipeCountBanner(props: {
+  catalogue: Catalogue;
+  preferences: PlanPreferences;
+}): ReactNode {
+  const profile = useProfile();
+  const recipes = listSuitableRecipes(props.catalogue.recipes, profile, props.preferences);
+  const shortages = listMealShortages(recipes);
+  if (shortages.length > 0) {
+    return <Banner icon={Info} tone="meal" message={describeShortages(shortages)} />;
+  }
+  const diets = profile.dietPreferences.map((diet) => DIETS[diet].title.toLowerCase());
+  const dietText = diets.length > 0 ? `, all ${diets.join(' and ')}` : '';
+  return <Banner icon={Utensils} message={`${recipes.length} recipes fit${dietText}.`} />;
+}
