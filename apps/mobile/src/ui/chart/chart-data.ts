@@ -15,6 +15,8 @@ export interface ChartBar {
   value: number | null;
   valueLabel: string;
   color: ColorName;
+  /** Marks a value that rests on little data. */
+  isFaded: boolean;
   tooltip: ChartTooltip;
 }
 

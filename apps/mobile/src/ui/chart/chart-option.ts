@@ -1,7 +1,7 @@
 import type { BarSeriesOption, LineSeriesOption } from 'echarts/charts';
 import type { GridComponentOption } from 'echarts/components';
 import type { ComposeOption } from 'echarts/core';
-import { MOTION_DURATION_MS, SIZES, SPACING, TYPOGRAPHY } from '../tokens';
+import { MOTION_DURATION_MS, OPACITY, SIZES, SPACING, TYPOGRAPHY } from '../tokens';
 import type {
   BarChartData,
   ChartAppearance,
@@ -53,15 +53,17 @@ function createBarOption({ bars }: BarChartData, appearance: ChartAppearance): C
         label: {
           show: true,
           position: 'top',
+          opacity: 1,
           color: colors.text,
           fontFamily: `${TYPOGRAPHY.captionStrong.fontFamily}, sans-serif`,
           fontSize: TYPOGRAPHY.captionStrong.fontSize * fontScale,
           formatter: ({ dataIndex }) => bars[dataIndex]?.valueLabel ?? '',
         },
-        data: bars.map(({ value, color }) => ({
+        data: bars.map(({ value, color, isFaded }) => ({
           value: value ?? 0,
           itemStyle: {
             color: colors[value === null ? 'outline' : color],
+            opacity: isFaded ? OPACITY.disabled : 1,
             borderRadius: BAR_RADIUS,
           },
         })),

@@ -1,0 +1,42 @@
+import barChart from '@lobehub/fluent-emoji-3d/assets/1f4ca.webp';
+import { MIN_COMPARED_DAY_COUNT } from '@pcos/core';
+import { range } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { formatCount } from '../../format/format-count';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { CheckMark } from '../../ui/check-mark';
+import { Illustration } from '../../ui/illustration';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { openLogSheet } from '../logs';
+
+/** Shows how many more observed days the symptom charts need. */
+export function FirstChartCard({ observedDayCount }: { observedDayCount: number }): ReactNode {
+  const remainingCount = MIN_COMPARED_DAY_COUNT - observedDayCount;
+  const progress = `${observedDayCount} of ${MIN_COMPARED_DAY_COUNT} days logged`;
+  return (
+    <Card gap="lg">
+      <Column gap="sm" align="center">
+        <Illustration source={barChart} size={72} />
+        <Text variant="section" role="heading" isCentered>
+          {formatCount(remainingCount, 'check-in')} to your symptom charts
+        </Text>
+        <Text color="textMuted" isCentered>
+          Note how you feel once a day. Days with no symptoms count too.
+        </Text>
+      </Column>
+      <Column gap="sm" align="center">
+        <Row aria-hidden>
+          {range(MIN_COMPARED_DAY_COUNT).map((index) => (
+            <CheckMark key={index} isChecked={index < observedDayCount} />
+          ))}
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {progress}
+        </Text>
+      </Column>
+      <Button label="Log how you feel" onPress={() => openLogSheet({ tab: 'symptom' })} />
+    </Card>
+  );
+}
