@@ -34,7 +34,6 @@ export function AmountCard(props: AmountCardProps): ReactNode {
         <TextInput
           aria-label={label}
           inputMode="decimal"
-          selectTextOnFocus
           selectionColor={colors.primary}
           keyboardAppearance={dark ? 'dark' : 'light'}
           allowFontScaling={false}

@@ -46,7 +46,7 @@ function WeightField({ isNew }: { isNew: boolean }): ReactNode {
       value={value}
       onChangeText={(text) => void setValue(text)}
       error={PARTIAL_WEIGHT_PATTERN.test(value) ? undefined : typedError}
-      hint={typedError ?? (isNew ? latestWeightText : undefined)}
+      hint={typedError ?? (isNew ? latestWeightText : undefined) ?? 'Type your weight on the line'}
       autoFocus={isNew && !hideWeight}
     />
   );
