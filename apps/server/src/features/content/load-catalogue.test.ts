@@ -44,7 +44,7 @@ const LESSON = {
 /** Loads a minimal content directory. A string in `overrides` is written as it is. */
 async function loadFiles(overrides: Record<string, object[] | string>) {
   const directory = await createTemporaryDirectory();
-  const files = {
+  const files: typeof overrides = {
     'ingredients.yaml': [OIL],
     'sources.yaml': [{ id: 'guide', title: 'Guide', url: 'https://example.com' }],
     'recipes/all.yaml': [RECIPE],
