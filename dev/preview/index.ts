@@ -4,6 +4,8 @@ import { fakeSignInProviders } from '@pcos/dev-phone/fake-sign-in';
 import { portableServices } from '@pcos/mobile/src/native/portable-services';
 import { registerApp } from '@pcos/mobile/src/register-app';
 import { toast } from 'sonner-native';
+import { createFakeHealthStore } from '../../test/health/fake-health-store';
+import { generateHealthData } from '../../test/health/generate-health-data';
 import { browserDatabaseFiles } from './browser-database-files';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { browserDeviceLock } from './browser-device-lock';
@@ -27,6 +29,7 @@ registerApp({
   secureStorage: portableServices.plainStorage,
   databaseFiles: browserDatabaseFiles,
   openPhotoFiles: openBrowserPhotoFiles,
+  healthStore: createFakeHealthStore(generateHealthData(Date.now())),
   notifications: browserNotifications,
   deviceLock: browserDeviceLock,
   compressPhoto: compressPhotoInBrowser,

@@ -20,6 +20,7 @@ test('a new user finishes Onboarding and the profile reaches PostgreSQL', async 
   await getButton(page, 'Continue').click();
   await page.getByRole('radio', { name: 'Today' }).click();
   await getButton(page, 'Continue').click();
+  await getButton(page, 'Continue').click();
   await getButton(page, 'Start tracking').click();
 
   await expect(getButton(page, /^Cycle day 1\./)).toBeVisible();

@@ -2,6 +2,7 @@ import type { KeyValueStorage, Services } from '@pcos/mobile/src/services/servic
 import { GoogleButton } from '@pcos/mobile/src/ui/google-button';
 import { memoize, noop } from 'es-toolkit';
 import { DEFAULT_TIME } from '../factories';
+import { createFakeHealthStore } from '../health/fake-health-store';
 import { createMemoryDatabaseFiles } from '../storage/memory-database-files';
 import { createMemoryPhotoFiles } from '../storage/memory-photo-files';
 import { createFakeBilling } from './fake-billing';
@@ -39,6 +40,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     plainStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),
     openPhotoFiles: memoize<Services['openPhotoFiles']>(createMemoryPhotoFiles),
+    healthStore: createFakeHealthStore(),
     notifications: createFakeNotifications(),
     deviceLock: createFakeDeviceLock(),
     camera: createFakeCamera(),

@@ -42,6 +42,9 @@ test('Onboarding', async ({ page }) => {
   await getButton(page, 'Continue').click();
   await page.getByRole('switch', { name: 'Hide weight' }).click();
   await captureScreen(page, 'onboarding-comfort');
+
+  await getButton(page, 'Continue').click();
+  await captureScreen(page, 'onboarding-health');
 });
 
 test('Profile', async ({ page }) => {

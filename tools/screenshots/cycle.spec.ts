@@ -35,7 +35,6 @@ for (const [state, records] of Object.entries(RECORDS_BY_STATE)) {
 
 test('Today with a history', async ({ page }) => {
   await openToday(page, 'free');
-  await page.getByText('Bringing your history').waitFor({ state: 'hidden' });
   await captureScreen(page, 'today');
   await captureScreenAtSize(page, 'today-whole', { height: 1700 });
   await captureScreenAtSize(page, 'today-small', { width: 320, height: 568 });

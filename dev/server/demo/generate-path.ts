@@ -1,16 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import {
   addDays,
-  BASELINE_DAY_COUNT,
   createEntryTime,
   createPathTask,
   DEFAULT_PLAN_WEEK_COUNT,
   generatePlanWeeks,
-  getBaselineSymptomScore,
   getTargetSymptomScore,
-  isDateInRange,
   schedulePlan,
-  summariseDays,
   type PathPlan,
   type PathTask,
   type PlanInput,
@@ -19,8 +15,8 @@ import { CONTENT_DIRECTORY, loadCatalogue } from '@pcos/server';
 import type { DemoHistory } from './generate-history';
 import { createRandom } from './random';
 
-/** The first day of week 5, which has a workout. */
-const ELAPSED_DAY_COUNT = 28;
+const MIN_ELAPSED_DAY_COUNT = 28;
+const START_SCORE = 2;
 const DONE_PROBABILITY = 0.8;
 const RANDOM_SEED = 1;
 
@@ -29,20 +25,10 @@ export interface DemoPath {
   pathTasks: PathTask[];
 }
 
-/** Generates an energy plan that started four weeks before `now`, with most past tasks ticked. */
+/** Generates an energy plan in its fifth week at `now`, with most past tasks ticked. */
 export async function generatePath(history: DemoHistory, now: number): Promise<DemoPath> {
   const catalogue = await loadCatalogue(CONTENT_DIRECTORY);
   const today = createEntryTime(now).localDate;
-  const startDate = addDays(today, -ELAPSED_DAY_COUNT);
-  const baselineRange = {
-    startDate: addDays(startDate, 1 - BASELINE_DAY_COUNT),
-    endDate: startDate,
-  };
-  const logEntries = history.logEntries.filter((entry) =>
-    isDateInRange(entry.localDate, baselineRange),
-  );
-  const baselineDays = summariseDays({ logEntries, meals: [], healthSamples: [] }, []);
-  const startValue = getBaselineSymptomScore(baselineDays, 'energy') ?? 0;
   const input: PlanInput = {
     goal: 'energy',
     weekCount: DEFAULT_PLAN_WEEK_COUNT,
@@ -55,17 +41,23 @@ export async function generatePath(history: DemoHistory, now: number): Promise<D
     profile: history.profile,
     isWeightTopicAllowed: true,
   };
+  const weeks = generatePlanWeeks(input, catalogue);
+  // Today is a day of week 5 that has every kind of task.
+  const elapsedDayCount = weeks
+    .flatMap((week) => week.days)
+    .findIndex((day, index) => index >= MIN_ELAPSED_DAY_COUNT && day.lessonId && day.workoutId);
+  const startDate = addDays(today, -elapsedDayCount);
   const plan: PathPlan = {
     id: randomUUID(),
     createdAt: Date.parse(startDate),
     startDate,
     goal: input.goal,
-    startValue,
-    targetValue: getTargetSymptomScore(startValue, input.weekCount),
+    startValue: START_SCORE,
+    targetValue: getTargetSymptomScore(START_SCORE, input.weekCount),
     hasFoodConcern: false,
     isStopped: false,
     preferences: input.preferences,
-    weeks: generatePlanWeeks(input, catalogue),
+    weeks,
   };
 
   const random = createRandom(RANDOM_SEED);

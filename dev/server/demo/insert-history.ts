@@ -1,10 +1,11 @@
-import type { RecordPayloads, RecordType } from '@pcos/core';
+import type { HealthSample, RecordPayloads, RecordType } from '@pcos/core';
 import { RECORD_TABLES, schema, type Executor } from '@pcos/server';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { chunk, orderBy } from 'es-toolkit';
 import type { DemoHistory } from './generate-history';
+import type { DemoPath } from './generate-path';
 
 const ROWS_PER_STATEMENT = 5000;
 
@@ -51,7 +52,7 @@ function encodeRecords<Type extends RecordType>(
 /** Stores `history` for a user without records. What Today needs gets the lowest versions. */
 export async function insertHistory(
   executor: Executor,
-  history: DemoHistory,
+  history: DemoHistory & Partial<DemoPath & { healthSamples: HealthSample[] }>,
   now: number,
 ): Promise<void> {
   const userId = history.profile.id;
@@ -63,6 +64,9 @@ export async function insertHistory(
     ...encodeRecords(userId, 'profile', [history.profile]),
     ...encodeRecords(userId, 'supplement', history.supplements),
     ...encodeRecords(userId, 'period', history.periods),
+    ...encodeRecords(userId, 'healthSample', history.healthSamples ?? []),
+    ...encodeRecords(userId, 'pathPlan', history.pathPlans ?? []),
+    ...encodeRecords(userId, 'pathTask', history.pathTasks ?? []),
     ...orderBy(entries, [(entry) => entry.row.localDate], ['desc']),
   ];
 

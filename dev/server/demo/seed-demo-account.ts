@@ -1,5 +1,7 @@
 import { schema, type Database, type Identity } from '@pcos/server';
+import { generateHealthSamples } from './generate-health-samples';
 import { generateHistory } from './generate-history';
+import { generatePath } from './generate-path';
 import { insertHistory } from './insert-history';
 
 const TIME_UNTIL_RENEWAL_MS = 300 * 24 * 60 * 60 * 1000;
@@ -35,7 +37,10 @@ export async function seedDemoAccount(
       .returning({ userId: schema.users.id });
     if (!user) return;
 
-    await insertHistory(executor, generateHistory({ ...plan, ...user, now }), now);
+    const history = generateHistory({ ...plan, ...user, now });
+    const path = plan.premiumSource === 'subscription' ? await generatePath(history, now) : {};
+    const healthSamples = plan.premiumSource ? generateHealthSamples(history, now, plan.seed) : [];
+    await insertHistory(executor, { ...history, ...path, healthSamples }, now);
     if (!plan.premiumSource) return;
     const willRenew = plan.premiumSource === 'subscription';
     await executor.insert(schema.entitlements).values({

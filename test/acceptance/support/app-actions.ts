@@ -1,7 +1,9 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { syncResponseSchema } from '@pcos/core';
+import { expect, type Locator, type Page, type Response } from '@playwright/test';
 import { createAccount, type AccountOptions, type TestAccount } from './accounts';
 
 const API_URL_PATTERN = '**/v1/**';
+const FIRST_SYNC_TIMEOUT_MS = 300_000;
 
 /** A string matches the whole accessible name. */
 export function getButton(page: Page, name: string | RegExp): Locator {
@@ -19,10 +21,15 @@ export async function signIn(page: Page, accountName: string): Promise<void> {
   await getButton(page, 'Sign in').click();
 }
 
-/** Opens Today for an onboarded account, such as a demo account. */
+async function isLastSyncPage(response: Response): Promise<boolean> {
+  if (!response.url().endsWith('/v1/sync') || !response.ok()) return false;
+  return !syncResponseSchema.parse(await response.json()).hasMoreChanges;
+}
+
+/** Opens Today for an onboarded account, such as a demo account, and waits for its history. */
 export async function openToday(page: Page, accountName: string): Promise<void> {
   await page.goto('/');
-  const firstSync = page.waitForResponse('**/v1/sync');
+  const firstSync = page.waitForResponse(isLastSyncPage, { timeout: FIRST_SYNC_TIMEOUT_MS });
   await signIn(page, accountName);
   await firstSync;
   await expect(getButton(page, 'Profile')).toBeVisible();

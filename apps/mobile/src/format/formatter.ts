@@ -20,6 +20,8 @@ const DATE_STYLES = {
   monthName: { month: 'short' },
   /** Tuesday */
   weekday: { weekday: 'long' },
+  /** Tue */
+  shortWeekday: { weekday: 'short' },
   /** T */
   weekdayInitial: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

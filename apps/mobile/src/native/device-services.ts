@@ -1,9 +1,11 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Services } from '../services/services';
 import { compressPhoto } from './compress-photo';
 import { DateTimePicker } from './date-time-picker';
 import { deviceLock } from './device-lock';
 import { encryptedDatabaseFiles } from './encrypted-database-files';
+import { healthConnectStore } from './health-connect-store';
+import { healthKitStore } from './healthkit-store';
 import { notifications } from './notifications';
 import { openPhotoFiles } from './photo-files';
 import { portableServices } from './portable-services';
@@ -18,6 +20,7 @@ export const deviceServices = {
   databaseFiles: encryptedDatabaseFiles,
   openPhotoFiles,
   notifications,
+  healthStore: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
   deviceLock,
   compressPhoto,
   shareText,

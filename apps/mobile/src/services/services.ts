@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { Camera, PhotoCompressor } from './camera';
 import type { DeviceLock } from './device-lock';
+import type { HealthStore } from './health-store';
 import type { Notifications } from './notifications';
 import type { PhotoFiles } from './photo-files';
 import type { SharePdf } from './share-pdf';
@@ -53,6 +54,7 @@ export interface Services {
   notifications: Notifications;
   deviceLock: DeviceLock;
   sharePdf: SharePdf;
+  healthStore: HealthStore;
   camera: Camera;
   compressPhoto: PhotoCompressor;
   /** Returns a function that removes the listener. */

@@ -45,7 +45,7 @@ function LockableContent(props: { isEnabled: boolean; children: ReactNode }): Re
             <EmptyState
               illustration={lock}
               title="Locked"
-              message="Use your face, fingerprint or passcode to carry on."
+              message="Use your face, fingerprint or passcode."
               action={{ label: 'Unlock', onPress: requestUnlock }}
             />
           </Screen>

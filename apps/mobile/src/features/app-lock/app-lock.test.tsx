@@ -26,7 +26,7 @@ it('hides every screen until the user authenticates', async () => {
 
   await renderApp({ services: { deviceLock }, prepareDatabase: enableLock });
 
-  await screen.findByRole('button', { name: 'Profile', includeHiddenElements: true });
+  await screen.findByText('Monday 15 June', { includeHiddenElements: true });
   expect(screen.queryByRole('button', { name: 'Profile' })).toBeNull();
   expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
 });

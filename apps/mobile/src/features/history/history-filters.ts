@@ -18,4 +18,5 @@ export const FILTER_OPTIONS: FilterOption[] = [
   { filter: 'water', name: 'Water', noun: 'water' },
   { filter: 'supplement', name: 'Supplements', noun: 'supplements' },
   { filter: 'movement', name: 'Movement', noun: 'movement' },
+  { filter: 'lab', name: 'Lab results', noun: 'lab results' },
 ];

@@ -5,7 +5,7 @@ import type { LogTab } from '../logs';
 export const MARKERS = ['meal', 'symptom', 'other'] as const;
 export type Marker = (typeof MARKERS)[number];
 
-export type RowKind = 'meal' | LogTab;
+export type RowKind = 'meal' | 'lab' | LogTab;
 
 /** One line of a day. Each source of rows maps its records to these in `use-history-rows.ts`. */
 export interface HistoryRow {

@@ -4,6 +4,8 @@ import { useMemo } from 'react';
 import { useRecords } from '../../account/use-records';
 import { useCycleRecords } from '../cycle';
 import type { HistoryRow } from './history-row';
+import { listImportedRows } from './imported-rows';
+import { listLabRows } from './lab-rows';
 import { listLogRows } from './log-rows';
 import { listMealRows } from './meal-rows';
 import { listPeriodRows } from './period-rows';
@@ -13,18 +15,22 @@ export function useHistoryRows({ startDate, endDate }: DateRange): HistoryRow[] 
   const dateRange = useMemo(() => ({ startDate, endDate }), [startDate, endDate]);
   const logEntries = useRecords('logEntry', { dateRange });
   const meals = useRecords('meal', { dateRange });
+  const healthSamples = useRecords('healthSample', { dateRange });
+  const labResults = useRecords('labResult', { dateRange });
   const cycleRecords = useCycleRecords();
   const cycles = useMemo(() => cycleRecords && listCycles(cycleRecords), [cycleRecords]);
 
   return useMemo(() => {
-    if (!logEntries || !meals || !cycles) return undefined;
+    if (!logEntries || !meals || !healthSamples || !labResults || !cycles) return undefined;
     const rows = [
       ...listPeriodRows(cycles, dateRange),
       ...listMealRows(meals),
       ...listLogRows(logEntries),
+      ...listImportedRows(healthSamples),
+      ...listLabRows(labResults),
     ];
     // `useRecords` returns the previous range's records while a new range loads.
     if (rows.some((row) => !isDateInRange(row.date, dateRange))) return undefined;
     return orderBy(rows, ['date', (row) => row.loggedAt ?? Infinity, 'key'], ['desc']);
-  }, [logEntries, meals, cycles, dateRange]);
+  }, [logEntries, meals, healthSamples, labResults, cycles, dateRange]);
 }

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useForegroundImport } from '../health';
 import { useContent } from '../library';
 import { useOpenPendingInvite } from '../partners';
 import { useReminders } from '../reminders';
@@ -11,6 +12,7 @@ export function TrackerLayout(): ReactNode {
   useContent();
   useOpenPendingInvite();
   useReminders();
+  useForegroundImport();
   return (
     <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="(tabs)" />

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { HealthPrompt } from '../health';
 import {
   ActivityFields,
   CycleFields,
@@ -52,5 +53,10 @@ export const ONBOARDING_STEPS: [OnboardingStep, ...OnboardingStep[]] = [
     title: 'Make it comfortable',
     hint: "If a number doesn't help you, hide it. Everything else still works.",
     fieldGroups: [HideNumbersFields, UnitFields],
+  },
+  {
+    title: 'Bring in sleep and steps?',
+    hint: 'This is optional. You can skip it and connect later.',
+    fieldGroups: [HealthPrompt],
   },
 ];

@@ -16,6 +16,7 @@ async function advanceToCycleStep() {
 
 async function finishOnboarding() {
   await pressControl('Continue');
+  await pressControl('Continue');
   await pressControl('Start tracking');
   await screen.findByRole('button', { name: 'Profile' });
 }

@@ -12,6 +12,7 @@ import { ListRow } from '../../ui/list-row';
 import { Tile } from '../../ui/tile';
 import type { Tone } from '../../ui/tokens';
 import { AppLockRow } from '../app-lock';
+import { HealthStatusRow } from '../health';
 
 interface LinkRowProps {
   title: string;
@@ -45,6 +46,7 @@ export function CareLinks(): ReactNode {
         />
         <LinkRow title="Lab results" icon={FlaskConical} tone="water" href="/labs" />
         <LinkRow title="Supplements and medicines" icon={Pill} tone="primary" href="/supplements" />
+        <HealthStatusRow />
         <LinkRow title="Reminders" icon={Bell} tone="meal" href="/reminders" />
       </ListCard>
     </>

@@ -1,10 +1,21 @@
 import type { Profile } from '@pcos/core';
+import { useAccount } from '../../account/account-context';
 import { useProfile } from '../../account/profile-context';
+import { createRecordQueryKey } from '../../account/query-keys';
 import { useWriteRecords } from '../../account/use-write-records';
 import { createSave } from '../../sync/record-write';
 
-export function useUpdateProfile(): (changes: Partial<Profile>) => Promise<boolean> {
+export function useUpdateProfile(): (changes: Partial<Profile>) => Promise<void> {
+  const { queryClient } = useAccount();
   const profile = useProfile();
   const writeRecords = useWriteRecords();
-  return (changes) => writeRecords([createSave('profile', { ...profile, ...changes })]);
+  const queryKey = createRecordQueryKey('profile', profile.id);
+  return async (changes) => {
+    const changedProfile = { ...profile, ...changes };
+    // Shown before it is stored, so that a second change builds on this one.
+    void queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, changedProfile);
+    const isSaved = await writeRecords([createSave('profile', changedProfile)]);
+    if (!isSaved) await queryClient.invalidateQueries({ queryKey });
+  };
 }

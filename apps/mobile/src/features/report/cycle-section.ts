@@ -37,7 +37,7 @@ function describeCycles({ summary, formatter: { formatDate } }: SectionContext):
   const openCycle = cycles.find((cycle) => cycle.lengthDays === null);
   const isLongestOpen = longestCycle === openCycle;
   return compact([
-    `${formatCount(startCount, 'period')} started in this time.`,
+    `${startCount === 0 ? 'No period' : formatCount(startCount, 'period')} started in this time.`,
     minDays < maxDays && `Completed cycles ran from ${minDays} to ${maxDays} days.`,
     `Longest gap between starts: ${formatCount(longestCycle.elapsedDayCount, 'day')}${isLongestOpen ? ' so far' : ''}, from ${formatDate(longestCycle.startDate, 'shortWithYear')}.`,
     openCycle &&

@@ -7,18 +7,18 @@ import {
 } from '@pcos/core';
 import type { ReactNode } from 'react';
 import { useToday } from '../../services/use-today';
-import { Card, Divider } from '../../ui/card';
-import { Chip } from '../../ui/chip';
+import { Card } from '../../ui/card';
 import { DateChip } from '../../ui/date-chips';
 import { Row } from '../../ui/layout';
+import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { FieldError } from '../../ui/text-field';
 
 const PRESETS = [
-  { label: '1 week', dayCount: 7 },
-  { label: '3 months', dayCount: 90 },
-  { label: '6 months', dayCount: 180 },
-  { label: '1 year', dayCount: 365 },
+  { label: '1 week', value: 7 },
+  { label: '3 months', value: 90 },
+  { label: '6 months', value: 180 },
+  { label: '1 year', value: 365 },
 ];
 
 export function createRecentRange(today: CalendarDate, dayCount: number): DateRange {
@@ -35,18 +35,12 @@ export function ReportRangeCard({
   const today = useToday();
   return (
     <Card>
-      <Row isWrapping role="radiogroup" aria-label="Time covered">
-        {PRESETS.map(({ label, dayCount }) => (
-          <Chip
-            key={label}
-            role="radio"
-            label={label}
-            isSelected={range.endDate === today && countRangeDays(range) === dayCount}
-            onPress={() => onChange(createRecentRange(today, dayCount))}
-          />
-        ))}
-      </Row>
-      <Divider />
+      <SegmentedControl
+        label="Time covered"
+        options={PRESETS}
+        value={range.endDate === today ? countRangeDays(range) : 0}
+        onChange={(dayCount) => onChange(createRecentRange(today, dayCount))}
+      />
       <Row isWrapping>
         <DateChip
           label="From"

@@ -7,8 +7,10 @@ import { IconButton, TextButton } from '../../ui/button';
 import { SectionHeader, TabHeader } from '../../ui/headers';
 import { Screen } from '../../ui/screen';
 import { BleedingQuestion, CareNotices, CycleCard, useCycleRecords } from '../cycle';
+import { HealthCard } from '../health';
 import { DayEntries } from '../history';
 import { SupplementChecklist, SymptomCheckIn, WaterCard } from '../logs';
+import { PathChecklist } from '../path';
 import { SyncBanners } from '../sync-status';
 import { QuickAdd } from './quick-add';
 
@@ -39,12 +41,14 @@ export function TodayScreen(): ReactNode {
       <CareNotices records={cycleRecords} />
       <WaterCard />
       <SymptomCheckIn />
+      <PathChecklist />
       <SupplementChecklist />
       <SectionHeader
         title="Logged today"
         trailing={<TextButton label="See all" onPress={() => router.navigate('/history')} />}
       />
       <DayEntries date={today} />
+      <HealthCard />
     </Screen>
   );
 }

@@ -31,6 +31,9 @@ const RECORD_NAMES: Partial<Record<WritableRecordType, string>> = {
   customSymptom: 'One of your symptoms',
   supplement: 'Your supplement list',
   pause: 'A pause in your cycle',
+  pathPlan: 'Your Path',
+  pathTask: 'A task in your Path',
+  shoppingTick: 'Your shopping list',
 };
 
 export function describeReason(reason: RejectionReason, { volumeUnit }: Settings): string {
