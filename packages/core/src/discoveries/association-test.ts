@@ -1,9 +1,11 @@
-import { sumBy } from 'es-toolkit';
+import { sum, sumBy, zip } from 'es-toolkit';
 import { errorFunction } from 'simple-statistics';
 import { BLOCK_DAY_COUNT, type DailySeries } from './daily-series';
 
-/** The normal approximation needs this expected count in every cell of the two-by-two table. */
-const MIN_EXPECTED_DAY_COUNT = 5;
+const MIN_DAY_COUNT = 28;
+/** These two bound the expected count in the smallest cell of the two-by-two table. */
+const MIN_EXPECTED_COUNT = 1;
+const MIN_EXPECTED_COUNT_FOR_NORMAL_TAIL = 5;
 const CONTINUITY_CORRECTION = 0.5;
 
 export interface SeriesPair {
@@ -43,15 +45,28 @@ function listBlockTables(pair: SeriesPair): ContingencyTable[] {
   return tables;
 }
 
-function hasEnoughDays(tables: readonly ContingencyTable[]): boolean {
-  const dayCount = sumBy(tables, (table) => table.dayCount);
-  const getSmallerGroupSize = (key: 'factorCount' | 'symptomCount'): number => {
-    const count = sumBy(tables, (table) => table[key]);
-    return Math.min(count, dayCount - count);
+function poolTables(tables: readonly ContingencyTable[]): ContingencyTable {
+  return {
+    dayCount: sumBy(tables, (table) => table.dayCount),
+    factorCount: sumBy(tables, (table) => table.factorCount),
+    symptomCount: sumBy(tables, (table) => table.symptomCount),
+    jointCount: sumBy(tables, (table) => table.jointCount),
   };
-  const minExpectedCount =
-    (getSmallerGroupSize('factorCount') * getSmallerGroupSize('symptomCount')) / dayCount;
-  return minExpectedCount >= MIN_EXPECTED_DAY_COUNT;
+}
+
+/** Returns the four cells of the table that has the margins of `table` and this `jointCount`. */
+function listCells(table: ContingencyTable, jointCount: number): number[] {
+  const { dayCount, factorCount, symptomCount } = table;
+  const neitherCount = dayCount - factorCount - symptomCount + jointCount;
+  return [jointCount, factorCount - jointCount, symptomCount - jointCount, neitherCount];
+}
+
+/** The likelihood-ratio statistic, whose tail stays accurate for a rare symptom or factor. */
+function computeGStatistic(observedCells: number[], expectedCells: number[]): number {
+  const terms = zip(observedCells, expectedCells).map(([observed, expected]) =>
+    observed > 0 ? observed * Math.log(observed / expected) : 0,
+  );
+  return Math.max(2 * sum(terms), 0);
 }
 
 /** The variance of `jointCount` under independence, which is hypergeometric. */
@@ -74,14 +89,25 @@ function getVarianceInflation({ factor, symptom }: SeriesPair): number {
  */
 export function computeZScore(pair: SeriesPair): number | null {
   const tables = listBlockTables(pair);
-  const variance = sumBy(tables, getJointCountVariance) * getVarianceInflation(pair);
-  if (variance === 0 || !hasEnoughDays(tables)) return null;
-  const excess = sumBy(
+  const pooled = poolTables(tables);
+  const variance = sumBy(tables, getJointCountVariance);
+  const expectedCount = sumBy(
     tables,
-    (table) => table.jointCount - (table.factorCount * table.symptomCount) / table.dayCount,
+    (table) => (table.factorCount * table.symptomCount) / table.dayCount,
   );
-  const correctedExcess = Math.max(Math.abs(excess) - CONTINUITY_CORRECTION, 0);
-  return (Math.sign(excess) * correctedExcess) / Math.sqrt(variance);
+  const expectedCells = listCells(pooled, expectedCount);
+  const smallestCell = Math.min(...expectedCells);
+  if (pooled.dayCount < MIN_DAY_COUNT || variance === 0 || smallestCell < MIN_EXPECTED_COUNT) {
+    return null;
+  }
+
+  const sign = Math.sign(pooled.jointCount - expectedCount);
+  const excess = Math.max(Math.abs(pooled.jointCount - expectedCount) - CONTINUITY_CORRECTION, 0);
+  const chiSquared =
+    smallestCell >= MIN_EXPECTED_COUNT_FOR_NORMAL_TAIL
+      ? excess ** 2 / variance
+      : computeGStatistic(listCells(pooled, expectedCount + sign * excess), expectedCells);
+  return sign * Math.sqrt(chiSquared / getVarianceInflation(pair));
 }
 
 /** Returns the two-sided p-value of a standard normal statistic. */

@@ -96,6 +96,15 @@ it('treats the spellings of a supplement as one factor', () => {
   ]);
 });
 
+it('finds a rare symptom that comes with short periods', () => {
+  const days = buildDays(270, (index) => ({
+    phase: index % 45 < 4 ? 'menstrual' : 'follicular',
+    severities: buildFatigue(index % 45 < 3),
+  }));
+
+  expect(findAssociations(days)).toMatchObject([{ factor: { phase: 'menstrual' } }]);
+});
+
 it('reports only the phase in which a symptom is more frequent', () => {
   const days = buildDays(180, (index) => ({
     phase: index % 30 < 13 ? 'luteal' : 'follicular',

@@ -20,10 +20,11 @@ export function FirstChartCard({ observedDayCount }: { observedDayCount: number 
       <Column gap="sm" align="center">
         <Illustration source={barChart} size={72} />
         <Text variant="section" role="heading" isCentered>
-          {formatCount(remainingCount, 'check-in')} to your symptom charts
+          {formatCount(remainingCount, 'check-in')} to go
         </Text>
         <Text color="textMuted" isCentered>
-          Note how you feel once a day. Days with no symptoms count too.
+          Note how you feel once a day, and your symptom charts will appear here. Days with no
+          symptoms count too.
         </Text>
       </Column>
       <Column gap="sm" align="center">

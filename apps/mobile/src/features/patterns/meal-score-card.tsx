@@ -46,11 +46,12 @@ function describeScores(present: MealScoreGroup, absent: MealScoreGroup, symptom
     return `You logged meals on ${presentDays} and ${absent.dayCount} without, too few to compare yet.`;
   }
   const [presentScore, absentScore] = [Math.round(present.meanScore), Math.round(absent.meanScore)];
-  const isSimilar = Math.abs(presentScore - absentScore) < MIN_SCORE_DIFFERENCE;
-  const scores = `${presentScore} on ${presentDays} and ${absentScore} on ${absent.dayCount} without`;
-  return isSimilar
-    ? `Your meals scored about the same: ${scores}.`
-    : `Your meals averaged ${scores}. A gap like this can be chance.`;
+  const presentText = `on days with ${symptom} (${presentScore})`;
+  if (Math.abs(presentScore - absentScore) < MIN_SCORE_DIFFERENCE) {
+    return `Your meals scored about the same ${presentText} as without (${absentScore}).`;
+  }
+  const direction = presentScore > absentScore ? 'higher' : 'lower';
+  return `Your meals scored ${direction} ${presentText} than without (${absentScore}). A gap like this can be chance.`;
 }
 
 export function MealScoreCard(props: { days: DaySummary[]; symptomKey: string }): ReactNode {
@@ -79,7 +80,7 @@ export function MealScoreCard(props: { days: DaySummary[]; symptomKey: string })
   return (
     <ChartCard
       title={title}
-      subtitle="Average score, by how strong it was that day"
+      subtitle="Average score, by the day's severity"
       finding={describeScores(present, absent, symptom)}
     >
       <BarChart title={title} bars={bars} />

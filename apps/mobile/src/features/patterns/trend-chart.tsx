@@ -19,6 +19,8 @@ const MIN_DECAY_DAYS = 4;
 /** A longer range is smoothed more, so that the line is equally calm at any range. */
 const DECAY_SHARE_OF_RANGE = 1 / 40;
 const MAX_BRIDGED_GAP_DAYS = 60;
+/** Keeps a change of a few hundred grams from filling the chart. */
+const MIN_WEIGHT_INTERVAL = 2;
 
 interface TrendChartProps {
   metric: Metric;
@@ -29,7 +31,9 @@ interface TrendChartProps {
 export function smoothTrend(points: DatedValue[]): DatedValue[] {
   const [first, last] = [points[0], points.at(-1)];
   const dayCount = first && last ? countDaysBetween(first.date, last.date) : 0;
-  return smoothValues(points, Math.max(MIN_DECAY_DAYS, dayCount * DECAY_SHARE_OF_RANGE));
+  const meanGapDays = dayCount / points.length;
+  const decayDays = Math.max(MIN_DECAY_DAYS, dayCount * DECAY_SHARE_OF_RANGE, 2 * meanGapDays);
+  return smoothValues(points, Math.min(decayDays, MAX_BRIDGED_GAP_DAYS));
 }
 
 function convertToAxisUnit(metric: Metric, value: number, { weightUnit }: Wording): number {
@@ -72,6 +76,7 @@ export function TrendChart({ metric, points }: TrendChartProps): ReactNode {
     { style: 'dots', color: tone, points: dotPoints },
     { style: 'line', color: tone, points: breakAtGaps(smoothTrend(dots).map(convertPoint)) },
   ];
+  const minValueInterval = metric === 'weightKg' ? MIN_WEIGHT_INTERVAL : 1;
   const values = points.map(({ value }) => value);
   const description = [
     `${name}, ${formatDateRange(range, wording)}`,
@@ -79,6 +84,6 @@ export function TrendChart({ metric, points }: TrendChartProps): ReactNode {
     `Highest ${formatValue(Math.max(...values), wording)}`,
   ].join('. ');
   return (
-    <Chart data={{ kind: 'time', range, series, minValueInterval: 1 }} description={description} />
+    <Chart data={{ kind: 'time', range, series, minValueInterval }} description={description} />
   );
 }

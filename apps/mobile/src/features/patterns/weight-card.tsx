@@ -1,4 +1,4 @@
-import scales from '@lobehub/fluent-emoji-3d/assets/2696-fe0f.webp';
+import memo from '@lobehub/fluent-emoji-3d/assets/1f4dd.webp';
 import {
   convertWeightFromKg,
   countDaysBetween,
@@ -27,7 +27,7 @@ function describeTrend(points: DatedValue[], { weightUnit, formatNumber }: Wordi
     return `${points.length} weigh-ins so far. Weight moves from day to day, so a trend takes a few weeks.`;
   }
   const formatPoint = ({ value }: DatedValue): string =>
-    `${formatNumber(convertWeightFromKg(value, weightUnit), 1)} ${weightUnit}`;
+    `${formatNumber(convertWeightFromKg(value, weightUnit), 1)}\u00a0${weightUnit}`;
   return Math.abs(last.value - first.value) < STEADY_CHANGE_KG
     ? `Your trend is about where it started, near ${formatPoint(last)}.`
     : `Your trend went from about ${formatPoint(first)} to ${formatPoint(last)}.`;
@@ -39,7 +39,7 @@ export function WeightCard({ days }: { days: DaySummary[] }): ReactNode {
   if (points.length < MIN_TREND_POINT_COUNT) {
     return (
       <EmptyCard
-        illustration={scales}
+        illustration={memo}
         title="Weight trend"
         message={
           points.length === 0

@@ -1,4 +1,5 @@
 import {
+  countDaysBetween,
   getSymptomName,
   getSymptomShare,
   type CyclePhase,
@@ -12,6 +13,8 @@ import { useFormatter, type Formatter } from '../../format/formatter';
 
 /** What turns a value into the user's words: their locale and their units. */
 export type Wording = Formatter & Pick<Settings, 'weightUnit' | 'volumeUnit'>;
+
+const MAX_DAY_COUNT_WITHOUT_YEAR = 183;
 
 export const PHASE_PHRASES: Record<CyclePhase, string> = {
   menstrual: 'during your period',
@@ -40,7 +43,7 @@ export function formatPercent(rate: SymptomRate): string {
 }
 
 export function formatDateRange({ startDate, endDate }: DateRange, formatter: Formatter): string {
-  const isOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-  const startText = formatter.formatDate(startDate, isOneYear ? 'short' : 'shortWithYear');
+  const isShort = countDaysBetween(startDate, endDate) <= MAX_DAY_COUNT_WITHOUT_YEAR;
+  const startText = formatter.formatDate(startDate, isShort ? 'short' : 'shortWithYear');
   return `${startText} to ${formatter.formatDate(endDate, 'shortWithYear')}`;
 }

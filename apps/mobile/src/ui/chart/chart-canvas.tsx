@@ -6,10 +6,11 @@ import { BarChart, LineChart } from 'echarts/charts';
 import { GridComponent } from 'echarts/components';
 import { init, use as registerExtensions } from 'echarts/core';
 import { SVGRenderer } from 'echarts/renderers';
+import { isEqual } from 'es-toolkit';
 import { useFonts } from 'expo-font';
 import type { DOMProps } from 'expo/dom';
 import { useEffect, useRef, useState, type MouseEvent, type ReactNode } from 'react';
-import type { ChartAppearance, ChartData } from './chart-data';
+import type { ChartAppearance, ChartData, ChartTooltip } from './chart-data';
 import { createChartOption } from './chart-option';
 import { TargetButton, TargetTooltip } from './chart-overlay';
 import { findNearestTarget, listChartTargets, type ChartTarget } from './chart-targets';
@@ -25,13 +26,15 @@ interface ChartCanvasProps {
 interface ChartLayout {
   width: number;
   targets: ChartTarget[];
-  selectedTarget?: ChartTarget;
 }
 
 /** The content of the WebView. React writes the tooltip, so its text is never parsed as HTML. */
 export default function ChartCanvas({ data, appearance }: ChartCanvasProps): ReactNode {
   const containerRef = useRef<HTMLDivElement>(null);
   const [layout, setLayout] = useState<ChartLayout>({ width: 0, targets: [] });
+  // A redraw replaces the targets, and the selection outlives it.
+  const [selectedTooltip, setSelectedTooltip] = useState<ChartTooltip>();
+  const selectedTarget = layout.targets.find(({ tooltip }) => isEqual(tooltip, selectedTooltip));
   useFonts({ DMSans_400Regular, DMSans_600SemiBold });
 
   useEffect(() => {
@@ -55,7 +58,7 @@ export default function ChartCanvas({ data, appearance }: ChartCanvasProps): Rea
   }, [data, appearance]);
 
   function toggleTarget(target: ChartTarget | undefined): void {
-    setLayout({ ...layout, selectedTarget: target === layout.selectedTarget ? undefined : target });
+    setSelectedTooltip(target === selectedTarget ? undefined : target?.tooltip);
   }
 
   function handleTap({ clientX, clientY, currentTarget }: MouseEvent): void {
@@ -84,12 +87,8 @@ export default function ChartCanvas({ data, appearance }: ChartCanvasProps): Rea
         .map((target, index) => (
           <TargetButton key={index} target={target} onSelect={toggleTarget} />
         ))}
-      {layout.selectedTarget && (
-        <TargetTooltip
-          target={layout.selectedTarget}
-          chartWidth={layout.width}
-          appearance={appearance}
-        />
+      {selectedTarget && (
+        <TargetTooltip target={selectedTarget} chartWidth={layout.width} appearance={appearance} />
       )}
     </div>
   );

@@ -14,7 +14,7 @@ const DEFAULT_HEIGHT = 180;
 const MAX_FONT_SCALE = 1.2;
 const MIN_DAY_COUNT_WITH_YEAR = 300;
 
-// Callers rebuild their data on each render, and a redraw would close the tooltip.
+// Callers rebuild their data on each render, and each new object would redraw the chart.
 const MemoizedChartCanvas = memo(ChartCanvas, isEqual);
 
 interface ChartProps {

@@ -8,7 +8,7 @@ import { Tile } from '../../../ui/tile';
 import { LockedCard } from '../../paywall';
 
 const TITLE = 'Body insights';
-const SUMMARY = 'Symptoms day by day, sleep, activity, nutrients, and one cycle against another';
+const SUMMARY = 'Symptom heat map, sleep, activity, nutrients and cycles compared';
 
 /** Opens the body insights, or offers them to a user without the entitlement. */
 export function InsightsLink(): ReactNode {

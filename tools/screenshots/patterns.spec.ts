@@ -1,0 +1,85 @@
+import { test, type Page } from '@playwright/test';
+import { range } from 'es-toolkit';
+import { getPastDate } from '../../test/acceptance/support/accounts';
+import {
+  disconnectNetwork,
+  getButton,
+  getTab,
+  openToday,
+  openTodayWithNewAccount,
+} from '../../test/acceptance/support/app-actions';
+import { buildNoSymptomsEntry, buildPeriod, buildSymptomEntry } from '../../test/factories';
+import { captureScreen, captureScreenAtSize } from './capture-screen';
+
+const WHOLE_SCREEN = { height: 2100 };
+const DISCOVERIES_URL = '**/v1/discoveries';
+
+async function openPatterns(page: Page, accountName: string): Promise<void> {
+  await openToday(page, accountName);
+  await getTab(page, 'Patterns').click();
+  await getButton(page, /more discoveries/).waitFor();
+  await page.getByRole('figure', { name: /^Weight/ }).waitFor({ timeout: 60_000 });
+}
+
+test('Patterns of a member', async ({ page }) => {
+  await openPatterns(page, 'premium');
+  await captureScreen(page, 'patterns');
+  await captureScreenAtSize(page, 'patterns-whole', WHOLE_SCREEN);
+  await captureScreenAtSize(page, 'patterns-small', { ...WHOLE_SCREEN, width: 320 });
+
+  await page.getByRole('figure', { name: /^Weight/ }).click();
+  await captureScreen(page, 'patterns-tooltip');
+
+  await getButton(page, /^You logged/).click();
+  await captureScreenAtSize(page, 'patterns-evidence', { height: 1250 });
+  await getButton(page, 'Done').click();
+
+  await getButton(page, /more discoveries/).click();
+  await captureScreenAtSize(page, 'patterns-discoveries', { height: 3400 });
+  await getButton(page, /most logged symptom/).click();
+  await captureScreen(page, 'patterns-fact');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^Body insights/).click();
+  await captureScreenAtSize(page, 'patterns-insights', { height: 2400 });
+  await page.getByText('Fatigue', { exact: true }).last().click({ force: true });
+  await captureScreenAtSize(page, 'patterns-insights-small', { width: 320, height: 2400 });
+});
+
+test('Patterns of a free user', async ({ page }) => {
+  await openPatterns(page, 'free');
+  await captureScreenAtSize(page, 'patterns-free', WHOLE_SCREEN);
+  await getButton(page, /^Time range/).click();
+  await captureScreen(page, 'patterns-range');
+});
+
+test('Patterns without enough data', async ({ page }) => {
+  const logEntry = [1, 2].map((age) => buildNoSymptomsEntry({ localDate: getPastDate(age) }));
+  await openTodayWithNewAccount(page, { records: { logEntry } });
+  await page.route(DISCOVERIES_URL, (route) => route.fulfill({ status: 503 }));
+  await getTab(page, 'Patterns').click();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'patterns-error');
+
+  await page.unroute(DISCOVERIES_URL);
+  await getButton(page, 'Retry').click();
+  await page.getByText(/^Discoveries start/).waitFor();
+  await captureScreenAtSize(page, 'patterns-empty', { height: 1250 });
+});
+
+test('Patterns offline, in a long cycle, with a long symptom name', async ({ page }) => {
+  const symptomKey = 'custom:Sore, dark hairs along my chin and jawline';
+  const logEntry = range(1, 13).map((age) => {
+    const localDate = getPastDate(age);
+    return age % 3 === 0
+      ? buildNoSymptomsEntry({ localDate })
+      : buildSymptomEntry({ localDate, symptomKey });
+  });
+  const period = [230, 120, 10].map((age) => buildPeriod({ startDate: getPastDate(age) }));
+  await openTodayWithNewAccount(page, { records: { logEntry, period } });
+  await disconnectNetwork(page);
+  await getTab(page, 'Patterns').click();
+  await page.getByText(/back online/).waitFor();
+  await captureScreenAtSize(page, 'patterns-offline', { height: 1250 });
+});
