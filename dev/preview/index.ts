@@ -6,6 +6,7 @@ import { registerApp } from '@pcos/mobile/src/register-app';
 import { toast } from 'sonner-native';
 import { createFakeHealthStore } from '../../test/health/fake-health-store';
 import { generateHealthData } from '../../test/health/generate-health-data';
+import { browserDataFiles } from './browser-data-files';
 import { browserDatabaseFiles } from './browser-database-files';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { browserDeviceLock } from './browser-device-lock';
@@ -34,6 +35,7 @@ registerApp({
   deviceLock: browserDeviceLock,
   compressPhoto: compressPhotoInBrowser,
   sharePdf: openPrintablePage,
+  dataFiles: browserDataFiles,
   shareText: shareTextInBrowser,
   openSystemSettings() {
     toast("Use the browser's site settings to change this");

@@ -3,6 +3,7 @@ import { GoogleButton } from '@pcos/mobile/src/ui/google-button';
 import { memoize, noop } from 'es-toolkit';
 import { DEFAULT_TIME } from '../factories';
 import { createFakeHealthStore } from '../health/fake-health-store';
+import { createMemoryDataFiles } from '../storage/memory-data-files';
 import { createMemoryDatabaseFiles } from '../storage/memory-database-files';
 import { createMemoryPhotoFiles } from '../storage/memory-photo-files';
 import { createFakeBilling } from './fake-billing';
@@ -49,6 +50,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     keepScreenAwake: () => () => undefined,
     playHaptic: noop,
     sharePdf: () => Promise.resolve(),
+    dataFiles: createMemoryDataFiles(),
     shareText: () => Promise.resolve(),
     openSystemSettings: () => Promise.resolve(),
     DateTimePicker: FakeDateTimePicker,

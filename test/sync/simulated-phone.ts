@@ -2,7 +2,7 @@ import type { Clock, Mutation, SyncRequest, SyncResponse } from '@pcos/core';
 import { openLocalDatabase } from '@pcos/mobile/src/storage/local-database';
 import { records } from '@pcos/mobile/src/storage/schema';
 import { exchangeChanges, type ExchangeResult } from '@pcos/mobile/src/sync/exchange-changes';
-import { enqueueWrite, listNextMutations } from '@pcos/mobile/src/sync/outbox';
+import { enqueueWrites, listNextMutations } from '@pcos/mobile/src/sync/outbox';
 import type { RecordWrite } from '@pcos/mobile/src/sync/record-write';
 import { listRejections, type Rejection } from '@pcos/mobile/src/sync/rejections';
 import { createMemoryDatabaseFiles } from '../storage/memory-database-files';
@@ -34,7 +34,7 @@ export async function createSimulatedPhone(clock: Clock): Promise<SimulatedPhone
     async saveWrite(write) {
       const mutationId = crypto.randomUUID();
       const source = { clock, createId: () => mutationId };
-      await database.write((transaction) => enqueueWrite(transaction, write, source));
+      await database.write((transaction) => enqueueWrites(transaction, [write], source));
       return mutationId;
     },
     syncOnce: (postSync) => exchangeChanges(database, postSync),

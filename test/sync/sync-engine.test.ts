@@ -4,7 +4,7 @@ import { uploadPhoto } from '@pcos/mobile/src/api/meal-api';
 import { postSync } from '@pcos/mobile/src/api/sync-api';
 import { openLocalDatabase } from '@pcos/mobile/src/storage/local-database';
 import { getRecord } from '@pcos/mobile/src/storage/record-queries';
-import { countUnsyncedRecords, enqueueWrite } from '@pcos/mobile/src/sync/outbox';
+import { countUnsyncedRecords, enqueueWrites } from '@pcos/mobile/src/sync/outbox';
 import { enqueuePhotoUpload, removeOrphanedPhotos } from '@pcos/mobile/src/sync/photo-queue';
 import { createDeletion, createSave, type RecordWrite } from '@pcos/mobile/src/sync/record-write';
 import { createSyncEngine } from '@pcos/mobile/src/sync/sync-engine';
@@ -31,7 +31,7 @@ async function createStorage(clock: Clock) {
   const photoFiles = createMemoryPhotoFiles();
   const source = { clock, createId: () => crypto.randomUUID() };
   const saveWrite = (write: RecordWrite) =>
-    database.write((transaction) => enqueueWrite(transaction, write, source));
+    database.write((transaction) => enqueueWrites(transaction, [write], source));
 
   async function savePhotoMeal(photo: Uint8Array<ArrayBuffer>) {
     const meal = buildPendingMeal();

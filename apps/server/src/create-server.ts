@@ -6,6 +6,8 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import { createDeletionJobHandlers, registerDeletionRoute } from './features/account-deletion';
+import { registerAccountDetailsRoute } from './features/account-export';
 import {
   registerSignInRoutes,
   registerSignOutRoute,
@@ -51,6 +53,8 @@ export interface ServerDependencies
 function registerSignedInRoutes(app: App, dependencies: ServerDependencies): Promise<void> {
   requireSession(app, dependencies);
   registerSignOutRoute(app, dependencies);
+  registerAccountDetailsRoute(app, dependencies);
+  registerDeletionRoute(app, dependencies);
   registerSyncRoutes(app, dependencies);
   registerMealRoutes(app, dependencies);
   registerPartnerRoutes(app, dependencies);
@@ -102,7 +106,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ap
   await configureApp?.(app);
   await app.register((scope: App) => registerApi(scope, dependencies));
 
-  const stopWorker = await startWorker(database.url, createMealJobHandlers(dependencies), logger);
+  const jobHandlers = [
+    ...createMealJobHandlers(dependencies),
+    ...createDeletionJobHandlers(dependencies),
+  ];
+  const stopWorker = await startWorker(database.url, jobHandlers, logger);
   app.addHook('onClose', stopWorker);
   return app;
 }

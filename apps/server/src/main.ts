@@ -6,6 +6,7 @@ import { createDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate-database';
 import {
   APPLE_ORIGIN,
+  createAppleTokenRevoker,
   createAppleVerifier,
   createGoogleVerifier,
   createSmtpCodeSender,
@@ -25,6 +26,7 @@ function createSignInProviders({ apple, google, smtp }: Configuration): SignInPr
   const clock = systemClock;
   return {
     apple: apple && createAppleVerifier({ ...apple, origin: APPLE_ORIGIN, clock }),
+    revokeAppleToken: apple && createAppleTokenRevoker({ ...apple, origin: APPLE_ORIGIN, clock }),
     google: google && createGoogleVerifier({ ...google, keySetUrl: GOOGLE_KEY_SET_URL, clock }),
     email: smtp && createSmtpCodeSender(smtp),
   };

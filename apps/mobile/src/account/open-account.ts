@@ -7,7 +7,7 @@ import { postSync } from '../api/sync-api';
 import type { PhotoFiles } from '../services/photo-files';
 import type { Services } from '../services/services';
 import { openLocalDatabase, type LocalDatabase } from '../storage/local-database';
-import { enqueueWrite } from '../sync/outbox';
+import { enqueueWrites } from '../sync/outbox';
 import { enqueuePhotoUpload, removeOrphanedPhotos } from '../sync/photo-queue';
 import type { RecordWrite } from '../sync/record-write';
 import { createSyncEngine } from '../sync/sync-engine';
@@ -65,7 +65,7 @@ export async function openAccount(services: Services, session: Session): Promise
 
   async function writeRecords(writes: RecordWrite[], options: WriteOptions = {}): Promise<void> {
     await database.write(async (transaction) => {
-      for (const write of writes) await enqueueWrite(transaction, write, services);
+      await enqueueWrites(transaction, writes, services);
       if (options.photoMealId) await enqueuePhotoUpload(transaction, options.photoMealId);
     });
     await invalidateRecordQueries(queryClient, new Set(writes.map((write) => write.recordType)));

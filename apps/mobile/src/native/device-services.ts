@@ -1,6 +1,7 @@
 import { Linking, Platform } from 'react-native';
 import type { Services } from '../services/services';
 import { compressPhoto } from './compress-photo';
+import { dataFiles } from './data-files';
 import { DateTimePicker } from './date-time-picker';
 import { deviceLock } from './device-lock';
 import { encryptedDatabaseFiles } from './encrypted-database-files';
@@ -25,6 +26,7 @@ export const deviceServices = {
   compressPhoto,
   shareText,
   sharePdf,
+  dataFiles,
   openSystemSettings: () => Linking.openSettings(),
   DateTimePicker,
 } satisfies Partial<Services>;

@@ -2,6 +2,7 @@ import type { Clock } from '@pcos/core';
 import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { Camera, PhotoCompressor } from './camera';
+import type { DataFiles } from './data-files';
 import type { DeviceLock } from './device-lock';
 import type { HealthStore } from './health-store';
 import type { Notifications } from './notifications';
@@ -54,6 +55,7 @@ export interface Services {
   notifications: Notifications;
   deviceLock: DeviceLock;
   sharePdf: SharePdf;
+  dataFiles: DataFiles;
   healthStore: HealthStore;
   camera: Camera;
   compressPhoto: PhotoCompressor;

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { buildWaterEntry } from '../../../../test/factories';
 import { createMemoryDatabaseFiles } from '../../../../test/storage/memory-database-files';
-import { countUnsyncedRecords, enqueueWrite } from '../sync/outbox';
+import { countUnsyncedRecords, enqueueWrites } from '../sync/outbox';
 import { enqueuePhotoUpload } from '../sync/photo-queue';
 import { createSave } from '../sync/record-write';
 import { openLocalDatabase, type Queryable } from './local-database';
@@ -14,7 +14,7 @@ function saveWaterEntry(
   transaction: Queryable,
   overrides: Parameters<typeof buildWaterEntry>[0] = {},
 ) {
-  return enqueueWrite(transaction, createSave('logEntry', buildWaterEntry(overrides)), SOURCE);
+  return enqueueWrites(transaction, [createSave('logEntry', buildWaterEntry(overrides))], SOURCE);
 }
 
 it('keeps queued entries and photos through the migration of an update', async () => {

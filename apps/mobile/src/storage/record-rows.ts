@@ -16,6 +16,20 @@ export function matchRecordKey(
   return and(eq(table.recordType, key.recordType), eq(table.recordId, key.recordId));
 }
 
+/** Matches any number of `keys` with one parameter. */
+export function matchRecordKeys(
+  table: Record<keyof RecordKey, SQLiteColumn>,
+  keys: readonly RecordKey[],
+): SQL {
+  const json = JSON.stringify(keys.map((key) => [key.recordType, key.recordId]));
+  return sql`(${table.recordType}, ${table.recordId})
+    IN (SELECT value ->> 0, value ->> 1 FROM json_each(${json}))`;
+}
+
+export function serializeKey({ recordType, recordId }: RecordKey): string {
+  return `${recordType}/${recordId}`;
+}
+
 /** Stores `rows` in one statement, whatever their count, except over a later server version. */
 export async function upsertRecordRows(queryable: Queryable, rows: SyncedRecord[]): Promise<void> {
   if (rows.length === 0) return;

@@ -3,7 +3,13 @@ import { inArray } from 'drizzle-orm';
 import { z } from 'zod';
 import type { LocalDatabase, Queryable } from '../storage/local-database';
 import { readLocalValue, writeLocalValue, type LocalValue } from '../storage/local-values';
-import { matchRecordKey, upsertRecordRows, type RecordKey } from '../storage/record-rows';
+import {
+  matchRecordKey,
+  matchRecordKeys,
+  serializeKey,
+  upsertRecordRows,
+  type RecordKey,
+} from '../storage/record-rows';
 import { outbox, records, rejections } from '../storage/schema';
 import { listNextMutations } from './outbox';
 
@@ -20,15 +26,13 @@ export interface ExchangeResult {
   hasPendingMutations: boolean;
 }
 
-function serializeKey({ recordType, recordId }: RecordKey): string {
-  return `${recordType}/${recordId}`;
-}
-
-async function listPendingKeys(queryable: Queryable): Promise<Set<string>> {
-  const keys = await queryable
+/** Reads only among `keys`, because an import can leave tens of thousands in the outbox. */
+async function listPendingKeys(queryable: Queryable, keys: RecordKey[]): Promise<Set<string>> {
+  const pendingKeys = await queryable
     .selectDistinct({ recordType: outbox.recordType, recordId: outbox.recordId })
-    .from(outbox);
-  return new Set(keys.map(serializeKey));
+    .from(outbox)
+    .where(matchRecordKeys(outbox, keys));
+  return new Set(pendingKeys.map(serializeKey));
 }
 
 /** Resolves with whether mutations remain in the outbox. */
@@ -41,7 +45,7 @@ async function applyResponse(
   await transaction.delete(outbox).where(inArray(outbox.mutationId, [...outcomesById.keys()]));
 
   // A record with a pending edit keeps it. The outcome of that edit brings the server's state.
-  const pendingKeys = await listPendingKeys(transaction);
+  const pendingKeys = await listPendingKeys(transaction, [...mutations, ...changes]);
   const isSettled = (key: RecordKey): boolean => !pendingKeys.has(serializeKey(key));
   const serverRecords: SyncedRecord[] = changes.filter(isSettled);
 
@@ -58,7 +62,8 @@ async function applyResponse(
 
   await upsertRecordRows(transaction, serverRecords);
   await writeLocalValue(transaction, SYNC_CURSOR, cursor);
-  return pendingKeys.size > 0;
+  const nextRows = await transaction.select({ sequence: outbox.sequence }).from(outbox).limit(1);
+  return nextRows.length > 0;
 }
 
 /** Sends the head of the outbox and stores one page of changes. Calls must not overlap. */

@@ -1,8 +1,8 @@
 import { MAX_MUTATIONS_PER_REQUEST, type Clock, type Mutation } from '@pcos/core';
-import { asc } from 'drizzle-orm';
+import { asc, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { Queryable } from '../storage/local-database';
-import { matchRecordKey, upsertRecordRows } from '../storage/record-rows';
+import { matchRecordKeys, serializeKey, upsertRecordRows } from '../storage/record-rows';
 import { outbox, photoUploads, records, rejections } from '../storage/schema';
 import type { RecordWrite } from './record-write';
 
@@ -11,22 +11,37 @@ export interface MutationSource {
   createId: () => string;
 }
 
-/** Applies `write` to the working copy and queues it. Must run in a transaction. */
-export async function enqueueWrite(
+/** Applies `writes` to the working copy and queues them in order. Must run in a transaction. */
+export async function enqueueWrites(
   transaction: Queryable,
-  write: RecordWrite,
+  writes: RecordWrite[],
   { clock, createId }: MutationSource,
 ): Promise<void> {
-  const [stored] = await transaction
-    .select({ editedAt: records.editedAt, version: records.version })
+  const { recordType, recordId, editedAt, version } = records;
+  const storedRows = await transaction
+    .select({ recordType, recordId, editedAt, version })
     .from(records)
-    .where(matchRecordKey(records, write));
-  // The working copy includes pending edits, so a slow clock cannot lose to anything seen here.
-  const editedAt = Math.max(clock.getTime(), stored?.editedAt ?? 0);
+    .where(matchRecordKeys(records, writes));
+  const storedRowsByKey = new Map(storedRows.map((row) => [serializeKey(row), row]));
+  const now = clock.getTime();
+  const rows = writes.map((write) => {
+    const stored = storedRowsByKey.get(serializeKey(write));
+    return {
+      ...write,
+      mutationId: createId(),
+      // The working copy includes pending edits, so a slow clock cannot lose to anything seen here.
+      editedAt: Math.max(now, stored?.editedAt ?? 0),
+      version: stored?.version ?? 0,
+    };
+  });
 
-  await upsertRecordRows(transaction, [{ ...write, editedAt, version: stored?.version ?? 0 }]);
-  await transaction.insert(outbox).values({ ...write, editedAt, mutationId: createId() });
-  await transaction.delete(rejections).where(matchRecordKey(rejections, write));
+  await upsertRecordRows(transaction, rows);
+  await transaction.run(sql`
+    INSERT INTO ${outbox} (mutation_id, record_type, record_id, edited_at, payload)
+    SELECT value ->> 'mutationId', value ->> 'recordType', value ->> 'recordId',
+      value ->> 'editedAt', value ->> 'payload'
+    FROM json_each(${JSON.stringify(rows)}) ORDER BY key`);
+  await transaction.delete(rejections).where(matchRecordKeys(rejections, writes));
 }
 
 export async function listNextMutations(queryable: Queryable): Promise<Mutation[]> {

@@ -22,7 +22,7 @@ export function createJobHandler<Payload>(
 }
 
 /** The job runs only if `transaction` commits, and no earlier than `delayMs` from now. */
-export async function enqueueJob<Payload>(
+export async function enqueueJob<Payload extends { userId: string }>(
   transaction: Executor,
   job: Job<Payload>,
   payload: Payload,
@@ -32,7 +32,17 @@ export async function enqueueJob<Payload>(
     select graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)},
+      flags := array[${payload.userId}],
       run_at := now() + ${delayMs} * interval '1 millisecond'
+    )
+  `);
+}
+
+/** Removes the queued jobs of a user, whose ID is their flag. A running job is left to finish. */
+export async function removeUserJobs(transaction: Executor, userId: string): Promise<void> {
+  await transaction.execute(sql`
+    select from graphile_worker.complete_jobs(
+      array(select id from graphile_worker.jobs where flags ? ${userId})
     )
   `);
 }

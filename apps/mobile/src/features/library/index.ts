@@ -1,7 +1,7 @@
 export { LibraryScreen } from './browse/library-screen';
 export { CONTENT_ARTWORK } from './content-artwork';
 export { LessonScreen } from './lesson/lesson-screen';
-export { describeItem, EQUIPMENT_LABELS, LEVEL_LABELS, MEAL_TYPE_LABELS } from './describe-content';
+export { describeItem, EQUIPMENT_LABELS, LEVEL_LABELS } from './describe-content';
 export { DownloadStatus } from './download-status';
 export { openContent } from './open-content';
 export { RecipeScreen } from './recipe/recipe-screen';

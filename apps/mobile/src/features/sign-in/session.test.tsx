@@ -10,7 +10,7 @@ import {
 import { buildProfile, buildWaterEntry } from '../../../../../test/factories';
 import { openLocalDatabase, type LocalDatabase } from '../../storage/local-database';
 import { listRecords } from '../../storage/record-queries';
-import { countUnsyncedRecords, enqueueWrite } from '../../sync/outbox';
+import { countUnsyncedRecords, enqueueWrites } from '../../sync/outbox';
 import { createSave } from '../../sync/record-write';
 
 function buildSignInResponse() {
@@ -29,7 +29,7 @@ function buildSignInResponse() {
 
 function queueWaterEntry(database: LocalDatabase) {
   const write = createSave('logEntry', buildWaterEntry());
-  return database.write((transaction) => enqueueWrite(transaction, write, createFakeServices()));
+  return database.write((transaction) => enqueueWrites(transaction, [write], createFakeServices()));
 }
 
 async function enterEmailCode(createSession: () => unknown) {

@@ -26,6 +26,8 @@ interface RejectedEntry {
 }
 
 const RECORD_NAMES: Partial<Record<WritableRecordType, string>> = {
+  labResult: 'A lab result',
+  healthSample: 'Imported health data',
   profile: 'Your profile',
   customFood: 'One of your foods',
   customSymptom: 'One of your symptoms',

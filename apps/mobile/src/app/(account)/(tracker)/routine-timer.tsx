@@ -1,1 +1,1 @@
-export { RoutineTimerScreen as default } from '../../../features/library';
+export { PlanRoutineTimerScreen as default } from '../../../features/path';

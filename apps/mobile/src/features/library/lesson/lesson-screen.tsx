@@ -20,7 +20,12 @@ import { NoteCard } from '../note-card';
 import { useContent } from '../use-content';
 import { useOpenedItem } from '../use-opened-item';
 
-function LessonText({ body }: { body: LessonBody }): ReactNode {
+function LessonText({ body, onFinish }: { body: LessonBody; onFinish: () => void }): ReactNode {
+  function finishLesson(): void {
+    onFinish();
+    navigateBack();
+  }
+
   return (
     <>
       {body.sections.map(({ heading, paragraphs }) => (
@@ -52,12 +57,12 @@ function LessonText({ body }: { body: LessonBody }): ReactNode {
       <Text variant="caption" color="textMuted">
         This is general information, not medical advice. No clinician has reviewed it.
       </Text>
-      <Button label="Done" onPress={navigateBack} />
+      <Button label="Done" onPress={finishLesson} />
     </>
   );
 }
 
-export function LessonScreen(): ReactNode {
+export function LessonScreen({ onFinish }: { onFinish: (lessonId: string) => void }): ReactNode {
   const { item: lesson, isLocked } = useOpenedItem(useContent().catalogue?.lessons);
   if (!lesson) return <MissingItemScreen isRemoved={lesson === null} />;
   return (
@@ -67,7 +72,7 @@ export function LessonScreen(): ReactNode {
       facts={[{ icon: Clock, text: describeItem(lesson) }]}
     >
       {lesson.body ? (
-        <LessonText body={lesson.body} />
+        <LessonText body={lesson.body} onFinish={() => onFinish(lesson.id)} />
       ) : (
         <MissingBody item={lesson} isLocked={isLocked} />
       )}

@@ -1,6 +1,8 @@
 import { formatQuantity, type Ingredient, type RecipeIngredient } from '@pcos/core';
 import { compact, xor } from 'es-toolkit';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
 import { formatCount } from '../../../format/format-count';
 import { ListCard } from '../../../ui/card';
 import { CheckMark } from '../../../ui/check-mark';
@@ -11,6 +13,8 @@ import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
 
 const MAX_SERVING_COUNT = 12;
+
+const servingCountSchema = z.coerce.number().int().min(1).max(MAX_SERVING_COUNT);
 
 interface IngredientListProps {
   lines: RecipeIngredient[];
@@ -24,7 +28,8 @@ export function IngredientList({
   ingredients,
   baseServingCount,
 }: IngredientListProps): ReactNode {
-  const [servingCount, setServingCount] = useState(baseServingCount);
+  const requestedCount = servingCountSchema.safeParse(useLocalSearchParams().servingCount).data;
+  const [servingCount, setServingCount] = useState(requestedCount ?? baseServingCount);
   const [checkedIndexes, setCheckedIndexes] = useState<number[]>([]);
   return (
     <>

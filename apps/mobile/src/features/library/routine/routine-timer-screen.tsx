@@ -12,7 +12,14 @@ import { RoutineScreen } from './routine-screen';
 import { RunningRoutine } from './running-routine';
 import { useRoutineTimer } from './use-routine-timer';
 
-function RoutinePlayer({ title, blocks }: { title: string; blocks: RoutineBlock[] }): ReactNode {
+interface RoutinePlayerProps {
+  title: string;
+  blocks: RoutineBlock[];
+  /** Runs when the routine ends with at least one active minute. */
+  onFinish: () => void;
+}
+
+function RoutinePlayer({ title, blocks, onFinish }: RoutinePlayerProps): ReactNode {
   // Held in state, so that a content refresh cannot change a routine that has started.
   const [timeline] = useState(() => createTimeline(blocks));
   const timer = useRoutineTimer(timeline);
@@ -25,9 +32,12 @@ function RoutinePlayer({ title, blocks }: { title: string; blocks: RoutineBlock[
     if (activeMinutes > 0) logMovement({ name: title, durationMinutes: activeMinutes });
   }
 
-  const onFinish = useEffectEvent(logActiveMinutes);
+  const finishRoutine = useEffectEvent(() => {
+    logActiveMinutes();
+    if (activeMinutes > 0) onFinish();
+  });
   useEffect(() => {
-    if (isFinished) onFinish();
+    if (isFinished) finishRoutine();
   }, [isFinished]);
 
   if (isFinished) {
@@ -60,9 +70,10 @@ function RoutinePlayer({ title, blocks }: { title: string; blocks: RoutineBlock[
   );
 }
 
-export function RoutineTimerScreen(): ReactNode {
+export function RoutineTimerScreen(props: { onFinish: (routineId: string) => void }): ReactNode {
   const { item: routine, isLocked } = useOpenedItem(useContent().catalogue?.routines);
   // The routine's own screen shows why it cannot start.
   if (!routine?.body || isLocked) return <RoutineScreen />;
-  return <RoutinePlayer title={routine.title} blocks={routine.body.blocks} />;
+  const onFinish = (): void => props.onFinish(routine.id);
+  return <RoutinePlayer title={routine.title} blocks={routine.body.blocks} onFinish={onFinish} />;
 }

@@ -1,1 +1,1 @@
-export { LessonScreen as default } from '../../../../features/library';
+export { PlanLessonScreen as default } from '../../../../features/path';
