@@ -2,6 +2,7 @@ import {
   addDays,
   createEntryTime,
   getLocalMidnight,
+  type DailyTotal,
   type HealthReading,
   type TimeRange,
 } from '@pcos/core';
@@ -64,6 +65,23 @@ function readAllRecords<Type extends RecordType>(
   });
 }
 
+async function aggregateByDay<Type extends 'Steps' | 'ActiveCaloriesBurned'>(
+  recordType: Type,
+  range: TimeRange,
+  getValue: (result: HealthConnect.AggregateResult<Type>) => number,
+): Promise<DailyTotal[]> {
+  if (!(await isGranted(recordType))) return [];
+  const timeRangeSlicer = { period: 'DAYS', length: 1 } as const;
+  const days = await readWithinHistoryLimit(range, (timeRangeFilter) =>
+    HealthConnect.aggregateGroupByPeriod({ recordType, timeRangeFilter, timeRangeSlicer }),
+  );
+  // `startTime` is a local date and time.
+  return days.map(({ startTime, result }) => ({
+    date: startTime.slice(0, 10),
+    value: getValue(result),
+  }));
+}
+
 function mapReading(record: ReadingRecord): HealthReading {
   const externalId = record.metadata?.id ?? '';
   if ('weight' in record) {
@@ -120,23 +138,14 @@ export const healthConnectStore: HealthStore = {
     return granted.length > 0;
   },
 
-  async readDailyTotals(kind, range) {
-    const recordType = RECORD_TYPES[kind];
-    if (!(await isGranted(recordType))) return [];
-    const days = await readWithinHistoryLimit(range, (timeRangeFilter) =>
-      HealthConnect.aggregateGroupByPeriod({
-        recordType,
-        timeRangeFilter,
-        timeRangeSlicer: { period: 'DAYS', length: 1 },
-      }),
-    );
-    // `startTime` is a local date and time.
-    return days.map(({ startTime, result }) => ({
-      date: startTime.slice(0, 10),
-      value:
-        'COUNT_TOTAL' in result ? result.COUNT_TOTAL : result.ACTIVE_CALORIES_TOTAL.inKilocalories,
-    }));
-  },
+  readDailyTotals: (kind, range) =>
+    kind === 'steps'
+      ? aggregateByDay('Steps', range, (result) => result.COUNT_TOTAL)
+      : aggregateByDay(
+          'ActiveCaloriesBurned',
+          range,
+          (result) => result.ACTIVE_CALORIES_TOTAL.inKilocalories,
+        ),
 
   async readSleepIntervals(range) {
     if (!(await isGranted(RECORD_TYPES.sleep))) return [];
