@@ -15,7 +15,7 @@ import type {
   StoreTransaction,
 } from '@pcos/mobile/src/services/billing';
 import { noop, once } from 'es-toolkit';
-import { APPROVAL_DELAY_SECONDS, showPurchaseSheet } from './purchase-sheet';
+import { APPROVAL_DELAY_SECONDS, type PurchasePrompt } from './purchase-prompt';
 
 const CUSTOMER_ID_KEY = 'fake-store-customer-id';
 
@@ -32,7 +32,7 @@ async function getCustomerPath(suffix = ''): Promise<string> {
 }
 
 /** Buys from the fake store of the development server at `apiUrl`. */
-export function createFakeBilling(apiUrl: string): Billing {
+export function createFakeBilling(apiUrl: string, showPurchasePrompt: PurchasePrompt): Billing {
   const client = createHttpClient({ apiUrl, fetch: portableServices.fetch });
   const listeners = new Set<(transaction: StoreTransaction) => void>();
 
@@ -58,7 +58,7 @@ export function createFakeBilling(apiUrl: string): Billing {
   }
 
   async function purchaseProduct(request: PurchaseRequest): Promise<PurchaseResult> {
-    switch (await showPurchaseSheet()) {
+    switch (await showPurchasePrompt()) {
       case 'subscribe':
         return { status: 'purchased', transaction: await createTransaction(request) };
       case 'ask_to_buy':

@@ -3,6 +3,7 @@ import { registerApp } from '@pcos/mobile/src/register-app';
 import Constants from 'expo-constants';
 import { createFakeBilling } from './fake-billing';
 import { fakeSignInProviders } from './fake-sign-in';
+import { showPurchaseAlert } from './purchase-prompt';
 
 // The development server runs on the machine that serves this bundle.
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
@@ -11,6 +12,6 @@ const apiUrl = `http://${hostname}:${String(process.env.EXPO_PUBLIC_API_PORT)}`;
 registerApp({
   ...deviceServices,
   apiUrl,
-  billing: createFakeBilling(apiUrl),
+  billing: createFakeBilling(apiUrl, showPurchaseAlert),
   signInProviders: fakeSignInProviders,
 });

@@ -15,6 +15,7 @@ import { openBrowserPhotoFiles } from './browser-photo-files';
 import { compressPhotoInBrowser } from './compress-photo-in-browser';
 import { openPrintablePage } from './open-printable-page';
 import { shareTextInBrowser } from './share-text-in-browser';
+import { showPurchaseDialog } from './show-purchase-dialog';
 
 // An exported preview is served by the development server itself.
 const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? location.port;
@@ -25,7 +26,7 @@ const hasStore = new URLSearchParams(location.search).get('store') !== 'none';
 registerApp({
   ...portableServices,
   apiUrl,
-  billing: hasStore ? createFakeBilling(apiUrl) : null,
+  billing: hasStore ? createFakeBilling(apiUrl, showPurchaseDialog) : null,
   signInProviders: fakeSignInProviders,
   secureStorage: portableServices.plainStorage,
   databaseFiles: browserDatabaseFiles,

@@ -1,8 +1,8 @@
 import type { Entitlement, Profile, RecordPayloads, RecordType } from '@pcos/core';
 import { CACHED_ENTITLEMENTS } from '@pcos/mobile/src/account/entitlements';
 import { createSessionStore } from '@pcos/mobile/src/account/session-store';
+import { AppProviders } from '@pcos/mobile/src/app-providers';
 import type { Services } from '@pcos/mobile/src/services/services';
-import { ServicesContext } from '@pcos/mobile/src/services/services-context';
 import { openLocalDatabase, type LocalDatabase } from '@pcos/mobile/src/storage/local-database';
 import { writeLocalValue } from '@pcos/mobile/src/storage/local-values';
 import { listRecords } from '@pcos/mobile/src/storage/record-queries';
@@ -37,9 +37,15 @@ export interface RenderedApp {
 
 /** Launches the real app tree on whatever `services` has stored. A second call is a restart. */
 export function launchApp(services: Services, url = '/'): void {
+  const sessionStore = createSessionStore(services);
+  void sessionStore.getState().restoreSession();
   renderRouter(ROUTE_DIRECTORY, {
     initialUrl: url,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+    wrapper: ({ children }) => (
+      <AppProviders services={services} sessionStore={sessionStore}>
+        {children}
+      </AppProviders>
+    ),
   });
 }
 

@@ -2,17 +2,20 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+import { createSessionStore } from './account/session-store';
+import { AppProviders } from './app-providers';
 import type { Services } from './services/services';
-import { ServicesContext } from './services/services-context';
 
 export function registerApp(services: Services): void {
   const routes = require.context('./app');
+  const sessionStore = createSessionStore(services);
+  void sessionStore.getState().restoreSession();
 
   function App(): ReactNode {
     return (
-      <ServicesContext value={services}>
+      <AppProviders services={services} sessionStore={sessionStore}>
         <ExpoRoot context={routes} />
-      </ServicesContext>
+      </AppProviders>
     );
   }
 

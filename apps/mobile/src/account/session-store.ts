@@ -15,6 +15,8 @@ export interface SessionState {
   status: 'restoring' | 'ready' | 'failed';
   account: Account | null;
   restoreSession: () => Promise<void>;
+  /** Erases a stored session and its files, which failed to open, and returns to Sign-in. */
+  discardSession: () => Promise<void>;
   startSession: (response: SignInResponse) => Promise<void>;
   /** Returns to Sign-in and keeps this phone's data, outbox included, for the next sign-in. */
   suspendSession: () => Promise<void>;
@@ -56,6 +58,13 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       }
     },
 
+    async discardSession() {
+      const session = await readStoredSession(services).catch(() => null);
+      await services.secureStorage.removeItem(SESSION_KEY);
+      if (session) await eraseAccountFiles(services, session.userId);
+      setState({ status: 'ready' });
+    },
+
     async startSession(response) {
       const account = await openAccount(services, response.session);
       await storeProfile(account, response);
@@ -67,6 +76,7 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       const { account } = getState();
       await services.secureStorage.removeItem(SESSION_KEY);
       setState({ account: null });
+      services.notifications.scheduleReminders([]).catch(noop);
       await account?.close();
     },
 

@@ -51,6 +51,16 @@ function parseErrorCode(body: string): string | null {
   return error?.code ?? null;
 }
 
+// On Android, Expo's fetch resolves with a partial body when the connection drops.
+async function readCompleteBytes(response: Response): Promise<PhotoBytes> {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const expectedLength = Number(response.headers.get('content-length'));
+  if (bytes.length < expectedLength) {
+    throw new Error(`Incomplete body: received ${bytes.length} of ${expectedLength} bytes`);
+  }
+  return bytes;
+}
+
 export function createHttpClient(options: HttpClientOptions): HttpClient {
   async function fetchBody<Body>(
     request: HttpRequest,
@@ -71,7 +81,6 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     sendRequest: (request) => fetchBody(request, () => Promise.resolve()),
     fetchJson: async (request, schema) =>
       schema.parse(await fetchBody<unknown>(request, (response) => response.json())),
-    fetchBytes: async (request) =>
-      new Uint8Array(await fetchBody(request, (response) => response.arrayBuffer())),
+    fetchBytes: (request) => fetchBody(request, readCompleteBytes),
   };
 }

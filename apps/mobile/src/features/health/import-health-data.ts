@@ -109,7 +109,9 @@ export async function importHealthData(
     onProgress(index / kinds.length);
     const changes = await readKind(context, kind);
     hasData = (await storeReadings(context, kind, changes)) || hasData;
-    if (kind === 'weight' || kind === 'workout') anchors[kind] = changes.anchor;
+    // A reading dated in the future was skipped, so the next import must return it again.
+    const isComplete = changes.readings.every((reading) => reading.time <= context.now);
+    if (isComplete && (kind === 'weight' || kind === 'workout')) anchors[kind] = changes.anchor;
   }
   return { importedAt: context.now, anchors, hasData: hasData || context.connection.hasData };
 }

@@ -6,28 +6,25 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { createQueryClient } from '../../account/open-account';
-import { SessionContext, useSession } from '../../account/session-context';
-import { createSessionStore } from '../../account/session-store';
+import { useSession } from '../../account/session-context';
 import { SettingsProvider, useSettings } from '../../account/settings-context';
-import { useServices } from '../../services/services-context';
 import { FONT_ASSETS } from '../../ui/fonts';
 import { ThemeProvider } from '../../ui/theme-provider';
 import { Toaster } from '../../ui/toaster';
-import { ErrorScreen } from './error-screen';
 import { STACK_OPTIONS } from './stack-options';
+import { StartupErrorScreen } from './startup-error-screen';
 
 function RootStack(): ReactNode {
-  const { status, account, restoreSession } = useSession();
+  const { status, account } = useSession();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isLoading = status === 'restoring' || (!areFontsLoaded && fontError === null);
 
-  useEffect(() => void restoreSession(), [restoreSession]);
   useEffect(() => {
     if (!isLoading) void hideAsync();
   }, [isLoading]);
 
   if (isLoading) return null;
-  if (status === 'failed') return <ErrorScreen retry={restoreSession} />;
+  if (status === 'failed') return <StartupErrorScreen />;
   return (
     <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Protected guard={account !== null}>
@@ -51,18 +48,14 @@ function ThemedRoot(): ReactNode {
 }
 
 export function RootLayout(): ReactNode {
-  const services = useServices();
-  const [sessionStore] = useState(() => createSessionStore(services));
   const [signedOutQueryClient] = useState(createQueryClient);
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <QueryClientProvider client={signedOutQueryClient}>
-          <SessionContext value={sessionStore}>
-            <SettingsProvider>
-              <ThemedRoot />
-            </SettingsProvider>
-          </SessionContext>
+          <SettingsProvider>
+            <ThemedRoot />
+          </SettingsProvider>
         </QueryClientProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useOpenRequestedImport } from '../data-transfer';
 import { useForegroundImport } from '../health';
 import { useContent } from '../library';
 import { useOpenPendingInvite } from '../partners';
@@ -11,6 +12,7 @@ export function TrackerLayout(): ReactNode {
   // Downloads the content for offline use before any screen asks for it.
   useContent();
   useOpenPendingInvite();
+  useOpenRequestedImport();
   useReminders();
   useForegroundImport();
   return (

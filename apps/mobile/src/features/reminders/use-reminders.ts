@@ -1,5 +1,4 @@
 import { createEntryTime, getCycleStatus, planReminders, type ReminderKind } from '@pcos/core';
-import { noop } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { toast } from 'sonner-native';
@@ -36,8 +35,4 @@ export function useReminders(): void {
   useEffect(() => {
     if (isLoaded) return notifications.subscribeToTaps((kind) => router.navigate(ROUTES[kind]));
   }, [notifications, isLoaded]);
-
-  // The account's screens unmount at sign-out, and not when the system closes the app.
-  const { scheduleReminders } = notifications;
-  useEffect(() => () => void scheduleReminders([]).catch(noop), [scheduleReminders]);
 }

@@ -68,6 +68,20 @@ describe('signing in', () => {
   });
 });
 
+describe('a database that fails to open', () => {
+  it('can be discarded to reach Sign-in', async () => {
+    const { services } = await renderApp();
+    screen.unmount();
+    jest.spyOn(services.databaseFiles, 'open').mockRejectedValue(new Error('Corrupt file'));
+    launchApp(services);
+
+    await pressControl('Sign in again');
+    await pressControl('Remove and sign in');
+
+    expect(await screen.findByRole('button', { name: 'Continue with Google' })).toBeOnTheScreen();
+  });
+});
+
 describe('signing out', () => {
   it('first says how many entries have not synced', async () => {
     await renderApp({ url: '/profile', prepareDatabase: queueWaterEntry });

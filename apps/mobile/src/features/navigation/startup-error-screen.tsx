@@ -1,0 +1,32 @@
+import bandage from '@lobehub/fluent-emoji-3d/assets/1fa79.webp';
+import { useState, type ReactNode } from 'react';
+import { useSession } from '../../account/session-context';
+import { TextButton } from '../../ui/button';
+import { Dialog } from '../../ui/dialog';
+import { EmptyState } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+
+/** Shown when the stored session or its database fails to open. */
+export function StartupErrorScreen(): ReactNode {
+  const { restoreSession, discardSession } = useSession();
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <Screen footer={<TextButton label="Sign in again" onPress={() => setIsAsking(true)} />}>
+      <EmptyState
+        illustration={bandage}
+        title="Couldn't open your data"
+        message="Check that your phone has free space, then try again."
+        action={{ label: 'Retry', onPress: restoreSession }}
+      />
+      {isAsking && (
+        <Dialog
+          title="Start again on this phone?"
+          message="This phone's copy is removed, and your account is downloaded when you sign in. Anything that hadn't synced will be lost."
+          confirmAction={{ label: 'Remove and sign in', onPress: discardSession }}
+          isDestructive
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
+    </Screen>
+  );
+}
