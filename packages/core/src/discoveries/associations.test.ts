@@ -105,6 +105,21 @@ it('finds a rare symptom that comes with short periods', () => {
   expect(findAssociations(days)).toMatchObject([{ factor: { phase: 'menstrual' } }]);
 });
 
+it('ranks a habit above a phase with stronger evidence', () => {
+  const days = buildDays(270, (index) => ({
+    phase: index % 30 < 13 ? 'luteal' : 'follicular',
+    metrics: index < 48 ? buildSleep(isMarked(index)) : {},
+    severities: new Map([
+      [index % 30 < 13 ? 'bloating' : 'acne', 3],
+      [isMarked(index) ? 'fatigue' : 'headache', 3],
+    ]),
+  }));
+
+  const kinds = findAssociations(days).map(({ factor }) => factor.kind);
+
+  expect(kinds).toEqual(['metric', 'metric', 'phase', 'phase']);
+});
+
 it('reports only the phase in which a symptom is more frequent', () => {
   const days = buildDays(180, (index) => ({
     phase: index % 30 < 13 ? 'luteal' : 'follicular',

@@ -93,7 +93,7 @@ function getAssociationKey(association: Pick<Association, 'factor' | 'symptomKey
   return JSON.stringify([symptomKey, factor.kind === 'phase' ? factor.kind : factor]);
 }
 
-/** Returns the associations that pass a Bonferroni correction, the strongest evidence first. */
+/** Returns the associations that pass a Bonferroni correction, best first. */
 export function findAssociations(days: readonly DaySummary[]): Association[] {
   const firstDate = days[0]?.date;
   if (firstDate === undefined) return [];
@@ -103,7 +103,11 @@ export function findAssociations(days: readonly DaySummary[]): Association[] {
     .filter(({ zScore }) => computePValue(zScore) < FAMILY_ERROR_RATE / comparisonCount)
     // "Less often in one phase" only mirrors "more often" in another.
     .filter(({ factor, zScore }) => factor.kind !== 'phase' || zScore > 0);
-  const rankedComparisons = sortBy(significantComparisons, [({ zScore }) => -Math.abs(zScore)]);
+  // A habit ranks above a phase, because the user can act on it and is less likely to know it.
+  const rankedComparisons = sortBy(significantComparisons, [
+    ({ factor }) => Number(factor.kind === 'phase'),
+    ({ zScore }) => -Math.abs(zScore),
+  ]);
 
   return uniqBy(rankedComparisons, getAssociationKey).flatMap((comparison): Association[] => {
     const { factor, symptomKey, pair, zScore } = comparison;

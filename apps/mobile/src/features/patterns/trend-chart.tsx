@@ -17,7 +17,7 @@ export const MIN_TREND_POINT_COUNT = 2;
 const MAX_DAILY_POINT_COUNT = 400;
 const MIN_DECAY_DAYS = 4;
 /** A longer range is smoothed more, so that the line is equally calm at any range. */
-const DECAY_SHARE_OF_RANGE = 1 / 40;
+const DECAY_SHARE_OF_RANGE = 1 / 16;
 const MAX_BRIDGED_GAP_DAYS = 60;
 /** Keeps a change of a few hundred grams from filling the chart. */
 const MIN_WEIGHT_INTERVAL = 2;

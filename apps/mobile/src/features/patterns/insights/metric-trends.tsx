@@ -49,17 +49,19 @@ export function MetricTrends(props: { group: MetricGroup; days: DaySummary[] }):
   return (
     <>
       <Overline>{group.title}</Overline>
-      <ChipScroller>
-        {trends.map(({ metric }) => (
-          <Chip
-            key={metric}
-            role="radio"
-            label={METRIC_LABELS[metric].name}
-            isSelected={metric === trend.metric}
-            onPress={() => setChosenMetric(metric)}
-          />
-        ))}
-      </ChipScroller>
+      {trends.length > 1 && (
+        <ChipScroller>
+          {trends.map(({ metric }) => (
+            <Chip
+              key={metric}
+              role="radio"
+              label={METRIC_LABELS[metric].name}
+              isSelected={metric === trend.metric}
+              onPress={() => setChosenMetric(metric)}
+            />
+          ))}
+        </ChipScroller>
+      )}
       <ChartCard
         title={METRIC_LABELS[trend.metric].name}
         subtitle={`${trend.unit}, with a smoothed line`}
