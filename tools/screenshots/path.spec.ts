@@ -32,10 +32,7 @@ test('Path of the demo account', async ({ page }) => {
   await page.getByRole('checkbox', { name: /^Action/ }).click();
   await captureScreen(page, 'path-on-today');
   await getTab(page, 'Path').click();
-  await page
-    .getByRole('button', { name: /Planned/ })
-    .nth(2)
-    .click();
+  await page.getByRole('figure').waitFor();
   await captureScreen(page, 'path');
   await captureScreenAtSize(page, 'path-whole', { height: 2050 });
   await captureScreenAtSize(page, 'path-small', { width: 320, height: 2050 });

@@ -1,3 +1,4 @@
+export { PlanLessonScreen, PlanRoutineTimerScreen } from './activities/content-screens';
 export { PathChecklist } from './activities/day-activities';
 export { ShoppingListScreen } from './meals/shopping-list-screen';
 export { PathScreen } from './path-screen';

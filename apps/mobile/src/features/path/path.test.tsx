@@ -1,8 +1,8 @@
 import type { PathPlan } from '@pcos/core';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { pressControl, renderApp, type AppOptions } from '../../../../../test/app/render-app';
 import { renderAppWithContent } from '../../../../../test/app/render-app-with-content';
-import { buildEntitlement, buildPause } from '../../../../../test/factories';
+import { buildEntitlement, buildPause, DEFAULT_TIME } from '../../../../../test/factories';
 import { buildPathCatalogue } from '../../../../../test/path-catalogue';
 import { buildGeneratedPlan, buildPathTask } from '../../../../../test/path-factories';
 
@@ -56,6 +56,32 @@ describe("the day's tasks", () => {
     expect(await screen.findByText('1 of 3 done')).toBeOnTheScreen();
   });
 
+  it('tick the lesson when it has been read', async () => {
+    await renderPlan();
+    await pressControl(/^Why fibre helps/);
+
+    await pressControl('Done');
+
+    expect(await screen.findByText('1 of 3 done')).toBeOnTheScreen();
+  });
+
+  it('tick the workout when its timer ends', async () => {
+    let time = DEFAULT_TIME;
+    const options = { url: '/routine/short_circuit', services: { clock: { getTime: () => time } } };
+    const { listStoredRecords } = await renderPlan({}, options);
+    await pressControl('Start routine');
+    await screen.findByRole('button', { name: 'Pause' });
+
+    time += 300_000;
+    await act(() => jest.advanceTimersByTimeAsync(250));
+
+    await waitFor(async () =>
+      expect(await listStoredRecords('pathTask')).toMatchObject([
+        { slot: 'workout', localDate: '2026-06-15', isDone: true },
+      ]),
+    );
+  });
+
   it('can be unticked', async () => {
     await renderPlan({}, { records: { pathTask: [buildPathTask({ contentId: 'fibre' })] } });
 
@@ -92,6 +118,14 @@ describe('meals', () => {
     await pressControl(/^Feta dinner 8/);
 
     expect(await screen.findByRole('button', { name: /^Feta dinner 8, Dinner/ })).toBeOnTheScreen();
+  });
+
+  it('open their recipe at the servings that the plan needs', async () => {
+    await renderPlan();
+
+    await pressControl(/^Feta lunch 1/);
+
+    expect(await screen.findByText('1 serving')).toBeOnTheScreen();
   });
 
   it('say so when a later diet leaves no recipe', async () => {

@@ -1,16 +1,20 @@
 import { createPathTask, type PathPlan, type PathTask } from '@pcos/core';
 import { useWriteRecords } from '../../account/use-write-records';
 import { useServices } from '../../services/services-context';
-import { createSave } from '../../sync/record-write';
+import { createSave, type RecordWrite } from '../../sync/record-write';
 
-type SaveTask = (task: Omit<PathTask, 'id' | 'planId'>) => Promise<boolean>;
+type TaskFields = Omit<PathTask, 'id' | 'planId'>;
+
+export function createTaskSave(plan: PathPlan, task: TaskFields): RecordWrite {
+  return createSave('pathTask', createPathTask({ ...task, planId: plan.id }));
+}
 
 /** Returns a function that stores a tick or a swap for one slot of one day. */
-export function useSaveTask(plan: PathPlan): SaveTask {
+export function useSaveTask(plan: PathPlan): (task: TaskFields) => Promise<boolean> {
   const writeRecords = useWriteRecords();
   const { playHaptic } = useServices();
   return (task) => {
     playHaptic();
-    return writeRecords([createSave('pathTask', createPathTask({ ...task, planId: plan.id }))]);
+    return writeRecords([createTaskSave(plan, task)]);
   };
 }

@@ -6,6 +6,7 @@ import { Chart } from '../../../ui/chart/chart';
 import type { TimePoint, TimeSeries } from '../../../ui/chart/chart-data';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { GoalLegend } from './goal-legend';
 import { useGoalScale } from './goal-scale';
 import { GOAL_HEADINGS, METRIC_TEXT } from './goal-text';
 
@@ -41,6 +42,7 @@ export function GoalChart({ aim, weekCount, actualValues }: GoalChartProps): Rea
       color: 'primary',
       points: hasValueOnStartDate ? actuals : [lineStart, ...actuals],
     },
+    { style: 'dots', color: 'primary', points: actuals },
     { style: 'milestones', color: 'primary', points: milestones },
   ];
   const sentences = [...milestones, ...actuals.slice(-1)].map(
@@ -71,6 +73,7 @@ export function GoalChart({ aim, weekCount, actualValues }: GoalChartProps): Rea
         description={[`${title}. ${measure}`, ...sentences].join('. ')}
         height={CHART_HEIGHT}
       />
+      {actuals.length > 0 && <GoalLegend actualLabel={METRIC_TEXT[metric].actualLabel} />}
     </>
   );
 }

@@ -4,8 +4,8 @@ import type { LogTab } from '../../logs';
 export const GOAL_HEADINGS: Record<Goal, { title: string; measure: string }> = {
   cycle_regularity: { title: 'Steadier cycles', measure: 'Average of recent cycle lengths' },
   fertility: { title: 'Knowing your cycle', measure: 'Average of recent cycle lengths' },
-  energy: { title: 'More energy', measure: 'Average daily tiredness, 0 to 5' },
-  skin: { title: 'Calmer skin', measure: 'Average daily severity, 0 to 5' },
+  energy: { title: 'More energy', measure: 'Daily tiredness, out of 5' },
+  skin: { title: 'Calmer skin', measure: 'Daily severity, out of 5' },
   weight: { title: 'Gentle weight change', measure: 'From the weights you log' },
 };
 
@@ -33,7 +33,7 @@ export const METRIC_TEXT: Record<GoalMetric, MetricText> = {
   },
   symptom_score: {
     caveat: 'Milestones are aims, not forecasts.',
-    actualLabel: 'Your week',
+    actualLabel: 'Weekly average',
     emptyHint: 'Your own line appears as you log how you feel.',
     logAction: { label: 'Log symptoms', tab: 'symptom' },
   },

@@ -7,9 +7,5 @@ function describeShortage({ mealType, recipeCount }: MealShortage): string {
 }
 
 export function describeShortages(shortages: readonly MealShortage[]): string {
-  return [
-    "We can't fill a whole week with these choices.",
-    ...shortages.map(describeShortage),
-    'The gaps are left for meals of your own.',
-  ].join(' ');
+  return ["We can't fill a whole week.", ...shortages.map(describeShortage)].join(' ');
 }

@@ -66,7 +66,7 @@ export function MealPlan({ path }: { path: ActivePath }): ReactNode {
         )}
       </ListCard>
       <Text variant="caption" color="textMuted" isCentered>
-        Portions are a starting point. Add more whenever you are hungry.
+        Portions are a starting point. Eat to your appetite.
       </Text>
       {swappedMeal && (
         <SwapSheet

@@ -15,13 +15,14 @@ function listDetails({ recipe, leftoverRole, servingCount }: ScheduledMeal): str
   if (recipe === null) return ['No recipe fits'];
   if (leftoverRole === 'is_leftovers') return ["Last night's leftovers"];
   const duration = `${recipe.minutes} min`;
-  if (leftoverRole === 'makes_leftovers') return [duration, 'Save a portion'];
+  if (leftoverRole === 'makes_leftovers') return [duration, 'Cook double'];
   if (recipe.isMadeAhead) return ['Make the night before'];
   return servingCount > 1 ? [duration, `${servingCount} servings`] : [duration];
 }
 
 export function PlannedMealRow(props: { meal: ScheduledMeal; onSwap: () => void }): ReactNode {
-  const { slot, recipe } = props.meal;
+  const { slot, recipe, servingCount, leftoverRole } = props.meal;
+  const cookedServingCount = leftoverRole === null ? servingCount : 2 * servingCount;
   const subtitle = [SLOT_LABELS[slot], ...listDetails(props.meal)].join(' · ');
   if (recipe === null) {
     const tile = <Tile tone="meal" icon={Utensils} />;
@@ -35,7 +36,7 @@ export function PlannedMealRow(props: { meal: ScheduledMeal; onSwap: () => void 
           subtitle={subtitle}
           leading={<ContentTile illustration={recipe.illustration} />}
           trailing={null}
-          onPress={() => openContent(recipe, 'plan')}
+          onPress={() => openContent(recipe, 'plan', cookedServingCount)}
         />
       </Column>
       <IconButton

@@ -12,16 +12,15 @@ import {
   type IllustrationName,
   type PlanPreferences,
 } from '@pcos/core';
-import { xor } from 'es-toolkit';
 import Info from 'lucide-react-native/icons/info';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 import { useProfile } from '../../../account/profile-context';
 import { Banner } from '../../../ui/banner';
-import { Chip } from '../../../ui/chip';
+import { CheckboxChips } from '../../../ui/checkbox-chips';
 import { ChoiceCard } from '../../../ui/choice-card';
 import { Overline } from '../../../ui/headers';
-import { Column, Row } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
@@ -86,17 +85,12 @@ export function TimeFields({ values, onChange }: FieldsProps): ReactNode {
         />
       ))}
       <FieldGroup title="Kit you have">
-        <Row isWrapping>
-          {equipmentSchema.options.map((item) => (
-            <Chip
-              key={item}
-              role="checkbox"
-              label={EQUIPMENT_LABELS[item]}
-              isSelected={values.equipment.includes(item)}
-              onPress={() => onChange({ equipment: xor(values.equipment, [item]) })}
-            />
-          ))}
-        </Row>
+        <CheckboxChips
+          options={equipmentSchema.options}
+          labels={EQUIPMENT_LABELS}
+          selectedValues={values.equipment}
+          onChange={(equipment) => onChange({ equipment })}
+        />
         <Text variant="caption" color="textMuted">
           None is fine. A chair and a wall are enough.
         </Text>
@@ -107,17 +101,12 @@ export function TimeFields({ values, onChange }: FieldsProps): ReactNode {
 
 export function FoodFields({ values, onChange }: FieldsProps): ReactNode {
   const createChips = (foods: readonly AvoidedFood[]): ReactNode => (
-    <Row isWrapping>
-      {foods.map((food) => (
-        <Chip
-          key={food}
-          role="checkbox"
-          label={FOOD_LABELS[food]}
-          isSelected={values.avoidedFoods.includes(food)}
-          onPress={() => onChange({ avoidedFoods: xor(values.avoidedFoods, [food]) })}
-        />
-      ))}
-    </Row>
+    <CheckboxChips
+      options={foods}
+      labels={FOOD_LABELS}
+      selectedValues={values.avoidedFoods}
+      onChange={(avoidedFoods) => onChange({ avoidedFoods })}
+    />
   );
   return (
     <>

@@ -67,7 +67,7 @@ export function listSetupSteps(
     },
     {
       title: 'What works in your kitchen?',
-      hint: 'Your meals already follow the diet in your profile.',
+      hint: 'Meals follow the diet in your profile. Where no recipe fits, the choice is left to you.',
       fields: <FoodFields {...props} />,
       isAnswered: true,
       hasRecipeCount: true,
