@@ -12,11 +12,18 @@ import {
 } from '../storage/record-rows';
 import { outbox, records, rejections } from '../storage/schema';
 import { listNextMutations } from './outbox';
+import { startResync } from './resync';
 
 export const SYNC_CURSOR: LocalValue<number> = {
   key: 'syncCursor',
   schema: z.int(),
   defaultValue: 0,
+};
+
+const SYNC_CHECKPOINT_ID: LocalValue<string | null> = {
+  key: 'syncCheckpointId',
+  schema: z.uuid(),
+  defaultValue: null,
 };
 
 export interface ExchangeResult {
@@ -35,12 +42,11 @@ async function listPendingKeys(queryable: Queryable, keys: RecordKey[]): Promise
   return new Set(pendingKeys.map(serializeKey));
 }
 
-/** Resolves with whether mutations remain in the outbox. */
-async function applyResponse(
+async function storeRecords(
   transaction: Queryable,
   mutations: Mutation[],
-  { outcomes, changes, cursor }: SyncResponse,
-): Promise<boolean> {
+  { outcomes, changes }: SyncResponse,
+): Promise<void> {
   const outcomesById = new Map(outcomes.map((outcome) => [outcome.mutationId, outcome]));
   await transaction.delete(outbox).where(inArray(outbox.mutationId, [...outcomesById.keys()]));
 
@@ -55,13 +61,31 @@ async function applyResponse(
   for (const { mutationId, recordType, recordId, payload } of lastMutationsByKey.values()) {
     const { record, rejectionReason: reason } = outcomesById.get(mutationId) ?? {};
     const key = { recordType, recordId };
-    if (reason) await transaction.insert(rejections).values({ ...key, reason, payload });
+    if (reason) {
+      // A resync can send a record that already has a rejected edit, which is the later of the two.
+      await transaction
+        .insert(rejections)
+        .values({ ...key, reason, payload })
+        .onConflictDoNothing();
+    }
     if (record) serverRecords.push(record);
     else await transaction.delete(records).where(matchRecordKey(records, key));
   }
 
   await upsertRecordRows(transaction, serverRecords);
-  await writeLocalValue(transaction, SYNC_CURSOR, cursor);
+}
+
+/** Resolves with whether mutations remain in the outbox. */
+async function applyResponse(
+  transaction: Queryable,
+  mutations: Mutation[],
+  response: SyncResponse,
+): Promise<boolean> {
+  if (response.isResyncRequired) await startResync(transaction);
+  else await storeRecords(transaction, mutations, response);
+
+  await writeLocalValue(transaction, SYNC_CURSOR, response.cursor);
+  await writeLocalValue(transaction, SYNC_CHECKPOINT_ID, response.checkpointId ?? null);
   const nextRows = await transaction.select({ sequence: outbox.sequence }).from(outbox).limit(1);
   return nextRows.length > 0;
 }
@@ -73,13 +97,15 @@ export async function exchangeChanges(
 ): Promise<ExchangeResult> {
   const request = await database.read(async (queryable) => ({
     cursor: await readLocalValue(queryable, SYNC_CURSOR),
+    checkpointId: await readLocalValue(queryable, SYNC_CHECKPOINT_ID),
     mutations: await listNextMutations(queryable),
   }));
   const response = await postSync(request);
 
   const keys = [...request.mutations, ...response.changes];
+  const hasChangedState = keys.length > 0 || response.isResyncRequired === true;
   const hasPendingMutations =
-    keys.length > 0 &&
+    hasChangedState &&
     (await database.write((transaction) =>
       applyResponse(transaction, request.mutations, response),
     ));

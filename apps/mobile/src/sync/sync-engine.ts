@@ -6,6 +6,7 @@ import {
   uploadQueuedPhoto,
   type PhotoQueueDependencies,
 } from './photo-queue';
+import { finishResync } from './resync';
 import { createRetryLoop } from './retry-loop';
 import { getFailureStatus, type SyncStatus } from './sync-status';
 
@@ -33,7 +34,7 @@ function trackAnalyses(analysingMealIds: Set<string>, changes: SyncedRecord[]): 
 
 /** Records and photos have a loop each, so that a slow upload never delays a log. */
 export function createSyncEngine(dependencies: SyncEngineDependencies): SyncEngine {
-  const { database, postSync, onRecordsChanged, onStatusChanged } = dependencies;
+  const { database, photoFiles, postSync, onRecordsChanged, onStatusChanged } = dependencies;
   const analysingMealIds = new Set<string>();
 
   async function syncRecords(): Promise<number> {
@@ -41,12 +42,14 @@ export function createSyncEngine(dependencies: SyncEngineDependencies): SyncEngi
       database,
       postSync,
     );
+    if (response.isResyncRequired) analysingMealIds.clear();
     trackAnalyses(analysingMealIds, response.changes);
     onRecordsChanged(recordTypes);
     onStatusChanged(response.hasMoreChanges ? 'downloading' : 'synced');
     if (recordTypes.has('meal')) photoLoop.requestRun();
 
     if (hasPendingMutations || response.hasMoreChanges) return 0;
+    if (await finishResync(database, photoFiles)) photoLoop.requestRun();
     return analysingMealIds.size > 0 ? ANALYSIS_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS;
   }
 

@@ -54,6 +54,8 @@ export type MutationOutcome = z.infer<typeof mutationOutcomeSchema>;
 export const syncRequestSchema = z.object({
   /** The `cursor` of the last response that the phone stored; 0 at first. */
   cursor: z.int().min(0),
+  /** The `checkpointId` of the same response. */
+  checkpointId: z.uuid().nullish(),
   mutations: z.array(mutationSchema).max(MAX_MUTATIONS_PER_REQUEST),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
@@ -64,5 +66,12 @@ export const syncResponseSchema = z.object({
   changes: z.array(syncedRecordSchema),
   cursor: z.int(),
   hasMoreChanges: z.boolean(),
+  /** Identifies the user's latest write transaction, whichever page this is. */
+  checkpointId: z.uuid().nullish(),
+  /**
+   * The server lacks the request's checkpoint or cursor, as after a restore, and applied nothing.
+   * The phone sends its records again and pulls from cursor 0.
+   */
+  isResyncRequired: z.boolean().optional(),
 });
 export type SyncResponse = z.infer<typeof syncResponseSchema>;

@@ -34,3 +34,13 @@ export const processedMutations = pgTable(
   },
   (table) => [primaryKey({ columns: [table.userId, table.mutationId] })],
 );
+
+/**
+ * One random ID per transaction that wrote a user's records. A restore rolls this table back with
+ * the records, so a phone that presents an unknown ID has seen writes that the database lost.
+ */
+export const checkpoints = pgTable(
+  'checkpoints',
+  { ...ownerColumns, id: uuid().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+);

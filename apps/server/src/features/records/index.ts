@@ -1,3 +1,4 @@
+export { hasLostWrites } from './checkpoints';
 export {
   findRecord,
   findRecords,
@@ -6,5 +7,10 @@ export {
   type ChangePage,
 } from './read-records';
 export { RECORD_TABLES } from './record-tables';
-export { runUserTransaction, type UserScope, type UserTransaction } from './user-transaction';
+export {
+  readWritePosition,
+  runUserTransaction,
+  type UserScope,
+  type UserTransaction,
+} from './user-transaction';
 export { deleteRecord, saveRecord } from './write-records';

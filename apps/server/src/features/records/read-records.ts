@@ -14,7 +14,7 @@ import { recordVersions } from '../../database/schema';
 import { RECORD_TABLES } from './record-tables';
 import type { UserScope } from './user-transaction';
 
-export type ChangePage = Omit<SyncResponse, 'outcomes'>;
+export type ChangePage = Pick<SyncResponse, 'changes' | 'cursor' | 'hasMoreChanges'>;
 
 type RecordReference = Pick<SyncedRecord, 'recordType' | 'recordId'>;
 type VersionRow = Omit<typeof recordVersions.$inferSelect, 'userId'>;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { defineStatement, type Database, type Executor } from '../../database/database';
 import { users } from '../../database/schema';
@@ -9,20 +10,44 @@ export interface UserScope {
   userId: string;
 }
 
+/** The version and checkpoint of a user's latest write. */
+export type WritePosition = Pick<typeof users.$inferSelect, 'lastVersion' | 'lastCheckpointId'>;
+
 /** A transaction that holds the lock on the user's row. Every write of synced data requires one. */
 export interface UserTransaction extends UserScope {
-  /** The user's change counter when the lock was acquired. */
-  initialVersion: number;
+  /** The position when the lock was acquired. */
+  initialPosition: WritePosition;
+  /** Becomes the user's checkpoint if the transaction writes a record. */
+  checkpointId: string;
 }
+
+const POSITION_COLUMNS = {
+  lastVersion: users.lastVersion,
+  lastCheckpointId: users.lastCheckpointId,
+};
+const IS_REQUESTED_USER = eq(users.id, sql.placeholder('userId'));
+
+const prepareReadPosition = defineStatement((executor) =>
+  executor.select(POSITION_COLUMNS).from(users).where(IS_REQUESTED_USER).prepare('read_position'),
+);
 
 const prepareLockUser = defineStatement((executor) =>
   executor
-    .select({ lastVersion: users.lastVersion })
+    .select(POSITION_COLUMNS)
     .from(users)
-    .where(eq(users.id, sql.placeholder('userId')))
+    .where(IS_REQUESTED_USER)
     .for('no key update')
     .prepare('lock_user'),
 );
+
+function requirePosition([position]: WritePosition[], userId: string): WritePosition {
+  if (!position) throw new ApiError('account_deleted', `User ${userId} has been deleted`);
+  return position;
+}
+
+export async function readWritePosition({ executor, userId }: UserScope): Promise<WritePosition> {
+  return requirePosition(await prepareReadPosition(executor).execute({ userId }), userId);
+}
 
 /**
  * The lock makes a user's writes commit in version order, so a cursor never skips a record.
@@ -34,8 +59,8 @@ export function runUserTransaction<Result>(
   callback: (transaction: UserTransaction) => Promise<Result>,
 ): Promise<Result> {
   return database.runTransaction(async (executor) => {
-    const [user] = await prepareLockUser(executor).execute({ userId });
-    if (!user) throw new ApiError('account_deleted', `User ${userId} has been deleted`);
-    return callback({ executor, userId, initialVersion: user.lastVersion });
+    const rows = await prepareLockUser(executor).execute({ userId });
+    const initialPosition = requirePosition(rows, userId);
+    return callback({ executor, userId, initialPosition, checkpointId: randomUUID() });
   });
 }

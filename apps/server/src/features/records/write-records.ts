@@ -3,7 +3,7 @@ import { and, eq, getTableColumns, sql, type WithSubquery } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { mapValues, memoize } from 'es-toolkit';
 import { defineStatement, type Executor } from '../../database/database';
-import { recordVersions, users } from '../../database/schema';
+import { checkpoints, recordVersions, users } from '../../database/schema';
 import { RECORD_TABLES, type KeyedTable } from './record-tables';
 import type { UserTransaction } from './user-transaction';
 
@@ -11,17 +11,26 @@ interface WriteStatement {
   execute: (values: Record<string, unknown>) => Promise<{ version: number }[]>;
 }
 
-/** Prepares one statement that runs `rowWrite`, increments the counter and stores the version. */
+/** Prepares one statement that runs `rowWrite` and stores the next version and the checkpoint. */
 function prepareWrite(executor: Executor, name: string, rowWrite: WithSubquery): WriteStatement {
   const counter = executor.$with('counter').as(
     executor
       .update(users)
-      .set({ lastVersion: sql`${users.lastVersion} + 1` })
+      .set({
+        lastVersion: sql`${users.lastVersion} + 1`,
+        lastCheckpointId: sql`${sql.placeholder('checkpointId')}`,
+      })
       .where(eq(users.id, sql.placeholder('userId')))
       .returning({ lastVersion: users.lastVersion }),
   );
+  const checkpoint = executor.$with('checkpoint').as(
+    executor
+      .insert(checkpoints)
+      .values({ userId: sql.placeholder('userId'), id: sql.placeholder('checkpointId') })
+      .onConflictDoNothing(),
+  );
   return executor
-    .with(rowWrite, counter)
+    .with(rowWrite, counter, checkpoint)
     .insert(recordVersions)
     .values({
       userId: sql.placeholder('userId'),
@@ -73,36 +82,37 @@ const getWriteStatements = memoize((recordType: RecordType) => {
 
 async function executeWrite(
   statement: WriteStatement,
-  row: Record<string, unknown>,
+  values: Record<string, unknown>,
   record: Omit<SyncedRecord, 'version'>,
 ): Promise<SyncedRecord> {
   const { recordType, editedAt, payload } = record;
   const isDeleted = payload === null;
-  const [written] = await statement.execute({ ...row, recordType, editedAt, isDeleted });
+  const [written] = await statement.execute({ ...values, recordType, editedAt, isDeleted });
   if (!written) throw new Error(`Writing ${recordType} ${record.recordId} returned no version`);
   return { ...record, version: written.version };
 }
 
 /** Creates or replaces a record, under the user's next version. */
 export function saveRecord<Type extends RecordType>(
-  { executor, userId }: UserTransaction,
+  { executor, userId, checkpointId }: UserTransaction,
   recordType: Type,
   payload: RecordPayloads[Type],
   editedAt: number,
 ): Promise<SyncedRecord> {
   const statement = getWriteStatements(recordType).prepareSave(executor);
   const row = RECORD_TABLES[recordType].encodeRow(userId, payload);
-  return executeWrite(statement, row, { recordType, recordId: payload.id, editedAt, payload });
+  const record = { recordType, recordId: payload.id, editedAt, payload };
+  return executeWrite(statement, { ...row, checkpointId }, record);
 }
 
 /** Removes a record's values and leaves a tombstone, under the user's next version. */
 export function deleteRecord(
-  { executor, userId }: UserTransaction,
+  { executor, userId, checkpointId }: UserTransaction,
   recordType: RecordType,
   recordId: string,
   editedAt: number,
 ): Promise<SyncedRecord> {
   const statement = getWriteStatements(recordType).prepareDelete(executor);
   const tombstone = { recordType, recordId, editedAt, payload: null };
-  return executeWrite(statement, { userId, id: recordId }, tombstone);
+  return executeWrite(statement, { userId, id: recordId, checkpointId }, tombstone);
 }

@@ -6,7 +6,9 @@ import type { Caller } from '../accounts';
 import {
   findRecords,
   getRecordKey,
+  hasLostWrites,
   listChanges,
+  readWritePosition,
   runUserTransaction,
   type ChangePage,
   type UserScope,
@@ -20,18 +22,21 @@ export interface SyncDependencies {
   logger: Logger;
 }
 
-/** A cursor above the counter means that the database was restored, so the phone starts again. */
-function resolveCursor(cursor: number, lastVersion: number): number {
-  return cursor > lastVersion ? 0 : cursor;
-}
+const RESYNC_RESPONSE: SyncResponse = {
+  outcomes: [],
+  changes: [],
+  cursor: 0,
+  hasMoreChanges: true,
+  checkpointId: null,
+  isResyncRequired: true,
+};
 
 /** Needs no query in the usual case, where the phone lacks only the records that it just wrote. */
 async function listChangesAfterWrites(
   transaction: UserTransaction,
-  requestCursor: number,
+  cursor: number,
   writtenRecords: SyncedRecord[],
 ): Promise<ChangePage> {
-  const cursor = resolveCursor(requestCursor, transaction.initialVersion);
   const lastVersion = writtenRecords.at(-1)?.version;
   const isMissingOnlyOwnWrites = lastVersion === cursor + writtenRecords.length;
   if (!isMissingOnlyOwnWrites) return listChanges(transaction, cursor);
@@ -56,6 +61,9 @@ async function indexCurrentRecords(
 
 async function pushAndPull(context: MutationContext, request: SyncRequest): Promise<SyncResponse> {
   const { transaction } = context;
+  const { initialPosition } = transaction;
+  if (await hasLostWrites(transaction, initialPosition, request)) return RESYNC_RESPONSE;
+
   const results: (MutationResult & { mutation: Mutation })[] = [];
   for (const mutation of request.mutations) {
     results.push({ mutation, ...(await processMutation(context, mutation)) });
@@ -70,12 +78,21 @@ async function pushAndPull(context: MutationContext, request: SyncRequest): Prom
     rejectionReason,
     record: records.get(getRecordKey(mutation)) ?? null,
   }));
-  return { outcomes, ...page };
+  const checkpointId =
+    writtenRecords.length > 0 ? transaction.checkpointId : initialPosition.lastCheckpointId;
+  return { outcomes, ...page, checkpointId };
+}
+
+async function pullChanges(scope: UserScope, request: SyncRequest): Promise<SyncResponse> {
+  const position = await readWritePosition(scope);
+  if (await hasLostWrites(scope, position, request)) return RESYNC_RESPONSE;
+  const page = await listChanges(scope, request.cursor);
+  return { outcomes: [], ...page, checkpointId: position.lastCheckpointId };
 }
 
 export async function syncRecords(
   { database, clock, logger }: SyncDependencies,
-  { userId, lastVersion }: Caller,
+  { userId, lastVersion, lastCheckpointId }: Caller,
   request: SyncRequest,
 ): Promise<SyncResponse> {
   if (request.mutations.length > 0) {
@@ -84,8 +101,8 @@ export async function syncRecords(
     );
   }
 
-  const cursor = resolveCursor(request.cursor, lastVersion);
-  if (cursor === lastVersion) return { outcomes: [], changes: [], cursor, hasMoreChanges: false };
-  const page = await database.readSnapshot((executor) => listChanges({ executor, userId }, cursor));
-  return { outcomes: [], ...page };
+  const { cursor, checkpointId = lastCheckpointId } = request;
+  const isUpToDate = cursor === lastVersion && checkpointId === lastCheckpointId;
+  if (isUpToDate) return { outcomes: [], changes: [], cursor, hasMoreChanges: false, checkpointId };
+  return database.readSnapshot((executor) => pullChanges({ executor, userId }, request));
 }
