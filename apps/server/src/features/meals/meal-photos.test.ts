@@ -103,13 +103,23 @@ describe('an upload', () => {
       'unreadable_photo',
       async () => (await createImage(640, 480).jpeg().toBuffer()).subarray(0, 1000),
     ],
-    ['64 megapixels', 'photo_too_large', () => createImage(8000, 8000).png().toBuffer()],
   ])('of %s is recorded as the failure %s', async (_name, failureReason, createUpload) => {
     const user = await signInTestUser(await startTestServer(testDatabase));
 
     const meal = await photographMeal(user, await createUpload());
 
     expect(await pullAnalysis(user, meal.id)).toMatchObject({ status: 'failed', failureReason });
+  });
+
+  it('of 64 megapixels is refused and recorded as a failure', async () => {
+    const user = await signInTestUser(await startTestServer(testDatabase));
+    const meal = await savePendingMeal(user);
+    const imageBomb = await createImage(8000, 8000).png().toBuffer();
+
+    const response = await uploadPhoto(user, meal.id, imageBomb);
+
+    expect(getErrorCode(response)).toBe('payload_too_large');
+    expect(await pullAnalysis(user, meal.id)).toMatchObject({ failureReason: 'photo_too_large' });
   });
 
   it('over the size limit is refused', async () => {

@@ -11,7 +11,8 @@ import { normalisePhoto } from './normalise-photo';
 
 /**
  * Stores `upload` as the meal's photo and starts its analysis. Repeating an upload changes nothing;
- * different bytes replace the photo. An undecodable upload is recorded as a failed analysis.
+ * different bytes replace the photo. An unusable upload is recorded as a failed analysis, which
+ * every phone sees. One with too many pixels also throws `payload_too_large`.
  */
 export async function uploadMealPhoto(
   dependencies: MealDependencies,
@@ -47,4 +48,7 @@ export async function uploadMealPhoto(
       if (storedPhoto) await enqueueJob(transaction.executor, REMOVE_PHOTO_JOB, meal);
     }
   });
+  if (failureReason === 'photo_too_large') {
+    throw new ApiError('payload_too_large', 'The photo exceeds the limit on pixels');
+  }
 }
