@@ -16,6 +16,8 @@ export interface KeyServer {
   /** The form fields of each request to the token endpoint. */
   tokenRequests: Record<string, string>[];
   setTokenResponse: (response: TokenEndpointResponse) => void;
+  /** The form fields of each request to the revocation endpoint. */
+  revocationRequests: Record<string, string>[];
   close: () => Promise<void>;
 }
 
@@ -31,11 +33,12 @@ export async function signIdTokenWithOtherKey(claims: JWTPayload): Promise<strin
   return new SignJWT(claims).setProtectedHeader({ alg: 'RS256', kid: KEY_ID }).sign(privateKey);
 }
 
-/** Serves a key set and a token endpoint at Apple's paths, until the current test finishes. */
+/** Serves a key set and the token endpoints at Apple's paths, until the current test finishes. */
 export async function startKeyServer(): Promise<KeyServer> {
   const { publicKey } = await keyPairPromise;
   const keySet = { keys: [{ ...(await exportJWK(publicKey)), kid: KEY_ID, alg: 'RS256' }] };
   const tokenRequests: Record<string, string>[] = [];
+  const revocationRequests: Record<string, string>[] = [];
   let tokenResponse: TokenEndpointResponse = { statusCode: 400, body: { error: 'invalid_grant' } };
 
   const app = fastify({ forceCloseConnections: true });
@@ -49,6 +52,11 @@ export async function startKeyServer(): Promise<KeyServer> {
     tokenRequests.push(Object.fromEntries(new URLSearchParams(request.body)));
     return reply.code(tokenResponse.statusCode).send(tokenResponse.body);
   });
+  app.post<{ Body: string }>('/auth/revoke', (request, reply) => {
+    const form = Object.fromEntries(new URLSearchParams(request.body));
+    revocationRequests.push(form);
+    return form.client_id ? reply.send() : reply.code(400).send({ error: 'invalid_client' });
+  });
   const origin = await app.listen({ host: '127.0.0.1', port: 0 });
   onTestFinished(() => app.close());
 
@@ -56,6 +64,7 @@ export async function startKeyServer(): Promise<KeyServer> {
     origin,
     keySetUrl: `${origin}/auth/keys`,
     tokenRequests,
+    revocationRequests,
     setTokenResponse: (response) => {
       tokenResponse = response;
     },

@@ -12,5 +12,8 @@ export interface DataFiles {
   /** Opens the system's file picker. Resolves with `null` when the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
   /** Calls `writeZip` to fill a temporary file, then opens the share sheet for it. */
-  shareZip: <Result>(fileName: string, writeZip: (writeChunk: ChunkWriter) => Promise<Result>) => Promise<Result>;
+  shareZip: <Result>(
+    fileName: string,
+    writeZip: (writeChunk: ChunkWriter) => Promise<Result>,
+  ) => Promise<Result>;
 }

@@ -1,15 +1,10 @@
-import type { KeyObject } from 'node:crypto';
-import type { Clock } from '@pcos/core';
-import { CompactEncrypt, SignJWT } from 'jose';
+import { CompactEncrypt } from 'jose';
 import { z } from 'zod';
 import { ApiError } from '../../http/api-error';
+import { APPLE_ORIGIN, postAppleForm, type AppleClientOptions } from './apple-client';
 import { createIdTokenVerifier } from './id-token-verifier';
 import { hashNonce } from './nonces';
 import type { IdentityVerifier } from './sign-in-providers';
-
-export const APPLE_ORIGIN = 'https://appleid.apple.com';
-const CLIENT_SECRET_LIFETIME_MS = 5 * 60 * 1000;
-const REQUEST_TIMEOUT_MS = 10_000;
 
 const tokenResponseSchema = z.union([
   z.object({ refresh_token: z.string(), id_token: z.string() }),
@@ -17,44 +12,10 @@ const tokenResponseSchema = z.union([
 ]);
 type TokenResponse = z.infer<typeof tokenResponseSchema>;
 
-export interface AppleConfiguration {
-  bundleId: string;
-  teamId: string;
-  keyId: string;
-  /** The Sign in with Apple key, from its `.p8` file. */
-  privateKey: KeyObject;
-  /** 32 bytes that encrypt stored refresh tokens. */
-  tokenEncryptionKey: Uint8Array;
-}
-
-interface AppleVerifierOptions extends AppleConfiguration {
-  /** Where requests are sent. The expected issuer is always APPLE_ORIGIN. */
-  origin: string;
-  clock: Clock;
-}
-
-function createClientSecret(options: AppleVerifierOptions): Promise<string> {
-  const now = options.clock.getTime();
-  return new SignJWT()
-    .setProtectedHeader({ alg: 'ES256', kid: options.keyId })
-    .setIssuer(options.teamId)
-    .setSubject(options.bundleId)
-    .setAudience(APPLE_ORIGIN)
-    .setIssuedAt(new Date(now))
-    .setExpirationTime(new Date(now + CLIENT_SECRET_LIFETIME_MS))
-    .sign(options.privateKey);
-}
-
-async function requestTokens(options: AppleVerifierOptions, code: string): Promise<TokenResponse> {
-  const body = new URLSearchParams({
-    client_id: options.bundleId,
-    client_secret: await createClientSecret(options),
-    grant_type: 'authorization_code',
-    code,
-  });
+async function requestTokens(options: AppleClientOptions, code: string): Promise<TokenResponse> {
   try {
-    const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-    const response = await fetch(`${options.origin}/auth/token`, { method: 'POST', body, signal });
+    const fields = { grant_type: 'authorization_code', code };
+    const response = await postAppleForm(options, '/auth/token', fields);
     return tokenResponseSchema.parse(await response.json());
   } catch (cause) {
     throw new ApiError('service_unavailable', "Apple's token endpoint is unavailable", { cause });
@@ -62,7 +23,7 @@ async function requestTokens(options: AppleVerifierOptions, code: string): Promi
 }
 
 async function exchangeCode(
-  options: AppleVerifierOptions,
+  options: AppleClientOptions,
   code: string,
 ): Promise<{ refreshToken: string; idToken: string }> {
   const response = await requestTokens(options, code);
@@ -82,7 +43,7 @@ function encryptToken(token: string, key: Uint8Array): Promise<string> {
     .encrypt(key);
 }
 
-export function createAppleVerifier(options: AppleVerifierOptions): IdentityVerifier<'apple'> {
+export function createAppleVerifier(options: AppleClientOptions): IdentityVerifier<'apple'> {
   const verifyIdToken = createIdTokenVerifier({
     keySetUrl: `${options.origin}/auth/keys`,
     issuers: [APPLE_ORIGIN],

@@ -14,11 +14,16 @@ const BEARER_PATTERN = /^Bearer (\S+)$/i;
 export interface Caller extends SessionReference {
   /** The user's change counter at authentication, so that an empty sync needs no other query. */
   lastVersion: number;
+  lastCheckpointId: string | null;
 }
 
 const prepareFindUser = defineStatement((executor) =>
   executor
-    .select({ lastVersion: users.lastVersion, sessionId: sessions.id })
+    .select({
+      lastVersion: users.lastVersion,
+      lastCheckpointId: users.lastCheckpointId,
+      sessionId: sessions.id,
+    })
     .from(users)
     .leftJoin(
       sessions,
@@ -39,7 +44,7 @@ async function loadCaller(
   const [user] = await prepareFindUser(executor).execute({ userId, sessionId });
   if (!user) throw new ApiError('account_deleted', `User ${userId} has been deleted`);
   if (user.sessionId === null) throw new ApiError('unauthorized', 'The session has been revoked');
-  return { userId, sessionId, lastVersion: user.lastVersion };
+  return { ...user, userId, sessionId };
 }
 
 /** Available only in routes that are registered under `requireSession`. */

@@ -15,9 +15,13 @@ export type IdentityVerifier<Provider extends AuthProvider> = (
 
 export type EmailCodeSender = (email: string, code: string) => Promise<void>;
 
+/** Succeeds also for a token that is already invalid. */
+export type TokenRevoker = (encryptedRefreshToken: string) => Promise<void>;
+
 /** The server offers a provider only when its entry is present. */
 export interface SignInProviders {
   apple?: IdentityVerifier<'apple'>;
+  revokeAppleToken?: TokenRevoker;
   google?: IdentityVerifier<'google'>;
   email?: EmailCodeSender;
 }

@@ -13,6 +13,8 @@ export interface PhotoStore {
   readPhoto: (photoPath: string) => Promise<Buffer | null>;
   /** Succeeds also when there is no such photo. */
   removePhoto: (photoPath: string) => Promise<void>;
+  /** Removes every photo of the user, whether or not a row refers to it. */
+  removeUserPhotos: (userId: string) => Promise<void>;
 }
 
 function throwUnavailable(cause: unknown): never {
@@ -38,5 +40,7 @@ export function createDirectoryPhotoStore(directory: string): PhotoStore {
       ),
     removePhoto: (photoPath) =>
       rm(join(directory, photoPath), { force: true }).catch(throwUnavailable),
+    removeUserPhotos: (userId) =>
+      rm(join(directory, userId), { force: true, recursive: true }).catch(throwUnavailable),
   };
 }

@@ -1,0 +1,2 @@
+export { DeleteAccountRow } from './delete-account-row';
+export { DeleteAccountScreen } from './delete-account-screen';

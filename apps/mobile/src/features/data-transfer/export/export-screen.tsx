@@ -1,0 +1,121 @@
+import { ArchiveLimitError, type ArchiveSummary } from '@pcos/core';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileBox from 'lucide-react-native/icons/file-box';
+import Images from 'lucide-react-native/icons/images';
+import Lock from 'lucide-react-native/icons/lock';
+import Share from 'lucide-react-native/icons/share';
+import Table from 'lucide-react-native/icons/table';
+import type { ReactNode } from 'react';
+import { useAccount } from '../../../account/account-context';
+import { ApiError, NetworkError } from '../../../api/api-error';
+import { formatCount } from '../../../format/format-count';
+import { useServices } from '../../../services/services-context';
+import { Banner } from '../../../ui/banner';
+import { Button, TextButton } from '../../../ui/button';
+import { ListCard } from '../../../ui/card';
+import { NavigationHeader, QuestionHeader } from '../../../ui/headers';
+import { Column } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list-row';
+import { Screen } from '../../../ui/screen';
+import { Tile } from '../../../ui/tile';
+import { ProgressCard } from '../progress-card';
+import { useLongTask } from '../use-long-task';
+import { exportAccount, type ExportScope } from './export-account';
+
+function isServerFailure(error: Error | null): boolean {
+  return error instanceof NetworkError || error instanceof ApiError;
+}
+
+function describeFailure(error: Error): string {
+  if (isServerFailure(error)) {
+    return "We can't reach the server. A full export needs a connection, for your purchases, partner links and any photos that aren't on this phone.";
+  }
+  if (error instanceof ArchiveLimitError) return 'Your photos are more than one 4 GB zip can hold.';
+  return "Couldn't create the export. Check that your phone has free space, then try again.";
+}
+
+function describeSummary(summary: ArchiveSummary, scope: ExportScope): string {
+  const { recordCount, photoCount, missingPhotoCount } = summary;
+  const sentences = [
+    `Exported ${formatCount(recordCount, 'entry', 'entries')} and ${formatCount(photoCount, 'photo')}.`,
+    missingPhotoCount > 0 &&
+      `${formatCount(missingPhotoCount, "photo wasn't", "photos weren't")} available.`,
+    scope === 'phone' && 'Purchases and partner links are left out.',
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+function ExportContents(): ReactNode {
+  return (
+    <ListCard>
+      <ListRow
+        leading={<Tile tone="primary" icon={Table} />}
+        title="Spreadsheets"
+        subtitle="A CSV for periods, logs, meals, lab results and the rest"
+      />
+      <ListRow
+        leading={<Tile tone="meal" icon={Images} />}
+        title="Photos"
+        subtitle="Every meal photo you've taken"
+      />
+      <ListRow
+        leading={<Tile tone="luteal" icon={FileBox} />}
+        title="A complete copy"
+        subtitle="One JSON file that this app can import again"
+      />
+    </ListCard>
+  );
+}
+
+export function ExportScreen(): ReactNode {
+  const account = useAccount();
+  const services = useServices();
+  const task = useLongTask((scope: ExportScope, reportProgress) =>
+    exportAccount(account, services, scope, reportProgress),
+  );
+
+  const footer = task.isPending ? (
+    <>
+      <ProgressCard label="Preparing your export" progress={task.progress} />
+      <TextButton label="Cancel" onPress={task.cancel} />
+    </>
+  ) : (
+    <>
+      <Column gap="sm" aria-live="polite">
+        {task.isError && (
+          <Banner icon={CircleAlert} tone="menstrual" message={describeFailure(task.error)} />
+        )}
+        {task.isSuccess && (
+          <Banner
+            icon={CircleCheck}
+            tone="primary"
+            message={describeSummary(task.data, task.variables)}
+          />
+        )}
+      </Column>
+      <Button
+        label={task.isError ? 'Try again' : 'Export my data'}
+        icon={Share}
+        onPress={() => task.mutate('account')}
+      />
+      {isServerFailure(task.error) && (
+        <TextButton label="Export what's on this phone" onPress={() => task.mutate('phone')} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen header={<NavigationHeader title="" />} footer={footer}>
+      <QuestionHeader
+        title="Export your data"
+        hint="Your whole history in one zip, to keep or to take elsewhere. It's always free."
+      />
+      <ExportContents />
+      <Banner
+        icon={Lock}
+        message="The zip has no password, and includes any numbers you've hidden. Keep it somewhere private."
+      />
+    </Screen>
+  );
+}

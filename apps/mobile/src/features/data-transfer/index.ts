@@ -1,0 +1,3 @@
+export { ExportScreen } from './export/export-screen';
+export { ImportOffer, useOpenRequestedImport } from './import/import-offer';
+export { ImportScreen } from './import/import-screen';

@@ -1,0 +1,2 @@
+export { createDeletionJobHandlers } from './deletion-jobs';
+export { registerDeletionRoute } from './deletion-route';

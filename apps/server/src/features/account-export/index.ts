@@ -1,0 +1,1 @@
+export { registerAccountDetailsRoute } from './account-details-route';
