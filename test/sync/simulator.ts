@@ -1,5 +1,7 @@
 import type { Clock, MutationOutcome, SyncedRecord, SyncRequest } from '@pcos/core';
 import { NetworkError } from '@pcos/mobile/src/api/api-error';
+import { createHttpClient } from '@pcos/mobile/src/api/http-client';
+import { postSync } from '@pcos/mobile/src/api/sync-api';
 import type { RecordWrite } from '@pcos/mobile/src/sync/record-write';
 import type { TestServer } from '../server/test-server';
 import { signInTestUser, type TestUser } from '../server/test-user';
@@ -46,9 +48,15 @@ interface Simulation {
   postToServer: PostSync;
 }
 
-function createRecordingTransport(user: TestUser, traffic: Traffic): PostSync {
+/** Sends requests to the two servers in turn. */
+function createRecordingTransport(
+  [firstUrl, secondUrl]: [string, string],
+  token: string,
+  traffic: Traffic,
+): PostSync {
   return async (request) => {
-    const response = await user.syncRecords(request.mutations, request.cursor);
+    const apiUrl = traffic.requests.length % 2 === 0 ? firstUrl : secondUrl;
+    const response = await postSync(createHttpClient({ apiUrl, fetch, token }), request);
     traffic.requests.push(request);
     traffic.outcomes.push(...response.outcomes);
     return response;
@@ -111,9 +119,10 @@ async function runStep(simulation: Simulation, step: Step): Promise<void> {
   }
 }
 
-/** Runs `scenario` for a new user, with the real sync client against the real server. */
+/** Runs `scenario` for a new user, with the real sync client against two real servers. */
 export async function simulateScenario(
   server: TestServer,
+  otherServerUrl: string,
   scenario: Scenario,
 ): Promise<SimulationResult> {
   const user = await signInTestUser(server);
@@ -124,7 +133,7 @@ export async function simulateScenario(
       return { clock, phone: await createSimulatedPhone(clock) };
     }),
   );
-  const postToServer = createRecordingTransport(user, traffic);
+  const postToServer = createRecordingTransport([server.url, otherServerUrl], user.token, traffic);
   const simulation: Simulation = { phones, saves: [], delayedRequests: [], postToServer };
 
   for (const step of scenario.steps) {

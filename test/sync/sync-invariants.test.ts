@@ -1,7 +1,13 @@
+import { tmpdir } from 'node:os';
 import { doPeriodsOverlap, periodSchema, type SyncedRecord } from '@pcos/core';
-import { pick, sortBy } from 'es-toolkit';
+import { difference, pick, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import {
+  SHARED_SESSION_SECRET,
+  startServerProcess,
+  type ServerProcess,
+} from '../faults/server-process';
 import { setUpTestDatabase } from '../server/test-database';
 import { startTestServer } from '../server/test-server';
 import { arbitraryScenario } from './arbitrary-scenario';
@@ -13,14 +19,21 @@ const RECORD_FIELDS = ['recordType', 'recordId', 'editedAt', 'version', 'payload
 vi.setConfig({ testTimeout: 300_000 });
 const database = setUpTestDatabase();
 
+// Each scenario alternates between a server in this process and one in a child process.
+let otherServer: ServerProcess;
+beforeAll(async () => {
+  otherServer = await startServerProcess(database, tmpdir());
+});
+afterAll(() => otherServer.kill());
+
 async function checkInvariant(
   seed: number,
   check: (result: SimulationResult) => void | Promise<void>,
 ) {
-  const server = await startTestServer(database);
+  const server = await startTestServer(database, { sessionSecret: SHARED_SESSION_SECRET });
   await fc.assert(
     fc.asyncProperty(arbitraryScenario, async (scenario) =>
-      check(await simulateScenario(server, scenario)),
+      check(await simulateScenario(server, otherServer.url, scenario)),
     ),
     { seed, numRuns: RUN_COUNT },
   );
@@ -85,6 +98,17 @@ it('never stores overlapping periods', async () => {
       periods.some((second) => first !== second && doPeriodsOverlap(first, second)),
     );
     expect(overlapping).toEqual([]);
+  });
+});
+
+it('never requires a resync without a restore', async () => {
+  await checkInvariant(6, ({ saves, requests }) => {
+    const savedIds = saves.map((save) => save.mutationId);
+    const sentIds = requests.flatMap(({ mutations }) =>
+      mutations.map(({ mutationId }) => mutationId),
+    );
+
+    expect(difference(sentIds, savedIds)).toEqual([]);
   });
 });
 
