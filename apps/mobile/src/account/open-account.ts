@@ -43,7 +43,12 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export async function openAccount(services: Services, session: Session): Promise<Account> {
+type AccountServices = Pick<
+  Services,
+  'apiUrl' | 'fetch' | 'clock' | 'createId' | 'databaseFiles' | 'openPhotoFiles'
+>;
+
+export async function openAccount(services: AccountServices, session: Session): Promise<Account> {
   const database = await openLocalDatabase(await services.databaseFiles.open(session.userId));
   const photoFiles = services.openPhotoFiles(session.userId);
   await removeOrphanedPhotos(database, photoFiles);

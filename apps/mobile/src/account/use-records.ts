@@ -7,15 +7,22 @@ import { createRecordQueryKey, REJECTIONS_QUERY_KEY } from './query-keys';
 
 // These hooks return `undefined` until SQLite answers, and throw a failure to the error boundary.
 
+export interface ReadOptions {
+  /** Keeps the last result and postpones reading, so that a hidden screen never delays a save. */
+  isPaused?: boolean;
+}
+
 /** While a changed `filter` loads, returns the records of the previous one. */
 export function useRecords<Type extends RecordType>(
   recordType: Type,
   filter: RecordFilter = {},
+  { isPaused = false }: ReadOptions = {},
 ): RecordPayloads[Type][] | undefined {
   const { database } = useAccount();
   return useQuery({
     queryKey: createRecordQueryKey(recordType, filter),
     queryFn: () => database.read((queryable) => listRecords(queryable, recordType, filter)),
+    enabled: !isPaused,
     placeholderData: keepPreviousData<RecordPayloads[Type][]>,
     throwOnError: true,
   }).data;

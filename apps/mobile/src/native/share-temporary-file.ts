@@ -10,17 +10,18 @@ const sharedDirectory = new Directory(Paths.cache, 'shared');
 if (sharedDirectory.exists) sharedDirectory.delete();
 
 /** Calls `writeFile` to fill a file named `fileName`, shares it, and removes it afterwards. */
-export async function shareTemporaryFile(
+export async function shareTemporaryFile<Result>(
   fileName: string,
-  writeFile: (file: File) => Promise<void>,
+  writeFile: (file: File) => Promise<Result>,
   options: SharingOptions,
-): Promise<void> {
+): Promise<Result> {
   const directory = new Directory(sharedDirectory, String(Date.now()));
   directory.create({ intermediates: true });
   try {
     const file = new File(directory, fileName);
-    await writeFile(file);
+    const result = await writeFile(file);
     await shareAsync(file.uri, options);
+    return result;
   } finally {
     setTimeout(() => {
       if (directory.exists) directory.delete();

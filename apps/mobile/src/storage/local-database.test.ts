@@ -1,12 +1,14 @@
 import { expect, it } from 'vitest';
-import { buildWaterEntry } from '../../../../test/factories';
+import { buildMeal, buildWaterEntry } from '../../../../test/factories';
 import { createMemoryDatabaseFiles } from '../../../../test/storage/memory-database-files';
+import { createMemoryPhotoFiles } from '../../../../test/storage/memory-photo-files';
 import { countUnsyncedRecords, enqueueWrites } from '../sync/outbox';
-import { enqueuePhotoUpload } from '../sync/photo-queue';
+import { enqueuePhotoUpload, removeOrphanedPhotos } from '../sync/photo-queue';
 import { createSave } from '../sync/record-write';
 import { openLocalDatabase, type Queryable } from './local-database';
 import { MIGRATIONS } from './migrations';
 import { listRecords } from './record-queries';
+import { photoUploads, rejections } from './schema';
 
 const SOURCE = { clock: { getTime: () => 0 }, createId: () => crypto.randomUUID() };
 
@@ -74,4 +76,24 @@ it('lists only the records inside a date range, latest first', async () => {
   );
 
   expect(entries.map((entry) => entry.localDate)).toEqual(['2026-05-31', '2026-05-01']);
+});
+
+it('keeps the queued photos of live and rejected meals, and drops the others', async () => {
+  const database = await openLocalDatabase(await createMemoryDatabaseFiles().open('user'));
+  const liveMeal = buildMeal();
+  const rejectedMealId = crypto.randomUUID();
+  await database.write(async (transaction) => {
+    await enqueueWrites(transaction, [createSave('meal', liveMeal)], SOURCE);
+    await transaction
+      .insert(rejections)
+      .values({ recordType: 'meal', recordId: rejectedMealId, reason: 'future_date' });
+    for (const mealId of [liveMeal.id, rejectedMealId, crypto.randomUUID()]) {
+      await enqueuePhotoUpload(transaction, mealId);
+    }
+  });
+
+  await removeOrphanedPhotos(database, createMemoryPhotoFiles());
+
+  const rows = await database.read(async (queryable) => queryable.select().from(photoUploads));
+  expect(new Set(rows.map((row) => row.mealId))).toEqual(new Set([liveMeal.id, rejectedMealId]));
 });

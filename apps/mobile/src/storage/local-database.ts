@@ -8,6 +8,14 @@ import { MIGRATIONS } from './migrations';
 /** Queries use array results only: the proxy does not implement Drizzle's `get`. */
 export type Queryable = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 
+const CONNECTION_PRAGMAS = [
+  'PRAGMA journal_mode = WAL',
+  // Flushes the log at every commit, so that a saved entry survives a power loss.
+  'PRAGMA synchronous = FULL',
+  // 8 MiB holds both indexes of ten years' records. SQLCipher decrypts each page that it rereads.
+  'PRAGMA cache_size = -8192',
+];
+
 type Operation<Result> = (queryable: Queryable) => Promise<Result>;
 
 /** One connection behind a mutex, so that no query joins another caller's transaction. */
@@ -50,6 +58,7 @@ export async function openLocalDatabase(
     }
   }
 
+  for (const pragma of CONNECTION_PRAGMAS) await connection.query(pragma, []);
   await queryable.transaction((transaction) => applyMigrations(transaction, migrations));
   return {
     read: (operation) => runExclusively(() => operation(queryable)),

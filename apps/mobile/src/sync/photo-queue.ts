@@ -1,6 +1,5 @@
 import type { AnalysisFailureReason, MealAnalysis } from '@pcos/core';
-import { and, eq, gt, isNotNull, notInArray } from 'drizzle-orm';
-import { difference } from 'es-toolkit';
+import { and, eq, gt, isNotNull, notInArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { hasErrorCode } from '../api/api-error';
 import type { PhotoBytes, PhotoFiles } from '../services/photo-files';
 import type { LocalDatabase, Queryable } from '../storage/local-database';
@@ -84,6 +83,12 @@ export async function uploadQueuedPhoto(
   if (!failureReason) await dependencies.photoFiles.markEvictable(mealId);
 }
 
+/** Looks `mealId` up by primary key, so the cost does not depend on the number of meals. */
+function matchOrphan(mealId: SQLWrapper): SQL {
+  return sql`${mealId} NOT IN (SELECT ${rejections.recordId} FROM ${rejections})
+    AND NOT EXISTS (SELECT 1 FROM ${records} WHERE ${IS_LIVE_MEAL} AND ${records.recordId} = ${mealId})`;
+}
+
 /**
  * Removes the photos of deleted meals. Undo needs a photo after its meal's deletion, so this runs
  * when the account opens, before the user can take or delete one.
@@ -93,14 +98,11 @@ export async function removeOrphanedPhotos(
   photoFiles: PhotoFiles,
 ): Promise<void> {
   const fileMealIds = await photoFiles.listMealIds();
-  const mealIds = await database.write(async (transaction) => {
-    const selectMealIds = transaction
-      .select({ id: records.recordId })
-      .from(records)
-      .where(IS_LIVE_MEAL)
-      .union(transaction.select({ id: rejections.recordId }).from(rejections));
-    await transaction.delete(photoUploads).where(notInArray(photoUploads.mealId, selectMealIds));
-    return (await selectMealIds).map((row) => row.id);
+  const orphanRows = await database.write(async (transaction) => {
+    await transaction.delete(photoUploads).where(matchOrphan(photoUploads.mealId));
+    return transaction.values<[string]>(
+      sql`SELECT value FROM json_each(${JSON.stringify(fileMealIds)}) WHERE ${matchOrphan(sql`value`)}`,
+    );
   });
-  await Promise.all(difference(fileMealIds, mealIds).map(photoFiles.delete));
+  await Promise.all(orphanRows.map(([mealId]) => photoFiles.delete(mealId)));
 }

@@ -45,6 +45,7 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   return error instanceof DrizzleQueryError || error instanceof DatabaseConnectionError;
 }
 
-export function isInvalidData(error: DatabaseError): boolean {
-  return hasCodePrefix(error, INVALID_DATA_CODE_PREFIXES);
+export function isInvalidData(error: unknown): boolean {
+  const postgresError = findPostgresError(error);
+  return postgresError !== null && hasCodePrefix(postgresError, INVALID_DATA_CODE_PREFIXES);
 }

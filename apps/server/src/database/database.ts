@@ -1,7 +1,6 @@
-import { sql, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { noop } from 'es-toolkit';
-import { Pool, type PoolClient } from 'pg';
+import { DatabaseError, Pool, type PoolClient } from 'pg';
 import type { Logger } from '../logging/logger';
 import { cachePerObject } from './cache-per-object';
 import { DatabaseConnectionError, isDatabaseUnavailable } from './database-errors';
@@ -43,10 +42,21 @@ export function defineStatement<Statement extends object>(
   return cachePerObject(prepare);
 }
 
+function throwConnectionError(error: unknown): never {
+  throw new DatabaseConnectionError(error);
+}
+
+async function commit(client: PoolClient): Promise<void> {
+  await client.query('commit').catch((error: unknown) => {
+    if (error instanceof DatabaseError) throw error;
+    throwConnectionError(error);
+  });
+}
+
 /** Returns whether the connection is reusable after the transaction that `error` ended. */
-async function rollBack(transaction: Executor, error: unknown): Promise<boolean> {
+async function rollBack(client: PoolClient, error: unknown): Promise<boolean> {
   if (isDatabaseUnavailable(error)) return false;
-  return transaction.execute(sql`rollback`).then(
+  return client.query('rollback').then(
     () => true,
     () => false,
   );
@@ -56,21 +66,21 @@ async function rollBack(transaction: Executor, error: unknown): Promise<boolean>
 // failed, and creates a new session each time, which discards prepared statements.
 async function runOnConnection<Result>(
   pool: Pool,
-  beginStatement: SQL,
+  beginCommand: string,
   callback: TransactionCallback<Result>,
 ): Promise<Result> {
-  const client = await pool.connect().catch((error: unknown) => {
-    throw new DatabaseConnectionError(error);
-  });
-  const transaction = getExecutor(client);
+  const client = await pool.connect().catch(throwConnectionError);
   let isReusable = true;
   try {
-    await transaction.execute(beginStatement);
-    const result = await callback(transaction);
-    await transaction.execute(sql`commit`);
+    // The connection is pipelined, so BEGIN shares a round trip with the first statement.
+    const [, result] = await Promise.all([
+      client.query(beginCommand).catch(throwConnectionError),
+      callback(getExecutor(client)),
+    ]);
+    await commit(client);
     return result;
   } catch (error) {
-    isReusable = await rollBack(transaction, error);
+    isReusable = await rollBack(client, error);
     throw error;
   } finally {
     client.release(!isReusable);
@@ -81,6 +91,7 @@ export function createDatabase(url: string, logger: Logger): Database {
   const pool = new Pool({
     connectionString: url,
     max: MAX_CONNECTION_COUNT,
+    pipeline: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
@@ -93,9 +104,9 @@ export function createDatabase(url: string, logger: Logger): Database {
   return {
     url,
     executor: getExecutor(pool),
-    runTransaction: (callback) => runOnConnection(pool, sql`begin`, callback),
+    runTransaction: (callback) => runOnConnection(pool, 'begin', callback),
     readSnapshot: (callback) =>
-      runOnConnection(pool, sql`begin isolation level repeatable read read only`, callback),
+      runOnConnection(pool, 'begin isolation level repeatable read read only', callback),
     close: () => pool.end(),
   };
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { ImportOffer } from '../data-transfer';
 import { HealthPrompt } from '../health';
 import {
   ActivityFields,
@@ -24,7 +25,7 @@ interface OnboardingStep {
 export const ONBOARDING_STEPS: [OnboardingStep, ...OnboardingStep[]] = [
   {
     title: 'Your health data is yours',
-    hint: "Before you start, here's what happens to it.",
+    hint: 'Read what happens to it, then agree below to continue.',
     fieldGroups: [ConsentFields],
     isAnswered: (draft) => draft.consentedAt !== null,
   },
@@ -46,7 +47,7 @@ export const ONBOARDING_STEPS: [OnboardingStep, ...OnboardingStep[]] = [
   {
     title: 'Tell us about your cycle',
     hint: 'A rough idea is plenty. Long and irregular cycles are welcome here.',
-    fieldGroups: [LastPeriodField, CycleFields],
+    fieldGroups: [LastPeriodField, CycleFields, ImportOffer],
     isAnswered: (draft) => draft.lastPeriodDate !== null,
   },
   {

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
+import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import FolderInput from 'lucide-react-native/icons/folder-input';
 import Pill from 'lucide-react-native/icons/pill';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
@@ -11,6 +13,7 @@ import type { IconSource } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { Tile } from '../../ui/tile';
 import type { Tone } from '../../ui/tokens';
+import { DeleteAccountRow } from '../account-deletion';
 import { AppLockRow } from '../app-lock';
 import { HealthStatusRow } from '../health';
 
@@ -59,7 +62,10 @@ export function PrivacyLinks(): ReactNode {
       <SectionHeader title="Privacy and your data" />
       <ListCard>
         <AppLockRow />
+        <LinkRow title="Import your history" icon={FolderInput} tone="water" href="/import" />
+        <LinkRow title="Export your data" icon={Download} tone="primary" href="/export" />
         <LinkRow title="Licences" icon={ScrollText} tone="meal" href="/licences" />
+        <DeleteAccountRow />
       </ListCard>
     </>
   );

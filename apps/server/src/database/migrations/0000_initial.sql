@@ -24,6 +24,7 @@ CREATE TABLE "users" (
 	"subject" text NOT NULL,
 	"encrypted_refresh_token" text,
 	"last_version" bigint DEFAULT 0 NOT NULL,
+	"last_checkpoint_id" uuid,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "users_identity" UNIQUE("auth_provider","subject")
 );
@@ -306,6 +307,12 @@ CREATE TABLE "store_transactions" (
 	CONSTRAINT "store_transactions_environment_transaction_id_pk" PRIMARY KEY("environment","transaction_id")
 );
 --> statement-breakpoint
+CREATE TABLE "checkpoints" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "checkpoints_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "processed_mutations" (
 	"user_id" uuid NOT NULL,
 	"mutation_id" uuid NOT NULL,
@@ -350,6 +357,7 @@ ALTER TABLE "path_tasks" ADD CONSTRAINT "path_tasks_user_id_users_id_fk" FOREIGN
 ALTER TABLE "shopping_ticks" ADD CONSTRAINT "shopping_ticks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_transactions" ADD CONSTRAINT "store_transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkpoints" ADD CONSTRAINT "checkpoints_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "processed_mutations" ADD CONSTRAINT "processed_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_versions" ADD CONSTRAINT "record_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "email_codes_window_ends_at_index" ON "email_codes" USING btree ("window_ends_at");--> statement-breakpoint

@@ -12,6 +12,8 @@ export const users = pgTable(
     encryptedRefreshToken: text(),
     /** The change counter: the version of the user's most recently written record. */
     lastVersion: bigint({ mode: 'number' }).notNull().default(0),
+    /** The checkpoint of the transaction that wrote `lastVersion`. */
+    lastCheckpointId: uuid(),
     createdAt: instant().notNull(),
   },
   (table) => [unique('users_identity').on(table.authProvider, table.subject)],

@@ -17,6 +17,8 @@ export interface MutationContext {
   transaction: UserTransaction;
   now: number;
   logger: Logger;
+  /** Without savepoints, a value that PostgreSQL refuses aborts the whole transaction. */
+  hasSavepoints: boolean;
 }
 
 export interface MutationResult extends StoredOutcome {
@@ -73,11 +75,11 @@ async function applyUnderSavepoint(
   try {
     return await applyMutation(context, mutation);
   } catch (error) {
-    const postgresError = findPostgresError(error);
-    if (!postgresError || !isInvalidData(postgresError)) throw error;
+    if (!isInvalidData(error)) throw error;
     await executor.execute(sql`rollback to savepoint mutation`);
 
-    const rejectionReason = REJECTIONS_BY_CONSTRAINT.get(postgresError.constraint ?? '');
+    const constraint = findPostgresError(error)?.constraint ?? '';
+    const rejectionReason = REJECTIONS_BY_CONSTRAINT.get(constraint);
     if (rejectionReason) return createRejection(rejectionReason);
     context.logger.error({ err: error }, `PostgreSQL refused a valid ${mutation.recordType}`);
     return createRejection('invalid_payload');
@@ -93,9 +95,10 @@ export async function processMutation(
   if (outcome) return outcome;
 
   const isSuperseded = storedEditedAt !== null && mutation.editedAt < storedEditedAt;
+  const apply = context.hasSavepoints ? applyUnderSavepoint : applyMutation;
   const result: MutationResult = isSuperseded
     ? { status: 'superseded', rejectionReason: null }
-    : await applyUnderSavepoint(context, mutation);
+    : await apply(context, mutation);
   if (result.status !== 'applied') {
     await updateOutcome(context.transaction, mutation.mutationId, result);
   }

@@ -1,6 +1,7 @@
 import type { Clock, Mutation, SyncedRecord, SyncRequest, SyncResponse } from '@pcos/core';
 import { uniqBy } from 'es-toolkit';
 import type { Database } from '../../database/database';
+import { isInvalidData } from '../../database/database-errors';
 import type { Logger } from '../../logging/logger';
 import type { Caller } from '../accounts';
 import {
@@ -83,6 +84,24 @@ async function pushAndPull(context: MutationContext, request: SyncRequest): Prom
   return { outcomes, ...page, checkpointId };
 }
 
+/** A savepoint costs a statement per mutation, so only a batch that needs them is rerun with them. */
+async function pushMutations(
+  { database, clock, logger }: SyncDependencies,
+  userId: string,
+  request: SyncRequest,
+): Promise<SyncResponse> {
+  const runBatch = (hasSavepoints: boolean): Promise<SyncResponse> =>
+    runUserTransaction(database, userId, (transaction) =>
+      pushAndPull({ transaction, now: clock.getTime(), logger, hasSavepoints }, request),
+    );
+  try {
+    return await runBatch(false);
+  } catch (error) {
+    if (!isInvalidData(error)) throw error;
+    return runBatch(true);
+  }
+}
+
 async function pullChanges(scope: UserScope, request: SyncRequest): Promise<SyncResponse> {
   const position = await readWritePosition(scope);
   if (await hasLostWrites(scope, position, request)) return RESYNC_RESPONSE;
@@ -91,18 +110,16 @@ async function pullChanges(scope: UserScope, request: SyncRequest): Promise<Sync
 }
 
 export async function syncRecords(
-  { database, clock, logger }: SyncDependencies,
+  dependencies: SyncDependencies,
   { userId, lastVersion, lastCheckpointId }: Caller,
   request: SyncRequest,
 ): Promise<SyncResponse> {
-  if (request.mutations.length > 0) {
-    return runUserTransaction(database, userId, (transaction) =>
-      pushAndPull({ transaction, now: clock.getTime(), logger }, request),
-    );
-  }
+  if (request.mutations.length > 0) return pushMutations(dependencies, userId, request);
 
   const { cursor, checkpointId = lastCheckpointId } = request;
   const isUpToDate = cursor === lastVersion && checkpointId === lastCheckpointId;
   if (isUpToDate) return { outcomes: [], changes: [], cursor, hasMoreChanges: false, checkpointId };
-  return database.readSnapshot((executor) => pullChanges({ executor, userId }, request));
+  return dependencies.database.readSnapshot((executor) =>
+    pullChanges({ executor, userId }, request),
+  );
 }

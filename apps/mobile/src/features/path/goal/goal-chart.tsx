@@ -4,7 +4,7 @@ import { useFormatter } from '../../../format/formatter';
 import { Badge } from '../../../ui/badge';
 import { Chart } from '../../../ui/chart/chart';
 import type { TimePoint, TimeSeries } from '../../../ui/chart/chart-data';
-import { Column, Row } from '../../../ui/layout';
+import { SplitRow } from '../../../ui/split-row';
 import { Text } from '../../../ui/text';
 import { GoalLegend } from './goal-legend';
 import { useGoalScale } from './goal-scale';
@@ -52,17 +52,14 @@ export function GoalChart({ aim, weekCount, actualValues }: GoalChartProps): Rea
 
   return (
     <>
-      <Row justify="space-between">
-        <Column isFlexible>
-          <Text variant="bodyStrong" role="heading">
-            {title}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {measure}
-          </Text>
-        </Column>
-        <Badge label={`Aim ${formatValue(aim.targetValue)}`} />
-      </Row>
+      <SplitRow trailing={<Badge label={`Aim ${formatValue(aim.targetValue)}`} />}>
+        <Text variant="bodyStrong" role="heading">
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {measure}
+        </Text>
+      </SplitRow>
       <Chart
         data={{
           kind: 'time',

@@ -20,6 +20,7 @@ import { Divider } from '../../../ui/card';
 import { EmptyCard } from '../../../ui/empty-state';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { REDUCED_FONT_SCALE } from '../../../ui/tokens';
 import { ChartCard } from '../chart-card';
 import { METRIC_LABELS } from '../metric-labels';
 import { useDaySummaries } from '../use-day-summaries';
@@ -114,7 +115,7 @@ export function CycleComparisonCard(props: { cycles: Cycle[] }): ReactNode {
       <Row aria-hidden>
         {columns.map(({ cycle, title }) => (
           <Column key={cycle.startDate} isFlexible>
-            <Text variant="overline" color="primary">
+            <Text variant="overline" color="primary" maxFontSizeMultiplier={REDUCED_FONT_SCALE}>
               {title}
             </Text>
           </Column>
@@ -127,7 +128,13 @@ export function CycleComparisonCard(props: { cycles: Cycle[] }): ReactNode {
         }));
         const spokenCells = cells.map(({ title, text }) => `${title}: ${text ?? NO_VALUE}`);
         return (
-          <Column key={label} gap="sm" accessible aria-label={[label, ...spokenCells].join('. ')}>
+          <Column
+            key={label}
+            gap="sm"
+            accessible
+            role="group"
+            aria-label={[label, ...spokenCells].join('. ')}
+          >
             <Divider />
             <Column gap="xxs">
               <Text variant="caption" color="textMuted">
@@ -136,7 +143,12 @@ export function CycleComparisonCard(props: { cycles: Cycle[] }): ReactNode {
               <Row align="baseline">
                 {cells.map(({ title, text }) => (
                   <Column key={title} isFlexible>
-                    <Text variant={text ? 'bodyStrong' : 'caption'}>{text ?? NO_VALUE}</Text>
+                    <Text
+                      variant={text ? 'bodyStrong' : 'caption'}
+                      maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+                    >
+                      {text ?? NO_VALUE}
+                    </Text>
                   </Column>
                 ))}
               </Row>

@@ -55,7 +55,7 @@ function Insights(): ReactNode {
       <SectionHeader title="Symptoms and cycles" />
       <HeatMapCard cycles={cycles} />
       <CycleComparisonCard cycles={cycles} />
-      <Row justify="space-between">
+      <Row justify="space-between" isWrapping>
         <Text variant="section" role="heading">
           Trends
         </Text>
