@@ -1,5 +1,6 @@
 import {
   addDays,
+  countDaysBetween,
   createDailyReading,
   createEntryTime,
   createHealthSample,
@@ -10,12 +11,12 @@ import { compact, range } from 'es-toolkit';
 import type { DemoHistory } from './generate-history';
 import { createRandom } from './random';
 
-const IMPORTED_DAY_COUNT = 180;
+const MAX_IMPORTED_DAY_COUNT = 180;
 const SHORT_SLEEP_PROBABILITIES = { withFatigue: 0.8, withoutFatigue: 0.25 };
 
 /** Generates steps and sleep. Short nights go with fatigue, so that there is a pattern to find. */
 export function generateHealthSamples(
-  { logEntries }: DemoHistory,
+  { logEntries, profile }: DemoHistory,
   now: number,
   seed: number,
 ): HealthSample[] {
@@ -23,8 +24,10 @@ export function generateHealthSamples(
   const today = createEntryTime(now).localDate;
   const fatigueDays = listObservedDays(logEntries).filter((day) => day.severities.has('fatigue'));
   const fatigueDates = new Set(fatigueDays.map((day) => day.date));
+  const firstDate = createEntryTime(profile.consentedAt, 0).localDate;
+  const dayCount = Math.min(countDaysBetween(firstDate, today) + 1, MAX_IMPORTED_DAY_COUNT);
 
-  return range(IMPORTED_DAY_COUNT).flatMap((age) => {
+  return range(dayCount).flatMap((age) => {
     const date = addDays(today, -age);
     const { withFatigue, withoutFatigue } = SHORT_SLEEP_PROBABILITIES;
     const isSleepShort = random.drawBoolean(fatigueDates.has(date) ? withFatigue : withoutFatigue);

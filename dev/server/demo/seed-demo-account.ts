@@ -17,6 +17,7 @@ const DEMO_PLANS = new Map<string, DemoPlan>([
   ['free', { dayCount: 183, seed: 1 }],
   ['premium', { dayCount: 730, seed: 2, premiumSource: 'subscription' }],
   ['legacy', { dayCount: 365, seed: 3, premiumSource: 'legacy' }],
+  ['one-month', { dayCount: 31, seed: 4, premiumSource: 'subscription' }],
   ['ten-years', { dayCount: 3652, seed: 4, premiumSource: 'subscription' }],
 ]);
 
