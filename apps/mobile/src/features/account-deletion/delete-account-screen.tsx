@@ -41,7 +41,7 @@ function PreparationRows(): ReactNode {
         title="Manage subscription"
         subtitle={
           hasSubscription
-            ? 'Your subscription continues, and Apple keeps charging, until you cancel it there.'
+            ? 'Your subscription continues until you cancel it with Apple.'
             : "Deleting your account doesn't cancel an App Store subscription."
         }
         onPress={openSubscriptionManagement}
@@ -85,16 +85,13 @@ export function DeleteAccountScreen(): ReactNode {
     <Screen
       header={<NavigationHeader title="" />}
       footer={
-        <>
-          {deletion.error && <FieldError message={describeFailure(deletion.error)} />}
-          <Button
-            label="Delete my account"
-            tone="menstrual"
-            isDisabled={typedWord.trim().toUpperCase() !== CONFIRMATION_WORD}
-            isLoading={deletion.isPending}
-            onPress={requestConfirmation}
-          />
-        </>
+        <Button
+          label="Delete my account"
+          tone="menstrual"
+          isDisabled={typedWord.trim().toUpperCase() !== CONFIRMATION_WORD}
+          isLoading={deletion.isPending}
+          onPress={requestConfirmation}
+        />
       }
     >
       <QuestionHeader
@@ -111,6 +108,7 @@ export function DeleteAccountScreen(): ReactNode {
         autoCorrect={false}
         returnKeyType="done"
       />
+      {deletion.error && <FieldError message={describeFailure(deletion.error)} />}
       {isConfirming && (
         <Dialog
           title="Delete everything?"

@@ -5,6 +5,7 @@ import { createProgressReporter, type ProgressReporter } from './task-progress';
 
 type LongTask<Input, Result> = UseMutationResult<Result, Error, Input> & {
   progress: number;
+  start: (input: Input) => void;
   cancel: () => void;
 };
 
@@ -14,23 +15,32 @@ export function useLongTask<Input, Result>(
 ): LongTask<Input, Result> {
   const { keepScreenAwake } = useServices();
   const [progress, setProgress] = useState(0);
-  const abortController = useRef<AbortController>(null);
-  useEffect(() => () => abortController.current?.abort(), []);
+  const abortController = useRef(new AbortController());
+  useEffect(() => () => abortController.current.abort(), []);
 
   const mutation = useMutation({
     gcTime: 0,
-    mutationFn(input: Input) {
-      setProgress(0);
-      abortController.current = new AbortController();
-      const reportProgress = createProgressReporter(setProgress, abortController.current.signal);
-      return runTask(input, reportProgress).finally(keepScreenAwake());
+    async mutationFn(input: Input) {
+      const allowScreenSleep = keepScreenAwake();
+      const { signal } = abortController.current;
+      try {
+        return await runTask(input, createProgressReporter(setProgress, signal));
+      } finally {
+        allowScreenSleep();
+      }
     },
   });
 
+  function start(input: Input): void {
+    setProgress(0);
+    abortController.current = new AbortController();
+    mutation.mutate(input);
+  }
+
   function cancel(): void {
-    abortController.current?.abort();
+    abortController.current.abort();
     mutation.reset();
   }
 
-  return { ...mutation, progress, cancel };
+  return { ...mutation, progress, start, cancel };
 }

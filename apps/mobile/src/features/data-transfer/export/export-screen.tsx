@@ -1,3 +1,4 @@
+import parcel from '@lobehub/fluent-emoji-3d/assets/1f4e6.webp';
 import { ArchiveLimitError, type ArchiveSummary } from '@pcos/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -10,15 +11,17 @@ import type { ReactNode } from 'react';
 import { useAccount } from '../../../account/account-context';
 import { ApiError, NetworkError } from '../../../api/api-error';
 import { formatCount } from '../../../format/format-count';
+import { useFormatter, type Formatter } from '../../../format/formatter';
 import { useServices } from '../../../services/services-context';
 import { Banner } from '../../../ui/banner';
 import { Button, TextButton } from '../../../ui/button';
 import { ListCard } from '../../../ui/card';
-import { NavigationHeader, QuestionHeader } from '../../../ui/headers';
+import { NavigationHeader } from '../../../ui/headers';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
 import { Tile } from '../../../ui/tile';
+import { IllustratedHeader } from '../illustrated-header';
 import { ProgressCard } from '../progress-card';
 import { useLongTask } from '../use-long-task';
 import { exportAccount, type ExportScope } from './export-account';
@@ -35,10 +38,16 @@ function describeFailure(error: Error): string {
   return "Couldn't create the export. Check that your phone has free space, then try again.";
 }
 
-function describeSummary(summary: ArchiveSummary, scope: ExportScope): string {
+function describeSummary(
+  summary: ArchiveSummary,
+  scope: ExportScope,
+  { formatNumber }: Formatter,
+): string {
   const { recordCount, photoCount, missingPhotoCount } = summary;
+  const entryText = `${formatNumber(recordCount)} ${recordCount === 1 ? 'entry' : 'entries'}`;
+  const photoText = `${formatNumber(photoCount)} ${photoCount === 1 ? 'photo' : 'photos'}`;
   const sentences = [
-    `Exported ${formatCount(recordCount, 'entry', 'entries')} and ${formatCount(photoCount, 'photo')}.`,
+    `Exported ${entryText}${photoCount > 0 ? ` and ${photoText}` : ''}.`,
     missingPhotoCount > 0 &&
       `${formatCount(missingPhotoCount, "photo wasn't", "photos weren't")} available.`,
     scope === 'phone' && 'Purchases and partner links are left out.',
@@ -62,7 +71,7 @@ function ExportContents(): ReactNode {
       <ListRow
         leading={<Tile tone="luteal" icon={FileBox} />}
         title="A complete copy"
-        subtitle="One JSON file that this app can import again"
+        subtitle="JSON that this app can import again"
       />
     </ListCard>
   );
@@ -71,6 +80,7 @@ function ExportContents(): ReactNode {
 export function ExportScreen(): ReactNode {
   const account = useAccount();
   const services = useServices();
+  const formatter = useFormatter();
   const task = useLongTask((scope: ExportScope, reportProgress) =>
     exportAccount(account, services, scope, reportProgress),
   );
@@ -90,24 +100,25 @@ export function ExportScreen(): ReactNode {
           <Banner
             icon={CircleCheck}
             tone="primary"
-            message={describeSummary(task.data, task.variables)}
+            message={describeSummary(task.data, task.variables, formatter)}
           />
         )}
       </Column>
       <Button
         label={task.isError ? 'Try again' : 'Export my data'}
         icon={Share}
-        onPress={() => task.mutate('account')}
+        onPress={() => task.start('account')}
       />
       {isServerFailure(task.error) && (
-        <TextButton label="Export what's on this phone" onPress={() => task.mutate('phone')} />
+        <TextButton label="Export what's on this phone" onPress={() => task.start('phone')} />
       )}
     </>
   );
 
   return (
     <Screen header={<NavigationHeader title="" />} footer={footer}>
-      <QuestionHeader
+      <IllustratedHeader
+        illustration={parcel}
         title="Export your data"
         hint="Your whole history in one zip, to keep or to take elsewhere. It's always free."
       />

@@ -7,7 +7,7 @@ import {
   type PlannedRecord,
   type RecordType,
 } from '@pcos/core';
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, partition, sortBy } from 'es-toolkit';
 import type { Formatter } from '../../../format/formatter';
 
 export interface PlanRow {
@@ -81,7 +81,9 @@ function listCountRows(records: PlannedRecord[]): PlanRow[] {
     title: TYPE_LABELS[recordType] ?? 'Other entries',
     subtitle: OUTCOME_NOTES[outcome],
   }));
-  const groups = Object.values(groupBy(rows, (row) => `${row.title}/${row.subtitle ?? ''}`));
+  // Rows with a note come first, so that a restored entry is not hidden behind "Show more".
+  const sortedRows = partition(rows, (row) => row.subtitle !== undefined).flat();
+  const groups = Object.values(groupBy(sortedRows, (row) => `${row.title}/${row.subtitle ?? ''}`));
   return groups.flatMap((group) =>
     group.slice(0, 1).map((row) => ({ ...row, count: group.length })),
   );

@@ -2,8 +2,7 @@ import seedling from '@lobehub/fluent-emoji-3d/assets/1f331.webp';
 import { ImportError, isWritten, type PlannedRecord } from '@pcos/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useAccount } from '../../../account/account-context';
-import { formatCount } from '../../../format/format-count';
-import { useFormatter } from '../../../format/formatter';
+import { useFormatter, type Formatter } from '../../../format/formatter';
 import { useServices } from '../../../services/services-context';
 import { Button, TextButton } from '../../../ui/button';
 import { ListCard } from '../../../ui/card';
@@ -32,10 +31,15 @@ function describeFailure(error: Error): string {
   return `${cause} Nothing was changed.`;
 }
 
-function formatWriteCount({ content }: Preview, plan: PlannedRecord[]): string {
+function formatWriteCount(
+  { content }: Preview,
+  plan: PlannedRecord[],
+  { formatNumber }: Formatter,
+): string {
   const count = plan.filter(isWritten).length;
-  if (content.kind === 'periods') return formatCount(count, 'period');
-  return formatCount(count, 'entry', 'entries');
+  const [singular, plural] =
+    content.kind === 'periods' ? ['period', 'periods'] : ['entry', 'entries'];
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 function FinishedImport({ countText }: { countText: string }): ReactNode {
@@ -44,7 +48,7 @@ function FinishedImport({ countText }: { countText: string }): ReactNode {
       <EmptyState
         illustration={seedling}
         title={`${countText} imported`}
-        message="Your history is saved on this phone, and syncs in the background. Predictions use it from now on."
+        message="Your history is saved on this phone, and syncs in the background."
       />
     </Screen>
   );
@@ -73,18 +77,19 @@ export function PreviewStep(props: { preview: Preview; onBack: () => void }): Re
   const task = useLongTask((request: ConfirmedImport, reportProgress) =>
     importContent(account, request, reportProgress),
   );
-  if (task.isSuccess) return <FinishedImport countText={formatWriteCount(preview, task.data)} />;
+  if (task.isSuccess)
+    return <FinishedImport countText={formatWriteCount(preview, task.data, formatter)} />;
 
   const hasWrites = plan.some(isWritten);
   const startImport = (): void =>
-    task.mutate({ content, preview: plan, shouldReplaceProfile, createId });
+    task.start({ content, preview: plan, shouldReplaceProfile, createId });
   const footer = task.isPending ? (
     <ProgressCard label="Importing" progress={task.progress} />
   ) : (
     <>
       {task.isError && <FieldError message={describeFailure(task.error)} />}
       <Button
-        label={hasWrites ? `Import ${formatWriteCount(preview, plan)}` : 'Done'}
+        label={hasWrites ? `Import ${formatWriteCount(preview, plan, formatter)}` : 'Done'}
         onPress={hasWrites ? startImport : navigateBack}
       />
       {!hasWrites && <TextButton label="Choose another file" onPress={onBack} />}
@@ -95,7 +100,7 @@ export function PreviewStep(props: { preview: Preview; onBack: () => void }): Re
     <Screen header={<NavigationHeader title="" onBack={onBack} />} footer={footer}>
       <QuestionHeader
         title={hasWrites ? 'Ready to import' : 'Nothing new to add'}
-        hint={`${describeSource(content, formatter)} Nothing has been saved yet.`}
+        hint={`${describeSource(content, formatter)} Nothing is saved yet.`}
       />
       <PlanOverview sections={sections}>
         {preview.plan.some(isProfileConflict) && (

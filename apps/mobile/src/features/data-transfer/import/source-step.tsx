@@ -1,3 +1,4 @@
+import inboxTray from '@lobehub/fluent-emoji-3d/assets/1f4e5.webp';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileBox from 'lucide-react-native/icons/file-box';
@@ -7,11 +8,12 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../../ui/banner';
 import { Button, TextButton } from '../../../ui/button';
 import { ListCard } from '../../../ui/card';
-import { NavigationHeader, QuestionHeader } from '../../../ui/headers';
+import { NavigationHeader } from '../../../ui/headers';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
 import { Tile } from '../../../ui/tile';
+import { IllustratedHeader } from '../illustrated-header';
 import type { ImportSource } from './use-import-source';
 
 export function SourceStep({ source }: { source: ImportSource }): ReactNode {
@@ -46,7 +48,8 @@ export function SourceStep({ source }: { source: ImportSource }): ReactNode {
         </>
       }
     >
-      <QuestionHeader
+      <IllustratedHeader
+        illustration={inboxTray}
         title="Bring your history"
         hint="Past periods make predictions better from the first day. You'll see what will change before anything is saved."
       />

@@ -8,7 +8,7 @@ import {
   type PlannedRecord,
 } from '@pcos/core';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useAccount } from '../../../account/account-context';
 import type { PickedFile } from '../../../services/data-files';
 import { useServices } from '../../../services/services-context';
@@ -47,8 +47,8 @@ export function useImportSource(): ImportSource {
   const { dataFiles, healthStore, createId } = useServices();
   const { readMenstrualFlow } = healthStore;
   const today = useToday();
-  const [file, setFile] = useState<PickedFile | null>(null);
-  useEffect(() => file?.release, [file]);
+  const file = useRef<PickedFile>(null);
+  useEffect(() => () => file.current?.release(), []);
 
   const reading = useMutation({
     gcTime: 0,
@@ -60,10 +60,14 @@ export function useImportSource(): ImportSource {
     },
   });
 
+  async function readFile(dateOrder?: DateOrder): ReturnType<ContentReader> {
+    return file.current && (await readImportFile(file.current, { today, dateOrder }));
+  }
+
   async function readPickedFile(): ReturnType<ContentReader> {
-    const pickedFile = await dataFiles.pickFile();
-    setFile(pickedFile);
-    return pickedFile && readImportFile(pickedFile, { today });
+    file.current?.release();
+    file.current = await dataFiles.pickFile();
+    return readFile();
   }
 
   return {
@@ -71,8 +75,7 @@ export function useImportSource(): ImportSource {
     isReading: reading.isPending,
     errorMessage: reading.error && describeFailure(reading.error),
     chooseFile: () => reading.mutate(readPickedFile),
-    answerDateQuestion: (dateOrder) =>
-      reading.mutate(async () => file && readImportFile(file, { today, dateOrder })),
+    answerDateQuestion: (dateOrder) => reading.mutate(() => readFile(dateOrder)),
     readHealthStore:
       readMenstrualFlow &&
       (() => reading.mutate(async () => groupBleedingDays(await readMenstrualFlow(), today))),
