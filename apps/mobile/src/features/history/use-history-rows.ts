@@ -1,7 +1,7 @@
 import { isDateInRange, listCycles, type DateRange } from '@pcos/core';
 import { orderBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import { useRecords } from '../../account/use-records';
+import { useRecords, type ReadOptions } from '../../account/use-records';
 import { useCycleRecords } from '../cycle';
 import type { HistoryRow } from './history-row';
 import { listImportedRows } from './imported-rows';
@@ -11,12 +11,15 @@ import { listMealRows } from './meal-rows';
 import { listPeriodRows } from './period-rows';
 
 /** Returns every row in the range, latest first, or `undefined` until SQLite answers. */
-export function useHistoryRows({ startDate, endDate }: DateRange): HistoryRow[] | undefined {
+export function useHistoryRows(
+  { startDate, endDate }: DateRange,
+  options?: ReadOptions,
+): HistoryRow[] | undefined {
   const dateRange = useMemo(() => ({ startDate, endDate }), [startDate, endDate]);
-  const logEntries = useRecords('logEntry', { dateRange });
-  const meals = useRecords('meal', { dateRange });
-  const healthSamples = useRecords('healthSample', { dateRange });
-  const labResults = useRecords('labResult', { dateRange });
+  const logEntries = useRecords('logEntry', { dateRange }, options);
+  const meals = useRecords('meal', { dateRange }, options);
+  const healthSamples = useRecords('healthSample', { dateRange }, options);
+  const labResults = useRecords('labResult', { dateRange }, options);
   const cycleRecords = useCycleRecords();
   const cycles = useMemo(() => cycleRecords && listCycles(cycleRecords), [cycleRecords]);
 

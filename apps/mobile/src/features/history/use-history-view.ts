@@ -1,5 +1,6 @@
 import type { CalendarDate, DateRange } from '@pcos/core';
 import { groupBy, uniq } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useEarliestVisibleDate } from '../../account/entitlements';
 import { useToday } from '../../services/use-today';
@@ -55,7 +56,8 @@ export function useHistoryView({ filter }: FilterOption): HistoryView {
 
   const range = getUnlockedRange(month, earliestDate);
   const selectedDate = date !== null && date >= range.startDate ? date : null;
-  const rows = useHistoryRows(range)?.filter((row) => filter === 'all' || row.kind === filter);
+  const monthRows = useHistoryRows(range, { isPaused: !useIsFocused() });
+  const rows = monthRows?.filter((row) => filter === 'all' || row.kind === filter);
   const listedDates = rows ? listDates(rows, selectedDate, today) : [];
 
   return {
