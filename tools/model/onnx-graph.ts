@@ -52,6 +52,14 @@ export class OnnxGraph {
     return name;
   }
 
+  addScalar(value: number): string {
+    return this.addConstant(Float32Array.of(value));
+  }
+
+  addIntegers(values: number[]): string {
+    return this.addConstant(BigInt64Array.from(values, BigInt), [values.length]);
+  }
+
   addNode(opType: string, input: string[], attributes: Attributes = {}): string {
     const name = `${opType}_${this.nodes.length}`;
     const attribute = Object.entries(attributes).map(([key, value]) => createAttribute(key, value));

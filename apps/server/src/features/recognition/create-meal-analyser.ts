@@ -1,70 +1,91 @@
 import { join } from 'node:path';
-import type { DetectedItem } from '@pcos/core';
-import { createMealItem, getFood } from '@pcos/foods';
-import { orderBy } from 'es-toolkit';
-import { createInferencePool } from './inference-pool';
-import type { MealAnalyser } from './meal-analyser';
-import { FEATURE_MAP_NAMES, MODEL_FILES, NON_FOOD_LABEL, readModelSettings } from './model-files';
+import type { DetectedItem, PhotoPoint } from '@pcos/core';
+import { createClassifier, type Classifier } from './classifier';
+import { createBestItem, selectItems } from './detected-items';
+import { createBackbone } from './head-inputs';
+import { applyHistoryPrior } from './history-prior';
+import { bindAbortSignal, createInferencePool } from './inference-pool';
+import type { AnalysisRequest, MealAnalyser, PhotoAnalysis } from './meal-analyser';
 import {
-  createDishView,
-  createRegionView,
-  decodePhoto,
-  toPixelTensor,
-  type Bitmap,
-} from './photo-views';
-import { computeSoftmax } from './probabilities';
-import { getFloats } from './tensor-values';
+  MODEL_FILES,
+  NON_FOOD_LABEL,
+  readCalibration,
+  readManifest,
+  type Calibration,
+  type Manifest,
+} from './model-files';
+import { encodeFeatures, findSimilarMealId } from './photo-features';
+import { decodePhoto } from './photo-views';
+import { scorePlateFoods } from './plate-foods';
+import { computeSoftmax, getProbability, isNonFood } from './probabilities';
 
+/** One for each of a photo's two dish views. */
 const THREAD_COUNT = 2;
-const ALTERNATIVE_COUNT = 4;
-const CONFIDENCE_THRESHOLD = 0.7;
+/** High, because a tap is itself evidence of food. */
+const EMPTY_REGION_PROBABILITY = 0.9;
+
+interface Model {
+  classifier: Classifier;
+  manifest: Manifest;
+  calibration: Calibration;
+}
+
+async function analysePhoto(
+  { classifier, manifest, calibration }: Model,
+  { photo, history }: AnalysisRequest,
+): Promise<PhotoAnalysis> {
+  const bitmap = await decodePhoto(photo);
+  const { logits, wholeLogits, plateScore, embedding } = await classifier.classifyDish(bitmap);
+  const probabilities = computeSoftmax(manifest.labels, logits, calibration.temperature);
+  const features = encodeFeatures(manifest.modelId, embedding, probabilities);
+  if (isNonFood(computeSoftmax(manifest.labels, wholeLogits))) {
+    return { items: [], features, similarMealId: null };
+  }
+
+  const dish = applyHistoryPrior(probabilities, history);
+  const isPlate = plateScore >= calibration.plateScore;
+  const plateFoods = isPlate
+    ? scorePlateFoods(manifest, dish, await classifier.classifyWindows(bitmap))
+    : [];
+  return {
+    items: selectItems(dish, plateFoods, calibration),
+    features,
+    similarMealId: findSimilarMealId(features, history.confirmedPhotos),
+  };
+}
+
+async function identifyRegion(
+  { classifier, manifest, calibration }: Model,
+  { photo, history }: AnalysisRequest,
+  point: PhotoPoint,
+): Promise<DetectedItem | null> {
+  const logits = await classifier.classifyPoint(await decodePhoto(photo), point);
+  const probabilities = computeSoftmax(manifest.labels, logits, calibration.temperature);
+  if (getProbability(probabilities, NON_FOOD_LABEL) >= EMPTY_REGION_PROBABILITY) return null;
+  return createBestItem(applyHistoryPrior(probabilities, history), calibration);
+}
 
 export async function createMealAnalyser(options: {
   modelDirectory: string;
 }): Promise<MealAnalyser> {
   const { modelDirectory } = options;
-  const { labels } = await readModelSettings(modelDirectory);
+  const manifest = await readManifest(modelDirectory);
+  const calibration = await readCalibration(modelDirectory);
   const pool = createInferencePool(THREAD_COUNT);
 
-  async function identifyFood(view: Bitmap, signal: AbortSignal): Promise<DetectedItem | null> {
-    signal.throwIfAborted();
-    const featureMaps = await pool.runModel({
-      modelFile: join(modelDirectory, MODEL_FILES.backbone),
-      inputs: { pixels: toPixelTensor(view) },
-      outputNames: FEATURE_MAP_NAMES,
-    });
-    const outputs = await pool.runModel({
-      modelFile: join(modelDirectory, MODEL_FILES.dishHead),
-      inputs: featureMaps,
-      outputNames: ['logits'],
-    });
-    signal.throwIfAborted();
-    const probabilities = computeSoftmax(getFloats(outputs, 'logits'));
-    const candidates = labels.map((label, index) => ({
-      label,
-      probability: probabilities[index] ?? 0,
-    }));
-    const [best, ...others] = orderBy(candidates, ['probability'], ['desc']);
-    if (!best || best.label === NON_FOOD_LABEL) return null;
-    const food = getFood(best.label);
-    if (!food) throw new Error(`Model label "${best.label}" is not a food ID`);
+  function bindModel({ signal }: AnalysisRequest): Model {
+    const runner = bindAbortSignal(pool, signal);
+    const runBackbone = createBackbone(runner, join(modelDirectory, MODEL_FILES.backbone));
     return {
-      ...createMealItem(food),
-      alternativeFoodIds: others
-        .map(({ label }) => label)
-        .filter((label) => label !== NON_FOOD_LABEL)
-        .slice(0, ALTERNATIVE_COUNT),
-      isConfident: best.probability >= CONFIDENCE_THRESHOLD,
+      classifier: createClassifier(runner, runBackbone, modelDirectory),
+      manifest,
+      calibration,
     };
   }
 
   return {
-    analysePhoto: async ({ photo, signal }) => {
-      const item = await identifyFood(await createDishView(await decodePhoto(photo)), signal);
-      return { items: item ? [item] : [], features: new Uint8Array(), similarMealId: null };
-    },
-    identifyRegion: async ({ photo, signal }, point) =>
-      identifyFood(await createRegionView(await decodePhoto(photo), point, 0.4), signal),
+    analysePhoto: (request) => analysePhoto(bindModel(request), request),
+    identifyRegion: (request, point) => identifyRegion(bindModel(request), request, point),
     close: pool.close,
   };
 }

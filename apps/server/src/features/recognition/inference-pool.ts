@@ -3,8 +3,11 @@ import { Piscina } from 'piscina';
 import type { InferenceTask } from './inference-worker';
 import type { TensorValues } from './tensor-values';
 
-export interface InferencePool {
+export interface ModelRunner {
   runModel: (task: InferenceTask) => Promise<TensorValues>;
+}
+
+export interface InferencePool extends ModelRunner {
   close: () => Promise<void>;
 }
 
@@ -18,6 +21,20 @@ export function createInferencePool(threadCount: number): InferencePool {
     minThreads: threadCount,
     maxThreads: threadCount,
   });
-  // Tasks get no abort signal: Piscina would terminate a thread that is inside native code.
   return { runModel: (task) => pool.run(task), close: () => pool.close() };
+}
+
+/**
+ * Returns a runner that rejects before and after each task once `signal` is aborted. Piscina does
+ * not get the signal, because it would terminate a thread that is inside native code.
+ */
+export function bindAbortSignal(runner: ModelRunner, signal: AbortSignal): ModelRunner {
+  return {
+    runModel: async (task) => {
+      signal.throwIfAborted();
+      const outputs = await runner.runModel(task);
+      signal.throwIfAborted();
+      return outputs;
+    },
+  };
 }

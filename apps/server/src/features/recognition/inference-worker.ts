@@ -4,7 +4,6 @@ import type { TensorValue, TensorValues } from './tensor-values';
 
 export interface InferenceTask {
   modelFile: string;
-  /** Tensors that the model does not take are ignored. */
   inputs: TensorValues;
   outputNames: readonly string[];
 }
@@ -27,9 +26,6 @@ function toTensorValue({ data, dims, type }: Tensor): TensorValue {
 
 export default async function runInferenceTask(task: InferenceTask): Promise<TensorValues> {
   const session = await loadSession(task.modelFile);
-  const inputs = Object.entries(task.inputs)
-    .filter(([name]) => session.inputNames.includes(name))
-    .map(([name, value]) => [name, toTensor(value)] as const);
-  const outputs = await session.run(Object.fromEntries(inputs), task.outputNames);
+  const outputs = await session.run(mapValues(task.inputs, toTensor), task.outputNames);
   return mapValues(outputs, toTensorValue);
 }

@@ -7,30 +7,46 @@ export const NON_FOOD_LABEL = 'non_food';
 export const MODEL_FILES = {
   backbone: 'backbone.onnx',
   dishHead: 'dish-head.onnx',
-  settings: 'settings.json',
+  windowHead: 'window-head.onnx',
+  manifest: 'manifest.json',
+  calibration: 'calibration.json',
 } as const;
 
-/** The backbone outputs that the heads read, with their channel counts. */
-export const FEATURE_MAP_CHANNELS = {
-  mixed_6c: 768,
-  mixed_6e: 768,
-  mixed_7a: 1280,
-  mixed_7b: 2048,
-  mixed_7c: 2048,
-} as const;
-export const FEATURE_MAP_NAMES = Object.keys(FEATURE_MAP_CHANNELS);
-
-const modelSettingsSchema = z.object({
+const manifestSchema = z.object({
+  /** Changes with the dish head, whose embeddings compare only with its own. */
+  modelId: z.uint32(),
   /** In the order of the heads' outputs. Every label but `NON_FOOD_LABEL` is a food ID. */
   labels: z.array(z.string()),
+  /** Sets of labels that are variants of one food, of which a plate lists at most one. */
+  labelGroups: z.array(z.array(z.string())),
 });
-export type ModelSettings = z.infer<typeof modelSettingsSchema>;
+export type Manifest = z.infer<typeof manifestSchema>;
 
-export async function readModelSettings(modelDirectory: string): Promise<ModelSettings> {
-  const file = join(modelDirectory, MODEL_FILES.settings);
+const calibrationSchema = z.object({
+  /** Divides the dish head's logits. */
+  temperature: z.number().positive(),
+  /** The probability from which a dish or a tapped food is confident. */
+  confidentProbability: z.number(),
+  /** The plate score from which a photo is searched for further foods. */
+  plateScore: z.number(),
+  /** The presence scores from which a further food is listed, and is confident. */
+  listedPresence: z.number(),
+  confidentPresence: z.number(),
+});
+export type Calibration = z.infer<typeof calibrationSchema>;
+
+async function readJsonFile<Value>(file: string, schema: z.ZodType<Value>): Promise<Value> {
   try {
-    return modelSettingsSchema.parse(JSON.parse(await readFile(file, 'utf8')));
+    return schema.parse(JSON.parse(await readFile(file, 'utf8')));
   } catch (cause) {
-    throw new Error(`Invalid modelDirectory "${modelDirectory}": cannot read ${file}`, { cause });
+    throw new Error(`Invalid modelDirectory: "${file}" is missing or malformed`, { cause });
   }
+}
+
+export function readManifest(modelDirectory: string): Promise<Manifest> {
+  return readJsonFile(join(modelDirectory, MODEL_FILES.manifest), manifestSchema);
+}
+
+export function readCalibration(modelDirectory: string): Promise<Calibration> {
+  return readJsonFile(join(modelDirectory, MODEL_FILES.calibration), calibrationSchema);
 }

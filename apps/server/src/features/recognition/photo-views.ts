@@ -1,12 +1,22 @@
 import type { PhotoPoint } from '@pcos/core';
 import { clamp } from 'es-toolkit';
 import sharp, { type Sharp } from 'sharp';
-import type { TensorValue } from './tensor-values';
 
-const CHANNEL_COUNT = 3;
-/** The side of the training photos. Sharper input is reduced to it, so that it looks like them. */
-const DISH_SOURCE_SIZE_PX = 224;
+export const CHANNEL_COUNT = 3;
+
+/** The format of the training photos. Input is reduced to it, so that it looks like them. */
+const DISH_SOURCE = { sizePx: 224, jpegQuality: 74 };
+const PLATE_SOURCE_SHORTER_SIDE_PX = 320;
+
 const DISH_VIEW_SIZE_PX = 299;
+const MIRRORED_VIEW_SIZE_PX = 235;
+/** The geometric mean of the plate view's width and height. */
+const PLATE_VIEW_SIZE_PX = 491;
+const MAX_PLATE_ASPECT_RATIO = 3;
+/** The backbone's unpadded strides drop no pixels when a side is `stride * n + remainder`. */
+const BACKBONE_GRID = { stride: 32, remainder: 11 };
+/** The side of the crop around a tap, over the photo's shorter side. */
+const TAP_CROP_SHARE = 0.45;
 
 /** Decoded RGB pixels. */
 export interface Bitmap {
@@ -24,7 +34,7 @@ async function toBitmap(image: Sharp): Promise<Bitmap> {
   return { data, width: info.width, height: info.height };
 }
 
-function resizeBitmap(bitmap: Bitmap, width: number, height: number): Promise<Bitmap> {
+export function resizeBitmap(bitmap: Bitmap, width: number, height: number): Promise<Bitmap> {
   return toBitmap(openBitmap(bitmap).resize(width, height, { fit: 'fill' }));
 }
 
@@ -36,24 +46,49 @@ export async function decodePhoto(photo: Uint8Array): Promise<Bitmap> {
   }
 }
 
-export async function createDishView(photo: Bitmap): Promise<Bitmap> {
-  const source = await resizeBitmap(photo, DISH_SOURCE_SIZE_PX, DISH_SOURCE_SIZE_PX);
-  return resizeBitmap(source, DISH_VIEW_SIZE_PX, DISH_VIEW_SIZE_PX);
+async function reduceToDishSource(photo: Bitmap): Promise<Bitmap> {
+  const { sizePx, jpegQuality } = DISH_SOURCE;
+  if (photo.width === sizePx && photo.height === sizePx) return photo;
+  const square = openBitmap(photo).resize(sizePx, sizePx, { fit: 'cover' });
+  return decodePhoto(await square.jpeg({ quality: jpegQuality }).toBuffer());
 }
 
-export function toPixelTensor({ data, width, height }: Bitmap): TensorValue {
-  return { data, dims: [1, height, width, CHANNEL_COUNT] };
+/** Returns the central square of `photo` at two scales, the smaller one mirrored. */
+export async function createDishViews(photo: Bitmap): Promise<[Bitmap, Bitmap]> {
+  const source = await reduceToDishSource(photo);
+  return Promise.all([
+    resizeBitmap(source, DISH_VIEW_SIZE_PX, DISH_VIEW_SIZE_PX),
+    toBitmap(openBitmap(source).resize(MIRRORED_VIEW_SIZE_PX, MIRRORED_VIEW_SIZE_PX).flop()),
+  ]);
 }
 
-/** Returns the dish view of a square around `point` whose side is a share of the shorter side. */
-export async function createRegionView(
+function roundToBackboneGrid(sizePx: number): number {
+  const { stride, remainder } = BACKBONE_GRID;
+  return Math.round((sizePx - remainder) / stride) * stride + remainder;
+}
+
+/** Returns all of `photo`, large enough to show the small foods of a plate. */
+export async function createPlateView(photo: Bitmap): Promise<Bitmap> {
+  const sidePx = PLATE_SOURCE_SHORTER_SIDE_PX;
+  const source = await toBitmap(
+    openBitmap(photo).resize(sidePx, sidePx, { fit: 'outside', withoutEnlargement: true }),
+  );
+  const stretch = Math.sqrt(
+    clamp(photo.width / photo.height, 1 / MAX_PLATE_ASPECT_RATIO, MAX_PLATE_ASPECT_RATIO),
+  );
+  const width = roundToBackboneGrid(PLATE_VIEW_SIZE_PX * stretch);
+  return resizeBitmap(source, width, roundToBackboneGrid(PLATE_VIEW_SIZE_PX / stretch));
+}
+
+/** Returns a square around `point`, moved to fit inside `photo`, and the point's position in it. */
+export async function cropAroundPoint(
   photo: Bitmap,
   point: PhotoPoint,
-  sideShare: number,
-): Promise<Bitmap> {
-  const side = Math.ceil(sideShare * Math.min(photo.width, photo.height));
-  const left = clamp(Math.round(point.x * photo.width - side / 2), 0, photo.width - side);
-  const top = clamp(Math.round(point.y * photo.height - side / 2), 0, photo.height - side);
-  const region = openBitmap(photo).extract({ left, top, width: side, height: side });
-  return createDishView(await toBitmap(region));
+): Promise<{ crop: Bitmap; pointInCrop: PhotoPoint }> {
+  const side = Math.ceil(TAP_CROP_SHARE * Math.min(photo.width, photo.height));
+  const [x, y] = [point.x * photo.width, point.y * photo.height];
+  const left = clamp(Math.round(x - side / 2), 0, photo.width - side);
+  const top = clamp(Math.round(y - side / 2), 0, photo.height - side);
+  const crop = await toBitmap(openBitmap(photo).extract({ left, top, width: side, height: side }));
+  return { crop, pointInCrop: { x: (x - left) / side, y: (y - top) / side } };
 }
