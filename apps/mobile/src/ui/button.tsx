@@ -70,7 +70,11 @@ export function Button(props: PillButtonProps): ReactNode {
 export function TextButton(props: ButtonProps & { color?: ColorName }): ReactNode {
   const { label, accessibilityLabel, icon, color = 'primary', ...touchableProps } = props;
   return (
-    <Touchable label={accessibilityLabel ?? label} {...touchableProps}>
+    <Touchable
+      label={accessibilityLabel ?? label}
+      {...touchableProps}
+      style={[{ maxWidth: '100%' }, props.style]}
+    >
       <Row justify="center">
         {icon && <Icon source={icon} color={color} />}
         <Text variant="bodyStrong" color={color}>

@@ -20,6 +20,10 @@ function createLocalNoon(date: CalendarDate): Date {
   return new Date(`${date}T12:00:00`);
 }
 
+function getLaterDate(date: CalendarDate, otherDate: CalendarDate = date): CalendarDate {
+  return otherDate > date ? otherDate : date;
+}
+
 interface DateChipProps {
   /** Names the date for the picker and screen readers: "Start date". */
   label: string;
@@ -39,6 +43,10 @@ export function DateChip(props: DateChipProps): ReactNode {
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const text = value === null ? placeholder : formatRelativeDate(value, today);
+  // After westward travel `value` or `minimumDate` can be later than today, and the native picker
+  // throws unless minimum <= initial <= maximum.
+  const initialDate = getLaterDate(value ?? today, minimumDate);
+  const maximumDate = getLaterDate(today, initialDate);
   return (
     <>
       <Chip
@@ -52,9 +60,9 @@ export function DateChip(props: DateChipProps): ReactNode {
         <DateTimePicker
           mode="date"
           title={label}
-          value={createLocalNoon(value ?? today)}
+          value={createLocalNoon(initialDate)}
           minimumDate={minimumDate === undefined ? undefined : createLocalNoon(minimumDate)}
-          maximumDate={createLocalNoon(today)}
+          maximumDate={createLocalNoon(maximumDate)}
           onCancel={() => setIsOpen(false)}
           onConfirm={(date) => {
             setIsOpen(false);

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button, TextButton } from './button';
 import type { Action } from './empty-state';
 import { Column } from './layout';
 import { Text } from './text';
 import { createStylesHook } from './theme';
 import { RADII, SCREEN_MARGIN, SPACING } from './tokens';
+import { WindowOverlay } from './window-overlay';
 
 interface DialogProps {
   title: string;
@@ -24,12 +25,7 @@ export function Dialog(props: DialogProps): ReactNode {
   const { title, message, confirmAction, secondaryAction, cancelLabel = 'Cancel' } = props;
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={props.onCancel}
-    >
+    <WindowOverlay label={title} onRequestClose={props.onCancel}>
       <ScrollView style={styles.overlay} contentContainerStyle={styles.overlayContent}>
         <View aria-modal role="alertdialog" aria-label={title} style={styles.dialog}>
           <Text variant="section" role="heading">
@@ -44,7 +40,7 @@ export function Dialog(props: DialogProps): ReactNode {
           </Column>
         </View>
       </ScrollView>
-    </Modal>
+    </WindowOverlay>
   );
 }
 

@@ -6,7 +6,11 @@ import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { navigateBack } from './navigate-back';
 import { Text } from './text';
-import { SIZES, SPACING } from './tokens';
+import { REDUCED_FONT_SCALE, SIZES, SPACING } from './tokens';
+import { useHasLargeText } from './use-has-large-text';
+
+/** With large text, a wide accessory wraps under the title and an icon stays beside it. */
+const MIN_TAB_TITLE_WIDTH = 200;
 
 interface HeaderProps {
   title: string;
@@ -15,9 +19,10 @@ interface HeaderProps {
 
 /** The large title at the top of a tab. */
 export function TabHeader(props: HeaderProps & { overline?: string }): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <Row justify="space-between" style={styles.tab}>
-      <Column isFlexible gap="xxs">
+    <Row justify="space-between" isWrapping={hasLargeText} style={styles.tab}>
+      <Column isFlexible gap="xxs" style={hasLargeText && { minWidth: MIN_TAB_TITLE_WIDTH }}>
         {props.overline !== undefined && <Overline>{props.overline}</Overline>}
         <Text variant="title" role="heading">
           {props.title}
@@ -45,7 +50,13 @@ export function NavigationHeader(props: NavigationHeaderProps): ReactNode {
       />
       <Column isFlexible>
         {title !== '' && (
-          <Text variant="headline" role="heading" isCentered numberOfLines={2}>
+          <Text
+            variant="headline"
+            role="heading"
+            isCentered
+            numberOfLines={2}
+            maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+          >
             {title}
           </Text>
         )}
@@ -71,7 +82,7 @@ export function QuestionHeader({ title, hint }: { title: string; hint: string })
 
 export function SectionHeader({ title, trailing }: HeaderProps): ReactNode {
   return (
-    <Row justify="space-between" style={styles.section}>
+    <Row justify="space-between" isWrapping={useHasLargeText()} style={styles.section}>
       <Text variant="section" role="heading">
         {title}
       </Text>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import { createStylesHook } from './theme';
 import { RADII, SPACING } from './tokens';
 import { Touchable } from './touchable';
+import { useHasLargeText } from './use-has-large-text';
 
 export interface Option<Value> {
   value: Value;
@@ -19,8 +20,16 @@ interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isStacked = useHasLargeText();
+  const Track = isStacked ? Column : Row;
   return (
-    <Row gap="none" align="stretch" role="radiogroup" aria-label={props.label} style={styles.track}>
+    <Track
+      gap="none"
+      align="stretch"
+      role="radiogroup"
+      aria-label={props.label}
+      style={styles.track}
+    >
       {props.options.map(({ value, label }) => {
         const isSelected = value === props.value;
         return (
@@ -30,7 +39,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
             role="radio"
             aria-checked={isSelected}
             onPress={() => props.onChange(value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, !isStacked && { flex: 1 }, isSelected && styles.selected]}
           >
             <Text variant="label" color={isSelected ? 'onPrimary' : 'text'} isCentered>
               {label}
@@ -38,12 +47,12 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
           </Touchable>
         );
       })}
-    </Row>
+    </Track>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   track: { borderRadius: RADII.card, backgroundColor: colors.surfaceMuted },
-  segment: { flex: 1, paddingHorizontal: SPACING.sm, borderRadius: RADII.card },
+  segment: { paddingHorizontal: SPACING.sm, borderRadius: RADII.card },
   selected: { backgroundColor: colors.primary },
 }));

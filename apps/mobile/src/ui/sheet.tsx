@@ -1,13 +1,16 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast } from 'sonner-native';
 import { TextButton } from './button';
 import { Row } from './layout';
 import { Text } from './text';
 import { createStylesHook } from './theme';
-import { MOTION_DURATION_MS, RADII, SCREEN_MARGIN, SPACING } from './tokens';
+import { Toaster } from './toaster';
+import { MOTION_DURATION_MS, RADII, REDUCED_FONT_SCALE, SCREEN_MARGIN, SPACING } from './tokens';
 
 interface SheetFrameProps {
   title: string;
@@ -24,6 +27,8 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
   const { title, onClose, closeLabel = 'Cancel', isTall = false, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A toast from the screen below would cover the sheet's controls and intercept their taps.
+  useEffect(() => void toast.dismiss(), []);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -48,7 +53,7 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
         ]}
       >
         <Row justify="space-between" style={styles.header}>
-          <Text variant="section" role="heading">
+          <Text variant="section" role="heading" maxFontSizeMultiplier={REDUCED_FONT_SCALE}>
             {title}
           </Text>
           <TextButton label={closeLabel} onPress={onClose} />
@@ -64,7 +69,11 @@ export function SheetBody(props: { footer?: ReactNode; children: ReactNode }): R
   const styles = useStyles();
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {props.children}
       </ScrollView>
       {props.footer && <View style={styles.footer}>{props.footer}</View>}
@@ -76,12 +85,17 @@ export function SheetBody(props: { footer?: ReactNode; children: ReactNode }): R
 export function Sheet(props: SheetFrameProps): ReactNode {
   return (
     <Modal
+      aria-label={props.title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={() => void props.onClose()}
     >
-      <SheetFrame {...props} />
+      <GestureHandlerRootView>
+        <SheetFrame {...props} />
+        {/* On Android a Modal is a window of its own, which covers the root Toaster. */}
+        {Platform.OS === 'android' && <Toaster />}
+      </GestureHandlerRootView>
     </Modal>
   );
 }

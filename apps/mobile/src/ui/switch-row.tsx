@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { ListRow } from './list-row';
+import { SwitchMark } from './switch-mark';
 
 interface SwitchRowProps {
   title: string;
@@ -11,7 +10,7 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => unknown;
 }
 
-/** The whole row is the control, so the switch inside it only shows the state. */
+/** The whole row is the control. */
 export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactNode {
   return (
     <ListRow
@@ -19,12 +18,9 @@ export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactNode
       role="switch"
       aria-checked={isOn}
       accessibilityLabel={row.title}
+      accessibilityHint={row.subtitle}
       onPress={() => onChange(!isOn)}
-      trailing={
-        <View aria-hidden style={{ pointerEvents: 'none' }}>
-          <Switch value={isOn} />
-        </View>
-      }
+      trailing={<SwitchMark isOn={isOn} />}
     />
   );
 }

@@ -4,7 +4,7 @@ import { Icon, type IconSource } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { createStylesHook, useAppTheme } from './theme';
-import { RADII, SIZES, SPACING, TYPOGRAPHY } from './tokens';
+import { MAX_FONT_SCALE, RADII, SIZES, SPACING, TYPOGRAPHY } from './tokens';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -44,7 +44,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.primary}
           keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

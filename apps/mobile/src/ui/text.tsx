@@ -2,11 +2,20 @@ import type { ReactNode } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import { useColors } from './theme';
-import { TYPOGRAPHY, type ColorName, type TextVariant } from './tokens';
+import {
+  MAX_FONT_SCALE,
+  REDUCED_FONT_SCALE,
+  TYPOGRAPHY,
+  type ColorName,
+  type TextVariant,
+} from './tokens';
 
-const MAX_FONT_SCALE = 2;
-// The two largest variants are already legible, and at 200 % one word would not fit a line.
-const MAX_HEADING_FONT_SCALE = 1.4;
+// These are already legible, and at 200 % one word would not fit a line.
+const HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: REDUCED_FONT_SCALE,
+  title: REDUCED_FONT_SCALE,
+  section: 1.7,
+};
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -18,10 +27,9 @@ interface TextProps extends NativeTextProps {
 export function Text(props: TextProps): ReactNode {
   const { variant = 'body', color = 'text', isCentered = false, style, ...textProps } = props;
   const colors = useColors();
-  const isLarge = variant === 'display' || variant === 'title';
   return (
     <PaperText
-      maxFontSizeMultiplier={isLarge ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

@@ -12,6 +12,9 @@ export type Spacing = keyof typeof SPACING;
 export const SCREEN_MARGIN = SPACING.xl;
 export const RADII = { tile: 14, field: 16, card: 22, sheet: 28, pill: 999 } as const;
 export const SIZES = { touchTarget: 44, button: 54, icon: 20, border: 1, selection: 2 } as const;
+export const MAX_FONT_SCALE = 2;
+/** For large headings, titles that do not scroll, and text in a box that cannot grow. */
+export const REDUCED_FONT_SCALE = 1.4;
 export const MOTION_DURATION_MS = 240;
 export const OPACITY = { pressed: 0.65, disabled: 0.4 } as const;
 

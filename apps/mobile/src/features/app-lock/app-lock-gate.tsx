@@ -1,35 +1,13 @@
 import lock from '@lobehub/fluent-emoji-3d/assets/1f512.webp';
 import type { ReactNode } from 'react';
-import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { BackHandler } from 'react-native';
 import { useLocalValue } from '../../account/use-local-value';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { WindowOverlay } from '../../ui/window-overlay';
 import { IS_LOCK_ENABLED } from './lock-setting';
 import { useAppLock } from './use-app-lock';
-
-/** Covers open sheets and dialogs too. On iOS a Modal cannot open over another one. */
-function WindowOverlay({ children }: { children: ReactNode }): ReactNode {
-  if (Platform.OS !== 'ios') {
-    return (
-      <Modal
-        statusBarTranslucent
-        navigationBarTranslucent
-        onRequestClose={() => BackHandler.exitApp()}
-      >
-        {children}
-      </Modal>
-    );
-  }
-  return (
-    <FullWindowOverlay>
-      <View aria-modal style={StyleSheet.absoluteFill}>
-        {children}
-      </View>
-    </FullWindowOverlay>
-  );
-}
 
 // The screens stay mounted under the cover, so that locking loses no typed text.
 function LockableContent(props: { isEnabled: boolean; children: ReactNode }): ReactNode {
@@ -40,7 +18,7 @@ function LockableContent(props: { isEnabled: boolean; children: ReactNode }): Re
         {props.children}
       </Column>
       {isLocked && (
-        <WindowOverlay>
+        <WindowOverlay label="Locked" onRequestClose={() => BackHandler.exitApp()}>
           <Screen>
             <EmptyState
               illustration={lock}

@@ -1,6 +1,8 @@
 import { noop } from 'es-toolkit';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import type { Services } from '../../services/services';
+import type { DeviceLock } from '../../services/device-lock';
 import { useServices } from '../../services/services-context';
 
 /** Long enough to pick a photo or answer a message without unlocking again. */
@@ -8,7 +10,17 @@ const GRACE_PERIOD_MS = 30_000;
 
 interface AppLock {
   isLocked: boolean;
-  requestUnlock: () => Promise<void>;
+  requestUnlock: () => void;
+}
+
+// Removing the phone's passcode takes that passcode, and must not lock its owner out.
+async function isUnlockAllowed(deviceLock: Services['deviceLock']): Promise<boolean> {
+  return !(await deviceLock.isAvailable()) || deviceLock.authenticateUser();
+}
+
+// Removing the phone's passcode takes that passcode, and must not lock its owner out.
+async function authorizeUnlock(deviceLock: DeviceLock): Promise<boolean> {
+  return !(await deviceLock.isAvailable()) || deviceLock.authenticateUser();
 }
 
 /** Locks at launch if `isEnabled` is true then, and after each longer stay in the background. */
@@ -19,11 +31,13 @@ export function useAppLock(isEnabled: boolean): AppLock {
   );
   const backgroundTime = useRef(0);
 
-  const requestUnlock = useCallback(async () => {
-    // Removing the phone's passcode takes that passcode, and must not lock its owner out.
-    const isAllowed = !(await deviceLock.isAvailable()) || (await deviceLock.authenticateUser());
-    if (isAllowed) setState('unlocked');
-  }, [deviceLock]);
+  const requestUnlock = useCallback(
+    () =>
+      isUnlockAllowed(deviceLock).then((isAllowed) => {
+        if (isAllowed) setState('unlocked');
+      }),
+    [deviceLock],
+  );
 
   useEffect(() => {
     if (!isEnabled) return;
@@ -47,7 +61,7 @@ export function useAppLock(isEnabled: boolean): AppLock {
   }, [clock, isEnabled, state]);
 
   useEffect(() => {
-    if (state === 'locked') requestUnlock().catch(noop);
+    if (state === 'locked') requestUnlock();
   }, [state, requestUnlock]);
 
   return { isLocked: state !== 'unlocked', requestUnlock };

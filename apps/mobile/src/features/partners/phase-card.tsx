@@ -11,6 +11,7 @@ import { Illustration } from '../../ui/illustration';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/tokens';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 import { SHARE_FIELD_LABELS } from './share-field-labels';
 
 interface PhaseDescription {
@@ -56,6 +57,7 @@ const PHASE_DESCRIPTIONS: Record<CyclePhase, PhaseDescription> = {
 
 export function PhaseCard({ phase }: { phase: CyclePhase }): ReactNode {
   const { title, explanation, illustration, tone } = PHASE_DESCRIPTIONS[phase];
+  const hasLargeText = useHasLargeText();
   return (
     <Card tone={tone}>
       <Row gap="md">
@@ -66,7 +68,7 @@ export function PhaseCard({ phase }: { phase: CyclePhase }): ReactNode {
           </Text>
           <Text variant="caption">{explanation}</Text>
         </Column>
-        <Illustration source={illustration} size={72} />
+        {!hasLargeText && <Illustration source={illustration} size={72} />}
       </Row>
     </Card>
   );

@@ -24,7 +24,8 @@ interface PaywallFrameProps {
 
 export function PaywallFrame(props: PaywallFrameProps): ReactNode {
   const { title, illustration, features } = PLACEMENTS[props.placement];
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
   const benefits = (
     <View style={styles.benefits}>
       <BenefitList leadingFeatures={features} />
@@ -46,7 +47,7 @@ export function PaywallFrame(props: PaywallFrameProps): ReactNode {
       <Column align="center" gap="xs">
         <Illustration source={illustration} size={ILLUSTRATION_SIZE} />
         <Text variant="title" role="heading" isCentered>
-          {title}
+          {fontScale > 1 ? title.replace('\n', ' ') : title}
         </Text>
       </Column>
       {isTallWindow && benefits}

@@ -9,6 +9,7 @@ import { hasAccess, type Entitlement, type PaidFeature } from '@pcos/core';
 import type { PaywallPlacement } from './open-paywall';
 
 interface Placement {
+  /** Two lines, each of which fits 320 pt at the default text size. */
   title: string;
   illustration: number;
   /** What the user came for. It is unlocked when they have access to all of these. */
@@ -21,7 +22,7 @@ export const PLACEMENTS: Record<PaywallPlacement, Placement> = {
   open_path: { ...PLAN_HEADING, features: ['path'] },
   profile: { ...PLAN_HEADING, features: ['path', 'full_history'] },
   history_locked: {
-    title: 'See your whole story,\nfrom day one',
+    title: 'Your whole story,\nfrom day one',
     illustration: calendar,
     features: ['full_history'],
   },
@@ -31,7 +32,7 @@ export const PLACEMENTS: Record<PaywallPlacement, Placement> = {
     features: ['partner_sharing'],
   },
   discoveries: {
-    title: 'See everything your\nlogs can tell you',
+    title: 'See all that your\nlogs can tell you',
     illustration: sparkles,
     features: ['all_discoveries'],
   },
@@ -46,7 +47,7 @@ export const PLACEMENTS: Record<PaywallPlacement, Placement> = {
     features: ['doctor_report'],
   },
   premium_content: {
-    title: 'More to cook,\nmore ways to move',
+    title: 'More to cook and\nways to move',
     illustration: salad,
     features: ['premium_content'],
   },

@@ -5,12 +5,14 @@ import { Column } from '../../../ui/layout';
 import { RingArc } from '../../../ui/ring-arc';
 import { Text } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
-import type { Tone } from '../../../ui/tokens';
+import { REDUCED_FONT_SCALE, type Tone } from '../../../ui/tokens';
 import { formatSeconds } from './format-seconds';
 
 const MAX_DIAMETER = 240;
 const MAX_SHARE_OF_SCREEN_HEIGHT = 0.29;
 const STROKE_WIDTH = 12;
+// The ring does not grow with the text size, and the countdown is already the largest text.
+const MAX_COUNTDOWN_FONT_SCALE = 1.1;
 
 interface CountdownRingProps {
   remainingSeconds: number;
@@ -43,10 +45,14 @@ export function CountdownRing(props: CountdownRingProps): ReactNode {
           color={colors[tone]}
         />
       </Svg>
-      <Text variant="display" style={{ fontVariant: ['tabular-nums'] }}>
+      <Text
+        variant="display"
+        maxFontSizeMultiplier={MAX_COUNTDOWN_FONT_SCALE}
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
         {countdown}
       </Text>
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={REDUCED_FONT_SCALE}>
         {caption}
       </Text>
     </Column>
