@@ -2,7 +2,6 @@ import { writableRecordTypeSchema } from '@pcos/core';
 import { sql } from 'drizzle-orm';
 import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 import { expect, it, onTestFinished } from 'vitest';
-import { z } from 'zod';
 import { createFakeSignInProviders } from '../../../../dev/server/fake-sign-in';
 import { createFakeStore } from '../../../../dev/server/fake-store/fake-store';
 import {
@@ -22,6 +21,7 @@ import {
   waitForJobs,
   type TestServer,
 } from '../../../../test/server';
+import { listRoutes } from '../../../../test/server/open-api-routes';
 import { createInvite, signInOwner } from '../../../../test/server/partners';
 
 const testDatabase = setUpTestDatabase();
@@ -30,11 +30,6 @@ const TEXT_MARKER = 'zqmarkerzq';
 const NUMBER_MARKER = 87.654321;
 const DATE_MARKER = '2019-03-17';
 const MARKER_PATTERN = new RegExp(`${TEXT_MARKER}|${NUMBER_MARKER}|${DATE_MARKER}`, 'i');
-
-const methodSchema = z.enum(['get', 'post', 'put', 'patch', 'delete']);
-const openApiSchema = z.object({
-  paths: z.record(z.string(), z.partialRecord(methodSchema, z.unknown())),
-});
 
 type Body = Pick<InjectOptions, 'body' | 'headers'>;
 
@@ -86,15 +81,6 @@ async function listBodies(): Promise<Body[]> {
     createRawBody('image/jpeg', text),
     createRawBody('image/jpeg', jpeg),
   ];
-}
-
-async function listRoutes({ app }: TestServer) {
-  const { paths } = openApiSchema.parse((await app.inject({ url: '/openapi.json' })).json());
-  return Object.entries(paths).flatMap(([path, operations]) =>
-    methodSchema.options
-      .filter((method) => method in operations)
-      .map((method) => ({ method, path })),
-  );
 }
 
 /** Returns the log and the error responses after sending every body to every published route. */
