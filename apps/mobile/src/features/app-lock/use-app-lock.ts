@@ -2,7 +2,6 @@ import { noop } from 'es-toolkit';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import type { Services } from '../../services/services';
-import type { DeviceLock } from '../../services/device-lock';
 import { useServices } from '../../services/services-context';
 
 /** Long enough to pick a photo or answer a message without unlocking again. */
@@ -10,16 +9,11 @@ const GRACE_PERIOD_MS = 30_000;
 
 interface AppLock {
   isLocked: boolean;
-  requestUnlock: () => void;
+  requestUnlock: () => Promise<void>;
 }
 
 // Removing the phone's passcode takes that passcode, and must not lock its owner out.
 async function isUnlockAllowed(deviceLock: Services['deviceLock']): Promise<boolean> {
-  return !(await deviceLock.isAvailable()) || deviceLock.authenticateUser();
-}
-
-// Removing the phone's passcode takes that passcode, and must not lock its owner out.
-async function authorizeUnlock(deviceLock: DeviceLock): Promise<boolean> {
   return !(await deviceLock.isAvailable()) || deviceLock.authenticateUser();
 }
 
@@ -61,7 +55,7 @@ export function useAppLock(isEnabled: boolean): AppLock {
   }, [clock, isEnabled, state]);
 
   useEffect(() => {
-    if (state === 'locked') requestUnlock();
+    if (state === 'locked') requestUnlock().catch(noop);
   }, [state, requestUnlock]);
 
   return { isLocked: state !== 'unlocked', requestUnlock };
