@@ -5,6 +5,7 @@ import { Badge } from '../../ui/badge';
 import { CheckMark } from '../../ui/check-mark';
 import { ChoiceFrame } from '../../ui/choice-card';
 import { Column, Row } from '../../ui/layout';
+import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { describeBilling, describePrice, PRODUCT_TITLES } from './describe-product';
@@ -29,15 +30,16 @@ export function ProductOption({ product, isSelected, onSelect }: ProductOptionPr
       <Row gap="md" style={{ paddingVertical: SPACING.sm }}>
         <CheckMark isChecked={isSelected} />
         <Column isFlexible>
-          <Row isWrapping style={{ rowGap: SPACING.xxs }}>
-            <Text variant="bodyStrong">{title}</Text>
-            {trial !== null && <Badge label={trial} />}
-          </Row>
-          <Text variant="caption" color="textMuted">
-            {describeBilling(product)}
-          </Text>
+          <SplitRow trailing={<Text variant="section">{product.displayPrice}</Text>}>
+            <Row isWrapping style={{ rowGap: SPACING.xxs }}>
+              <Text variant="bodyStrong">{title}</Text>
+              {trial !== null && <Badge label={trial} />}
+            </Row>
+            <Text variant="caption" color="textMuted">
+              {describeBilling(product)}
+            </Text>
+          </SplitRow>
         </Column>
-        <Text variant="section">{product.displayPrice}</Text>
       </Row>
     </ChoiceFrame>
   );

@@ -1,0 +1,141 @@
+import { getButton } from '../support/app-actions';
+import {
+  fillField,
+  openUrl,
+  pressButton,
+  selectRadio,
+  selectTab,
+  type TourStop,
+} from './tour-stop';
+
+export const LOGGING_STOPS: TourStop[] = [
+  {
+    name: 'Today',
+    route: '/',
+    actions: [selectTab('Today')],
+    readyText: 'Grilled salmon',
+    sectionTexts: [/^Steps$/, 'from Apple Health', 'Your Path'],
+  },
+  {
+    name: 'Log a symptom',
+    route: '/log',
+    actions: [pressButton('Log a symptom')],
+    readyText: 'How are you feeling?',
+  },
+  {
+    name: 'Note',
+    route: '/log',
+    actions: [pressButton('Add a note')],
+    readyText: 'Anything to remember?',
+  },
+  {
+    name: 'Custom symptom',
+    route: '/log',
+    actions: [pressButton('Done'), pressButton('Add your own')],
+    readyText: 'Your own symptoms',
+  },
+  {
+    name: 'Log a period',
+    route: '/log',
+    actions: [(page) => getButton(page, 'Cancel').last().click(), selectTab('Period')],
+    readyText: 'Log your period',
+  },
+  {
+    name: 'Log weight',
+    route: '/log',
+    actions: [selectTab('Weight')],
+    readyText: 'Log your weight',
+  },
+  { name: 'Log water', route: '/log', actions: [selectTab('Water')], readyText: 'Add water' },
+  {
+    name: 'Log a supplement',
+    route: '/log',
+    actions: [selectTab('Supplement')],
+    readyText: 'What did you take?',
+  },
+  {
+    name: 'Log movement',
+    route: '/log',
+    actions: [selectTab('Movement')],
+    readyText: 'How did you move?',
+  },
+  {
+    name: 'Discard changes',
+    route: '/log',
+    actions: [selectRadio('Yoga'), pressButton('Cancel')],
+    readyText: 'Discard your changes?',
+  },
+  {
+    name: 'Edit weight',
+    route: '/log',
+    actions: [pressButton('Discard'), pressButton(/^Weight,/)],
+    readyText: 'Edit weight',
+  },
+  {
+    name: 'Cycles',
+    route: '/cycle',
+    actions: [pressButton('Cancel'), pressButton(/^Cycle day/)],
+    readyText: 'How we predict',
+  },
+  {
+    name: 'Pause',
+    route: '/cycle',
+    actions: [pressButton(/^Add a pause/)],
+    readyText: 'Pause predictions',
+  },
+  {
+    name: 'Edit period',
+    route: '/log',
+    actions: [pressButton('Cancel'), pressButton(/^Cycle from/)],
+    readyText: 'Delete period',
+  },
+  {
+    name: 'Meal capture',
+    route: '/meal/capture',
+    actions: [pressButton('Cancel'), pressButton('Back'), pressButton('Log a meal')],
+    readyText: 'Have it again',
+  },
+  {
+    name: 'Food search',
+    route: '/meal/capture',
+    actions: [pressButton('Search foods')],
+    readyText: 'Type nutrients',
+  },
+  {
+    name: 'Food results',
+    route: '/meal/capture',
+    actions: [fillField('Food or dish', 'chicken')],
+    readyText: /^Foods$/,
+  },
+  {
+    name: 'Typed nutrients',
+    route: '/meal/capture',
+    actions: [pressButton('Cancel'), pressButton('Type nutrients')],
+    readyText: 'Add to meal',
+  },
+  {
+    name: 'Review meal',
+    route: '/meal/capture',
+    actions: [pressButton('Cancel'), pressButton('Repeat Grilled salmon')],
+    readyText: 'Save meal',
+  },
+  {
+    name: 'Edit meal',
+    route: '/meal/[mealId]',
+    actions: [openUrl('/'), pressButton(/^Grilled salmon,/)],
+    readyText: 'Log this again now',
+  },
+  {
+    name: 'Edit food',
+    route: '/meal/[mealId]',
+    actions: [pressButton('Edit Grilled salmon')],
+    readyText: 'Swap food',
+  },
+  {
+    name: 'Score rules',
+    route: '/meal/[mealId]',
+    actions: [pressButton('Cancel'), pressButton('About our rule of thumb')],
+    readyText: 'Every meal starts',
+    requiredFigure: 'mealScore',
+  },
+];
