@@ -35,12 +35,10 @@ async function analysePhoto(
   { photo, history }: AnalysisRequest,
 ): Promise<PhotoAnalysis> {
   const bitmap = await decodePhoto(photo);
-  const { logits, wholeLogits, plateScore, embedding } = await classifier.classifyDish(bitmap);
+  const { logits, plateScore, embedding } = await classifier.classifyDish(bitmap);
   const probabilities = computeSoftmax(manifest.labels, logits, calibration.temperature);
   const features = encodeFeatures(manifest.modelId, embedding, probabilities);
-  if (isNonFood(computeSoftmax(manifest.labels, wholeLogits))) {
-    return { items: [], features, similarMealId: null };
-  }
+  if (isNonFood(probabilities)) return { items: [], features, similarMealId: null };
 
   const dish = applyHistoryPrior(probabilities, history);
   const isPlate = plateScore >= calibration.plateScore;
