@@ -25,7 +25,8 @@ export async function normalisePhoto(upload: Buffer): Promise<NormalisedPhoto> {
       .autoOrient()
       .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
-      .jpeg({ quality: JPEG_QUALITY })
+      // Optimised Huffman tables would save about 5 % of the size and nearly double the time.
+      .jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })
       .toBuffer();
     return { jpeg, failureReason: null };
   } catch {
