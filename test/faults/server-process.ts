@@ -12,7 +12,7 @@ export interface ServerProcess {
   /** Resolves when the next analysis starts. It never finishes. */
   waitForAnalysisStart: () => Promise<unknown>;
   /** Sends SIGKILL, and resolves when the process has exited. */
-  kill: () => Promise<unknown>;
+  kill: () => Promise<void>;
 }
 
 /** Starts the real server in a child process, whose clock stands at `SERVER_START_TIME`. */
@@ -32,9 +32,9 @@ export async function startServerProcess(
   return {
     url,
     waitForAnalysisStart: () => once(child, 'message'),
-    kill: () => {
+    kill: async () => {
       child.kill('SIGKILL');
-      return exit;
+      await exit;
     },
   };
 }

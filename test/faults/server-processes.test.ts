@@ -28,7 +28,7 @@ const testDatabase = setUpTestDatabase();
 async function setUpChildServer() {
   const photoDirectory = await createTemporaryDirectory();
   const child = await startServerProcess(testDatabase, photoDirectory);
-  onTestFinished(async () => void (await child.kill()));
+  onTestFinished(child.kill);
   const accountName = crypto.randomUUID();
   const route = { url: child.url };
   const connection = {
