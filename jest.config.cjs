@@ -39,5 +39,6 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   testTimeout: 120_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
 };

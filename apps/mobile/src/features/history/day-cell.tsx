@@ -78,7 +78,12 @@ export function DayCell({ day, isSelected, onPress }: DayCellProps): ReactNode {
     );
   }
   return (
-    <Touchable label={label} aria-selected={isSelected} onPress={onPress} style={styles.cell}>
+    <Touchable
+      label={label}
+      accessibilityState={{ selected: isSelected }}
+      onPress={onPress}
+      style={styles.cell}
+    >
       {content}
     </Touchable>
   );

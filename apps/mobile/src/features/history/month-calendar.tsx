@@ -1,9 +1,10 @@
 import type { CalendarDate } from '@pcos/core';
+import { clamp } from 'es-toolkit';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useFormatter } from '../../format/formatter';
 import { useServices } from '../../services/services-context';
 import { IconButton } from '../../ui/button';
@@ -11,7 +12,7 @@ import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/tokens';
+import { SCREEN_MARGIN, SIZES, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { openPaywall } from '../paywall';
 import { describeCalendarDay, type CalendarDay, type CalendarSource } from './calendar-day';
@@ -20,6 +21,8 @@ import { BandShape } from './calendar-marks';
 import { addMonths, getMonth, listWeeks, type Month } from './calendar-month';
 import { DayCell } from './day-cell';
 import { MonthPicker } from './month-picker';
+
+const MIN_CARD_WIDTH = 7 * SIZES.touchTarget + 2 * SIZES.border;
 
 interface MonthCalendarProps {
   month: Month;
@@ -80,7 +83,17 @@ function PredictedOutline({ days }: { days: (CalendarDay | null)[] }): ReactNode
   return <BandShape band="predicted" style={[styles.outline, { start, width }]} />;
 }
 
+/** Gives up the padding, then the screen margin, so that each day stays a full touch target. */
+function getCardInsets(windowWidth: number): ViewStyle {
+  const spareWidth = (windowWidth - MIN_CARD_WIDTH) / 2 - SCREEN_MARGIN;
+  return {
+    marginHorizontal: clamp(spareWidth, -SCREEN_MARGIN, 0),
+    paddingHorizontal: clamp(spareWidth, 0, SPACING.sm),
+  };
+}
+
 export function MonthCalendar(props: MonthCalendarProps): ReactNode {
+  const { width } = useWindowDimensions();
   const { month, source, selectedDate, onDateChange } = props;
   const { formatDate } = useFormatter();
   const weeks = listWeeks(month, useServices().locale.firstWeekday);
@@ -88,7 +101,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
     week.map((date) => (getMonth(date) === month ? describeCalendarDay(date, source) : null)),
   );
   return (
-    <Card gap="xs" style={styles.card}>
+    <Card gap="xs" style={[styles.card, getCardInsets(width)]}>
       <MonthHeader {...props} />
       <Row gap="none" aria-hidden>
         {weeks[0]?.map((date) => (
@@ -122,7 +135,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACING.xs, paddingBottom: SPACING.md, paddingHorizontal: SPACING.sm },
+  card: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   column: { flex: 1 },
   outline: { position: 'absolute', top: 0, bottom: 0 },
 });

@@ -1,10 +1,9 @@
 import { timeOfDaySchema, type TimeOfDay } from '@pcos/core';
 import { useField } from 'formik';
 import type { ReactNode } from 'react';
-import { Chip } from '../../ui/chip';
+import { CheckboxChips } from '../../ui/checkbox-chips';
 import { FormTextField } from '../../ui/form';
 import { Overline } from '../../ui/headers';
-import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { TIME_OF_DAY_NAMES } from './log-labels';
 
@@ -30,26 +29,17 @@ export function NameAndDoseFields(): ReactNode {
 
 export function TimesOfDayField(): ReactNode {
   const [{ value: timesOfDay }, , { setValue }] = useField<TimeOfDay[]>('timesOfDay');
-  const toggleTime = (toggledTime: TimeOfDay): Promise<unknown> =>
-    setValue(
-      timeOfDaySchema.options.filter(
-        (time) => timesOfDay.includes(time) !== (time === toggledTime),
-      ),
-    );
+  const setTimesInDayOrder = (times: TimeOfDay[]): Promise<unknown> =>
+    setValue(timeOfDaySchema.options.filter((time) => times.includes(time)));
   return (
     <>
       <Overline>When you take it</Overline>
-      <Row isWrapping>
-        {timeOfDaySchema.options.map((time) => (
-          <Chip
-            key={time}
-            role="checkbox"
-            label={TIME_OF_DAY_NAMES[time]}
-            isSelected={timesOfDay.includes(time)}
-            onPress={() => toggleTime(time)}
-          />
-        ))}
-      </Row>
+      <CheckboxChips
+        options={timeOfDaySchema.options}
+        labels={TIME_OF_DAY_NAMES}
+        selectedValues={timesOfDay}
+        onChange={setTimesInDayOrder}
+      />
       <Text variant="caption" color="textMuted">
         Choose none if you take it as needed.
       </Text>

@@ -16,6 +16,7 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Tile } from '../../ui/tile';
 import { SPACING } from '../../ui/tokens';
+import { DeleteAccountRow } from '../account-deletion';
 import { EnterCodeRow } from './enter-code-row';
 import { FollowDetails } from './follow-details';
 import { InvitePrompt } from './invite-prompt';
@@ -76,6 +77,7 @@ function AccountActions(): ReactNode {
         trailing={null}
         onPress={endSession}
       />
+      <DeleteAccountRow />
     </ListCard>
   );
 }

@@ -5,6 +5,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { Tile } from '../../ui/tile';
@@ -37,8 +38,9 @@ const QUICK_ADDS = [
 ] as const;
 
 export function QuickAdd(): ReactNode {
+  const gap = useHasLargeText() ? 'lg' : 'none';
   return (
-    <Row gap="none" justify="space-around" align="flex-start" isWrapping>
+    <Row gap={gap} justify="space-around" align="flex-start" isWrapping>
       {QUICK_ADDS.map(({ title, label, tone, icon, href }) => (
         <Touchable key={title} label={label} onPress={() => router.push(href)}>
           <Column gap="xs" align="center">

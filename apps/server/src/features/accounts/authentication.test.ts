@@ -24,7 +24,7 @@ async function requestProtectedRoutes(server: TestServer, token?: string): Promi
   return uniq(responses.map(getErrorCode));
 }
 
-it('publishes only the health check and sign-in as public', async () => {
+it('publishes only the health check, sign-in and store notifications as public', async () => {
   const routes = await listRoutes(await startTestServer(testDatabase));
 
   expect(routes.filter((route) => route.isPublic).map((route) => route.url)).toEqual([
@@ -33,6 +33,7 @@ it('publishes only the health check and sign-in as public', async () => {
     '/v1/auth/nonce',
     '/v1/auth/email-code',
     '/v1/auth/sessions',
+    '/v1/app-store/notifications',
   ]);
 });
 

@@ -1,7 +1,6 @@
 export { createMealAnalyser } from './create-meal-analyser';
 export type {
   AnalysisRequest,
-  ConfirmedPhoto,
   MealAnalyser,
   MealHistory,
   PhotoAnalysis,

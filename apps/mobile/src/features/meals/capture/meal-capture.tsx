@@ -74,7 +74,7 @@ export function MealCapture({ date, onItemsChosen }: MealCaptureProps): ReactNod
       {errorMessage && <Banner icon={ImageOff} tone="meal" message={errorMessage} />}
       {isOffline && <Banner icon={CloudOff} message={OFFLINE_MESSAGE} />}
       {hasViewfinder ? (
-        <View style={[styles.viewfinder, { height }]}>
+        <View style={[styles.viewfinder, { flexBasis: height }]}>
           {access === 'granted' && (
             <camera.Viewfinder ref={viewfinder} onReady={markCameraReady} onError={reportFailure} />
           )}
@@ -96,6 +96,7 @@ export function MealCapture({ date, onItemsChosen }: MealCaptureProps): ReactNod
 
 const useStyles = createStylesHook((colors) => ({
   viewfinder: {
+    flexGrow: 1,
     overflow: 'hidden',
     borderRadius: RADII.card,
     backgroundColor: colors.surfaceMuted,

@@ -5,16 +5,17 @@ import type { ReactNode } from 'react';
 import { Overline } from '../../../ui/headers';
 import { Column, Row } from '../../../ui/layout';
 import { TextField } from '../../../ui/text-field';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { NUTRIENT_LABELS } from '../describe-meal';
 import { useVisibleNutrientKeys } from '../use-visible-nutrient-keys';
 import { applyEstimatedCalories, applyNutrientText, type ItemFormValues } from './item-form-values';
 
-const COLUMN_COUNT = 2;
 const MACRONUTRIENT_KEYS: NutrientKey[] = ['carbsG', 'proteinG', 'fatG'];
 
 export function NutrientFields(): ReactNode {
   const { values, errors, setValues } = useFormikContext<ItemFormValues>();
   const keys = useVisibleNutrientKeys();
+  const columnCount = useHasLargeText() ? 1 : 2;
 
   function changeText(key: NutrientKey, text: string): void {
     const nextValues = applyNutrientText(values, key, text);
@@ -25,7 +26,7 @@ export function NutrientFields(): ReactNode {
   return (
     <Column gap="sm">
       <Overline>In this portion</Overline>
-      {chunk(keys, COLUMN_COUNT).map((rowKeys) => (
+      {chunk(keys, columnCount).map((rowKeys) => (
         <Row key={rowKeys.join()} gap="md" align="flex-start">
           {rowKeys.map((key) => (
             <Column key={key} isFlexible>

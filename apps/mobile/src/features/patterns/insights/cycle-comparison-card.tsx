@@ -115,7 +115,11 @@ export function CycleComparisonCard(props: { cycles: Cycle[] }): ReactNode {
       <Row aria-hidden>
         {columns.map(({ cycle, title }) => (
           <Column key={cycle.startDate} isFlexible>
-            <Text variant="overline" color="primary" maxFontSizeMultiplier={REDUCED_FONT_SCALE}>
+            <Text
+              variant="captionStrong"
+              color="primary"
+              maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+            >
               {title}
             </Text>
           </Column>
