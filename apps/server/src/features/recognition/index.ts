@@ -1,7 +1,2 @@
 export { createMealAnalyser } from './create-meal-analyser';
-export type {
-  AnalysisRequest,
-  MealAnalyser,
-  MealHistory,
-  PhotoAnalysis,
-} from './meal-analyser';
+export type { AnalysisRequest, MealAnalyser, MealHistory, PhotoAnalysis } from './meal-analyser';
