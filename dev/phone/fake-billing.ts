@@ -41,11 +41,11 @@ export function createFakeBilling(apiUrl: string, showPurchasePrompt: PurchasePr
   }
 
   function toStoreTransaction({ id, signedTransaction }: FakeTransaction): StoreTransaction {
-    async function finish(): Promise<void> {
+    async function finishTransaction(): Promise<void> {
       const path = await getCustomerPath(`/transactions/${id}/finish`);
       await client.sendRequest({ method: 'POST', path });
     }
-    return { id, signedTransaction, finish };
+    return { id, signedTransaction, finish: finishTransaction };
   }
 
   async function createTransaction(json: PurchaseRequest): Promise<StoreTransaction> {

@@ -21,7 +21,7 @@ function createConnectionError(databaseUrl: string, cause: unknown): Error {
 }
 
 /** Resolves with `null` when the server is reachable but has no such database. */
-async function connect(databaseUrl: string): Promise<Client | null> {
+async function connectClient(databaseUrl: string): Promise<Client | null> {
   const client = new Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -40,13 +40,13 @@ export async function withMaintenanceClient<Result>(
   databaseUrl: string,
   callback: (client: Client) => Promise<Result>,
 ): Promise<Result> {
-  const client = await connect(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME));
+  const client = await connectClient(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME));
   if (!client) throw new Error(`PostgreSQL has no database "${MAINTENANCE_DATABASE_NAME}"`);
   return callback(client).finally(() => client.end());
 }
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
-  const client = await connect(databaseUrl);
+  const client = await connectClient(databaseUrl);
   if (client) return client.end();
   const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
   await withMaintenanceClient(databaseUrl, (maintenanceClient) =>

@@ -29,16 +29,16 @@ export async function startDatabaseProxy(database: TestDatabase): Promise<Databa
   const proxyUrl = new URL(database.url);
   proxyUrl.host = `${LOOPBACK_ADDRESS}:${proxyPort}`;
 
-  async function start(): Promise<void> {
+  async function startProxy(): Promise<void> {
     await once(server.listen(proxyPort, LOOPBACK_ADDRESS), 'listening');
   }
 
-  function stop(): void {
+  function stopProxy(): void {
     server.close();
     for (const socket of sockets) socket.destroy();
   }
 
-  await start();
-  onTestFinished(stop);
-  return { name: database.name, url: proxyUrl.href, start, stop };
+  await startProxy();
+  onTestFinished(stopProxy);
+  return { name: database.name, url: proxyUrl.href, start: startProxy, stop: stopProxy };
 }

@@ -77,7 +77,7 @@ export async function openAccount(services: AccountServices, session: Session): 
     requestSync();
   }
 
-  async function close(): Promise<void> {
+  async function closeAccount(): Promise<void> {
     const syncStopped = stopSync();
     abortController.abort();
     await syncStopped;
@@ -86,7 +86,7 @@ export async function openAccount(services: AccountServices, session: Session): 
   }
 
   const resources = { session, database, photoFiles, httpClient, queryClient, syncStatus };
-  return { ...resources, requestSync, writeRecords, close };
+  return { ...resources, requestSync, writeRecords, close: closeAccount };
 }
 
 /** Erases this phone's copy of a closed account. */

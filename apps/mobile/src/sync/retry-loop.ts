@@ -52,11 +52,11 @@ export function createRetryLoop(
     currentRun ??= runTask().then(scheduleNextRun);
   }
 
-  async function stop(): Promise<void> {
+  async function stopLoop(): Promise<void> {
     isStopped = true;
     clearTimeout(timeout);
     await currentRun;
   }
 
-  return { requestRun, stop };
+  return { requestRun, stop: stopLoop };
 }

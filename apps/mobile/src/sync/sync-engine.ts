@@ -65,7 +65,7 @@ export function createSyncEngine(dependencies: SyncEngineDependencies): SyncEngi
   function handleSyncError(error: unknown): void {
     const status = getFailureStatus(error);
     onStatusChanged(status);
-    if (status === 'session_expired' || status === 'account_deleted') void stop();
+    if (status === 'session_expired' || status === 'account_deleted') void stopSync();
   }
 
   function handleUploadError(error: unknown): void {
@@ -77,7 +77,7 @@ export function createSyncEngine(dependencies: SyncEngineDependencies): SyncEngi
   const recordLoop = createRetryLoop(syncRecords, handleSyncError);
   const photoLoop = createRetryLoop(uploadPhotos, handleUploadError);
 
-  async function stop(): Promise<void> {
+  async function stopSync(): Promise<void> {
     await Promise.all([recordLoop.stop(), photoLoop.stop()]);
   }
 
@@ -86,5 +86,5 @@ export function createSyncEngine(dependencies: SyncEngineDependencies): SyncEngi
     photoLoop.requestRun();
   }
 
-  return { requestSync, stop };
+  return { requestSync, stop: stopSync };
 }

@@ -46,7 +46,7 @@ function throwConnectionError(error: unknown): never {
   throw new DatabaseConnectionError(error);
 }
 
-async function commit(client: PoolClient): Promise<void> {
+async function commitTransaction(client: PoolClient): Promise<void> {
   await client.query('commit').catch((error: unknown) => {
     if (error instanceof DatabaseError) throw error;
     throwConnectionError(error);
@@ -77,7 +77,7 @@ async function runOnConnection<Result>(
       client.query(beginCommand).catch(throwConnectionError),
       callback(getExecutor(client)),
     ]);
-    await commit(client);
+    await commitTransaction(client);
     return result;
   } catch (error) {
     isReusable = await rollBack(client, error);

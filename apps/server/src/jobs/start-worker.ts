@@ -73,7 +73,7 @@ export async function startWorker(
     if (signal.aborted) await runner.stop();
   }
 
-  async function supervise(firstRunner: Runner): Promise<void> {
+  async function superviseRunner(firstRunner: Runner): Promise<void> {
     await runUntilStopped(firstRunner).catch(logFailure);
     while (!signal.aborted) {
       await setTimeout(RESTART_DELAY_MS);
@@ -81,7 +81,7 @@ export async function startWorker(
     }
   }
 
-  const supervision = supervise(await startRunner());
+  const supervision = superviseRunner(await startRunner());
   return () => {
     stopController.abort();
     return supervision;

@@ -31,16 +31,16 @@ export function useLongTask<Input, Result>(
     },
   });
 
-  function start(input: Input): void {
+  function startTask(input: Input): void {
     setProgress(0);
     abortController.current = new AbortController();
     mutation.mutate(input);
   }
 
-  function cancel(): void {
+  function cancelTask(): void {
     abortController.current.abort();
     mutation.reset();
   }
 
-  return { ...mutation, progress, start, cancel };
+  return { ...mutation, progress, start: startTask, cancel: cancelTask };
 }
