@@ -23,7 +23,7 @@ export function HealthOverview(): ReactNode {
       <ListRow
         leading={<Tile tone="primary" icon={Footprints} />}
         title="Activity and weight"
-        subtitle="Steps, active energy, workouts and weigh-ins"
+        subtitle="Steps, active energy, workouts, weight"
       />
       <ListRow
         leading={<Tile tone="water" icon={ShieldCheck} />}
