@@ -10,8 +10,10 @@ const bytecodeOptions =
   process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 
 const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+// Checkouts share Metro's cache, and a cached DOM component holds the absolute path of its source.
 runExpo([
   'export',
+  '--clear',
   ...platformOptions,
   ...bytecodeOptions,
   '--source-maps',

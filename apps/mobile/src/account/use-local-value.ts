@@ -23,14 +23,6 @@ export async function saveLocalValue<Value>(
   localValue: LocalValue<Value>,
   value: Value | null,
 ): Promise<void> {
-  const queryKey = createQueryKey(localValue);
-  // Shown before it is stored, so that a second change builds on this one.
-  void queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, value ?? localValue.defaultValue);
-  try {
-    await database.write((transaction) => writeLocalValue(transaction, localValue, value));
-  } catch (error) {
-    await queryClient.invalidateQueries({ queryKey });
-    throw error;
-  }
+  await database.write((transaction) => writeLocalValue(transaction, localValue, value));
+  queryClient.setQueryData(createQueryKey(localValue), value ?? localValue.defaultValue);
 }

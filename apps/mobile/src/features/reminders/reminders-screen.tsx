@@ -10,7 +10,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Pill from 'lucide-react-native/icons/pill';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../account/account-context';
 import { saveLocalValue, useLocalValue } from '../../account/use-local-value';
 import { useRecords } from '../../account/use-records';
@@ -111,11 +111,15 @@ export function RemindersScreen(): ReactNode {
   const account = useAccount();
   const { openSystemSettings } = useServices();
   const { isGranted, requestPermission } = useNotificationPermission();
-  const settings = useLocalValue(REMINDER_SETTINGS);
+  const storedSettings = useLocalValue(REMINDER_SETTINGS);
+  // Shown before it is stored, so that a second change builds on the first.
+  const [editedSettings, setEditedSettings] = useState<ReminderSettings>();
+  const settings = editedSettings ?? storedSettings;
   if (settings === undefined) return <Screen />;
 
   const changeSettings = async (changes: Partial<ReminderSettings>): Promise<void> => {
     const changedSettings = { ...settings, ...changes };
+    setEditedSettings(changedSettings);
     if (changedSettings.enabledKinds.length > settings.enabledKinds.length)
       await requestPermission();
     await saveLocalValue(account, REMINDER_SETTINGS, changedSettings);
