@@ -6,6 +6,7 @@ import { registerApp } from '@pcos/mobile/src/register-app';
 import { toast } from 'sonner-native';
 import { createFakeHealthStore } from '../../test/health/fake-health-store';
 import { generateHealthData } from '../../test/health/generate-health-data';
+import { browserCamera } from './browser-camera';
 import { browserDataFiles } from './browser-data-files';
 import { browserDatabaseFiles } from './browser-database-files';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
@@ -32,6 +33,7 @@ registerApp({
   databaseFiles: browserDatabaseFiles,
   openPhotoFiles: openBrowserPhotoFiles,
   healthStore: createFakeHealthStore(generateHealthData(Date.now())),
+  camera: browserCamera,
   notifications: browserNotifications,
   deviceLock: browserDeviceLock,
   compressPhoto: compressPhotoInBrowser,

@@ -5,6 +5,7 @@ import {
   getButton,
   openTodayWithNewAccount,
   reconnectNetwork,
+  restartOnToday,
 } from './support/app-actions';
 import { choosePhoto, createFoodPhoto } from './support/meal-actions';
 
@@ -64,7 +65,7 @@ test('acceptance check 2: an offline photo is pending, survives a restart and be
 
   await choosePhoto(page, await createFoodPhoto());
   await expect(getButton(page, /Pending analysis$/)).toBeVisible();
-  await page.reload();
+  await restartOnToday(page);
   await expect(getButton(page, /Pending analysis$/)).toBeVisible();
   await reconnectNetwork(page);
 

@@ -6,6 +6,7 @@ import {
   getButton,
   openTodayWithNewAccount,
   reconnectNetwork,
+  restartOnToday,
   signIn,
 } from './support/app-actions';
 
@@ -23,7 +24,7 @@ test('a log made offline survives a restart and reaches PostgreSQL on reconnecti
   await getButton(page, 'Save').click();
   await getButton(page, /^Cycle day 1\./).waitFor();
 
-  await page.reload();
+  await restartOnToday(page);
   await getButton(page, /^Cycle day 1\./).waitFor();
   await reconnectNetwork(page);
 

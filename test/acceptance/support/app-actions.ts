@@ -62,3 +62,9 @@ export async function reconnectNetwork(page: Page): Promise<void> {
   await page.unroute(API_URL_PATTERN);
   await page.context().setOffline(false);
 }
+
+/** The address follows a closed screen asynchronously, and a reload would reopen that screen. */
+export async function restartOnToday(page: Page): Promise<void> {
+  await page.waitForURL('/');
+  await page.reload();
+}

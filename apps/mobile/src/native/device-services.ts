@@ -1,5 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import type { Services } from '../services/services';
+import { camera } from './camera';
 import { compressPhoto } from './compress-photo';
 import { dataFiles } from './data-files';
 import { DateTimePicker } from './date-time-picker';
@@ -23,6 +24,7 @@ export const deviceServices = {
   notifications,
   healthStore: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
   deviceLock,
+  camera,
   compressPhoto,
   shareText,
   sharePdf,

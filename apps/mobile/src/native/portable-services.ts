@@ -5,7 +5,6 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { addNetworkStateListener } from 'expo-network';
 import type { Services } from '../services/services';
-import { camera } from './camera';
 import { getDeviceLocale } from './device-locale';
 import { keepScreenAwake } from './keep-screen-awake';
 
@@ -16,7 +15,6 @@ export const portableServices = {
   createId: randomUUID,
   locale: getDeviceLocale(),
   plainStorage: AsyncStorage,
-  camera,
   keepScreenAwake,
   subscribeToNetworkChanges(listener) {
     const subscription = addNetworkStateListener(listener);
