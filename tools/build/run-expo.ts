@@ -1,15 +1,12 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { parseEnv } from 'node:util';
 
 export const APP_DIRECTORY = path.join(import.meta.dirname, '../../apps/mobile');
 
 /** Stand in for the operator's settings, which a check of the build does not need. */
-const EXAMPLE_SETTINGS = {
-  API_URL: 'https://api.example.com',
-  APPLICATION_ID: 'com.example.pcostracker',
-  GOOGLE_IOS_CLIENT_ID: 'example-ios.apps.googleusercontent.com',
-  GOOGLE_WEB_CLIENT_ID: 'example-web.apps.googleusercontent.com',
-};
+const EXAMPLE_SETTINGS = parseEnv(readFileSync(path.join(APP_DIRECTORY, '.env.example'), 'utf8'));
 
 export function runExpo(parameters: string[]): void {
   execFileSync('npx', ['expo', ...parameters], {

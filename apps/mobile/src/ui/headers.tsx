@@ -68,7 +68,7 @@ export function NavigationHeader(props: NavigationHeaderProps): ReactNode {
   );
 }
 
-/** The large title of a screen that asks one thing. */
+/** The large title of a screen that asks one question. */
 export function QuestionHeader({ title, hint }: { title: string; hint: string }): ReactNode {
   return (
     <Column gap="md" style={styles.question}>

@@ -21,7 +21,7 @@ export const lessonBodySchema = z.object({
     .min(1),
   /** How far the sources support the lesson. */
   evidence: contentTextSchema,
-  /** One thing to try after reading. */
+  /** One action to try after reading. */
   suggestion: contentTextSchema,
   sources: z
     .array(z.object({ title: contentTextSchema, url: z.url({ protocol: /^https?$/ }) }))
