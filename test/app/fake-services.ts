@@ -1,25 +1,17 @@
-import type { KeyValueStorage, Services } from '@pcos/mobile/src/services/services';
+import type { Services } from '@pcos/mobile/src/services/services';
 import { GoogleButton } from '@pcos/mobile/src/ui/google-button';
 import { memoize, noop } from 'es-toolkit';
 import { DEFAULT_TIME } from '../factories';
 import { createFakeHealthStore } from '../health/fake-health-store';
 import { createMemoryDataFiles } from '../storage/memory-data-files';
 import { createMemoryDatabaseFiles } from '../storage/memory-database-files';
+import { createMemoryStorage } from '../storage/memory-key-value-storage';
 import { createMemoryPhotoFiles } from '../storage/memory-photo-files';
 import { createFakeBilling } from './fake-billing';
 import { createFakeCamera } from './fake-camera';
 import { FakeDateTimePicker } from './fake-date-time-picker';
 import { createFakeDeviceLock, createFakeNotifications } from './fake-device';
 import { createFakeFetch } from './fake-fetch';
-
-function createMemoryStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
-  return {
-    getItem: (key) => Promise.resolve(values.get(key) ?? null),
-    setItem: (key, value) => Promise.resolve(void values.set(key, value)),
-    removeItem: (key) => Promise.resolve(void values.delete(key)),
-  };
-}
 
 /** An offline British phone whose clock stands at DEFAULT_TIME. Tests run in UTC. */
 export function createFakeServices(overrides: Partial<Services> = {}): Services {

@@ -1,39 +1,23 @@
 import type { LogEntry } from '@pcos/core';
 import { createDeletion, createSave } from '@pcos/mobile/src/sync/record-write';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { buildPeriod, buildSaveMutation, buildWeightEntry } from '../factories';
 import {
   downloadPhoto,
-  dropTestDatabase,
-  reserveTestDatabase,
-  runMaintenanceStatement,
   setUpTestDatabase,
   signInTestUser,
-  startTestServer,
   waitUntil,
   type TestUser,
 } from '../server';
 import { startRunningPhone } from '../sync/running-phone';
-import { startDatabaseProxy } from './database-proxy';
+import { startRestorableServer } from './restorable-server';
 
 const testDatabase = setUpTestDatabase();
 
-/** The server keeps running throughout, so nothing but the data can reveal the restore. */
 async function setUpRestore() {
-  const backup = reserveTestDatabase();
-  onTestFinished(() => dropTestDatabase(backup));
-  const proxy = await startDatabaseProxy(testDatabase);
-  const server = await startTestServer(proxy);
+  const { server, takeBackup, restoreBackup } = await startRestorableServer(testDatabase);
   const user = await signInTestUser(server);
   const requests: RequestInit[] = [];
-
-  async function runWithoutConnections(statements: string[]) {
-    proxy.stop();
-    for (const statement of statements) await runMaintenanceStatement(statement);
-    await proxy.start();
-    server.clock.advanceTime(1000);
-  }
-
   const startPhone = () =>
     startRunningPhone(server.clock, {
       apiUrl: server.url,
@@ -44,19 +28,7 @@ async function setUpRestore() {
       },
     });
 
-  return {
-    user,
-    requests,
-    startPhone,
-    phone: await startPhone(),
-    takeBackup: () =>
-      runWithoutConnections([`create database ${backup.name} template ${testDatabase.name}`]),
-    restoreBackup: () =>
-      runWithoutConnections([
-        `drop database ${testDatabase.name}`,
-        `alter database ${backup.name} rename to ${testDatabase.name}`,
-      ]),
-  };
+  return { user, requests, startPhone, phone: await startPhone(), takeBackup, restoreBackup };
 }
 
 function saveWeight(entry: LogEntry & { type: 'weight' }, weightKg = entry.weightKg) {

@@ -24,6 +24,7 @@ await build({
   entryPoints: {
     main: 'src/main.ts',
     grant: 'src/grant-command.ts',
+    'finish-restore': 'src/restore-command.ts',
     'inference-worker': 'src/features/recognition/inference-worker.ts',
   },
   outdir: OUTPUT_DIRECTORY,

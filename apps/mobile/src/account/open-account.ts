@@ -43,7 +43,7 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-type AccountServices = Pick<
+export type AccountServices = Pick<
   Services,
   'apiUrl' | 'fetch' | 'clock' | 'createId' | 'databaseFiles' | 'openPhotoFiles'
 >;
@@ -90,7 +90,7 @@ export async function openAccount(services: AccountServices, session: Session): 
 }
 
 /** Erases this phone's copy of a closed account. */
-export async function eraseAccountFiles(services: Services, userId: string): Promise<void> {
+export async function eraseAccountFiles(services: AccountServices, userId: string): Promise<void> {
   const photoFiles = services.openPhotoFiles(userId);
   await Promise.all((await photoFiles.listMealIds()).map(photoFiles.delete));
   await services.databaseFiles.delete(userId);

@@ -1,15 +1,20 @@
-import { sessionSchema, type Session, type SignInResponse } from '@pcos/core';
+import { sessionSchema, type Session, type SignInRequest, type SignInResponse } from '@pcos/core';
 import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { revokeSession } from '../api/auth-api';
+import { createSession, revokeSession } from '../api/auth-api';
 import { createHttpClient } from '../api/http-client';
 import type { Services } from '../services/services';
 import { getRecord } from '../storage/record-queries';
 import { upsertRecordRows } from '../storage/record-rows';
-import { eraseAccountFiles, openAccount, type Account } from './open-account';
+import { eraseAccountFiles, openAccount, type Account, type AccountServices } from './open-account';
 
 const SESSION_KEY = 'session';
+/** Outlives a suspended session, so that the next sign-in can recover its account. */
+const RECOVERY_SEED_KEY = 'recoverySeed';
 const INSTALL_MARKER_KEY = 'hasLaunched';
+
+type SessionServices = AccountServices &
+  Pick<Services, 'secureStorage' | 'plainStorage' | 'notifications'>;
 
 export interface SessionState {
   status: 'restoring' | 'ready' | 'failed';
@@ -17,6 +22,7 @@ export interface SessionState {
   restoreSession: () => Promise<void>;
   /** Erases a stored session and its files, which failed to open, and returns to Sign-in. */
   discardSession: () => Promise<void>;
+  signIn: (credential: SignInRequest) => Promise<void>;
   startSession: (response: SignInResponse) => Promise<void>;
   /** Returns to Sign-in and keeps this phone's data, outbox included, for the next sign-in. */
   suspendSession: () => Promise<void>;
@@ -24,7 +30,7 @@ export interface SessionState {
   endSession: () => Promise<void>;
 }
 
-async function readStoredSession(services: Services): Promise<Session | null> {
+async function readStoredSession(services: SessionServices): Promise<Session | null> {
   const { secureStorage, plainStorage } = services;
   // The iOS keychain outlives an uninstall, and plain storage does not.
   if ((await plainStorage.getItem(INSTALL_MARKER_KEY)) === null) {
@@ -44,7 +50,7 @@ async function storeProfile(account: Account, { profile }: SignInResponse): Prom
   });
 }
 
-export function createSessionStore(services: Services): StoreApi<SessionState> {
+export function createSessionStore(services: SessionServices): StoreApi<SessionState> {
   return createStore<SessionState>((setState, getState) => ({
     status: 'restoring',
     account: null,
@@ -63,6 +69,17 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       await services.secureStorage.removeItem(SESSION_KEY);
       if (session) await eraseAccountFiles(services, session.userId);
       setState({ status: 'ready' });
+    },
+
+    async signIn(credential) {
+      const { apiUrl, fetch, secureStorage } = services;
+      const recoverySeed = (await secureStorage.getItem(RECOVERY_SEED_KEY)) ?? undefined;
+      const request = { ...credential, recoverySeed };
+      const response = await createSession(createHttpClient({ apiUrl, fetch }), request);
+      if (response.recoverySeed) {
+        await secureStorage.setItem(RECOVERY_SEED_KEY, response.recoverySeed);
+      }
+      await getState().startSession(response);
     },
 
     async startSession(response) {
@@ -87,6 +104,7 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       const { token, userId } = account.session;
       revokeSession(createHttpClient({ apiUrl, fetch, token })).catch(noop);
       await suspendSession();
+      await services.secureStorage.removeItem(RECOVERY_SEED_KEY);
       await eraseAccountFiles(services, userId);
     },
   }));

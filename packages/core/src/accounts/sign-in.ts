@@ -24,7 +24,7 @@ export const nonceResponseSchema = z.object({ nonce: z.string() });
 
 export const emailCodeRequestSchema = z.object({ email: emailAddressSchema });
 
-export const signInRequestSchema = z.discriminatedUnion('provider', [
+const credentialSchema = z.discriminatedUnion('provider', [
   z.object({
     provider: z.literal('apple'),
     identityToken: tokenSchema,
@@ -38,6 +38,13 @@ export const signInRequestSchema = z.discriminatedUnion('provider', [
     code: z.string().regex(/^\d+$/).length(EMAIL_CODE_LENGTH),
   }),
 ]);
+
+export const signInRequestSchema = credentialSchema.and(
+  z.object({
+    /** From this phone's interrupted session. It recreates an account that a restore lost. */
+    recoverySeed: z.uuid().optional(),
+  }),
+);
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 
 export const sessionSchema = z.object({
@@ -49,6 +56,7 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const signInResponseSchema = z.object({
   session: sessionSchema,
+  recoverySeed: z.uuid().nullish(),
   /** Lets a returning user reach Today before the first sync. `null` before Onboarding. */
   profile: syncedRecordSchema.nullable(),
 });

@@ -3,7 +3,6 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { toast } from 'sonner-native';
 import { useSession } from '../../account/session-context';
 import { hasErrorCode } from '../../api/api-error';
-import { createSession } from '../../api/auth-api';
 import { createHttpClient, type HttpClient } from '../../api/http-client';
 import { useServices } from '../../services/services-context';
 
@@ -26,12 +25,11 @@ export function showSignInError(error: unknown): void {
 export function useSignIn(
   onError: (error: unknown) => void,
 ): UseMutationResult<void, unknown, CredentialSource> {
-  const client = useAnonymousClient();
-  const { startSession } = useSession();
+  const { signIn } = useSession();
   return useMutation({
     async mutationFn(requestCredential: CredentialSource) {
       const credential = await requestCredential();
-      if (credential) await startSession(await createSession(client, credential));
+      if (credential) await signIn(credential);
     },
     onError,
   });

@@ -10,6 +10,8 @@ export const users = pgTable(
     /** The provider's `sub` claim, or the email address for the provider `email`. */
     subject: text().notNull(),
     encryptedRefreshToken: text(),
+    /** With the identity, determines `id`. `null` where `id` is random. */
+    recoverySeed: uuid(),
     /** The change counter: the version of the user's most recently written record. */
     lastVersion: bigint({ mode: 'number' }).notNull().default(0),
     /** The checkpoint of the transaction that wrote `lastVersion`. */
@@ -36,6 +38,9 @@ export const sessions = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+
+/** SHA-256 digests of deleted user IDs. A digest leads to no identity, data or date. */
+export const deletedAccounts = pgTable('deleted_accounts', { digest: text().primaryKey() });
 
 export const signInNonces = pgTable(
   'sign_in_nonces',

@@ -47,6 +47,7 @@ const testDatabase = setUpTestDatabase();
 const TABLES_WITHOUT_USER_DATA = [
   'content_items',
   'content_versions',
+  'deleted_accounts',
   'email_codes',
   'sign_in_nonces',
 ];

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../../database/database';
 import { users } from '../../database/schema';
 import { enqueueJob, removeUserJobs } from '../../jobs/job';
+import { hashUserId, recordDeletedAccount } from '../accounts';
 import { REMOVE_USER_PHOTOS_JOB, REVOKE_APPLE_TOKEN_JOB } from './deletion-jobs';
 
 /**
@@ -18,6 +19,7 @@ export function deleteAccount(database: Database, userId: string): Promise<void>
     // A concurrent request deleted the user, and its jobs must stay queued.
     if (!user) return;
 
+    await recordDeletedAccount(executor, hashUserId(userId));
     await removeUserJobs(executor, userId);
     await enqueueJob(executor, REMOVE_USER_PHOTOS_JOB, { userId });
     const { encryptedRefreshToken } = user;

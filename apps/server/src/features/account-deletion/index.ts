@@ -1,2 +1,4 @@
+export { deleteAccount } from './delete-account';
 export { createDeletionJobHandlers } from './deletion-jobs';
+export { parseDeletionDigest } from './deletion-log';
 export { registerDeletionRoute } from './deletion-route';

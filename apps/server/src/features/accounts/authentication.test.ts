@@ -78,8 +78,16 @@ it('refuses a revoked token on every protected route', async () => {
 
 it('reports a deleted account on every protected route', async () => {
   const server = await startTestServer(testDatabase);
+  const { token, sendRequest } = await signInTestUser(server);
+  await sendRequest({ method: 'DELETE', url: '/v1/account' });
+
+  expect(await requestProtectedRoutes(server, token)).toEqual(['account_deleted']);
+});
+
+it('never reports an account as deleted when the database has only lost it', async () => {
+  const server = await startTestServer(testDatabase);
   const { token, userId } = await signInTestUser(server);
   await server.database.executor.delete(users).where(eq(users.id, userId));
 
-  expect(await requestProtectedRoutes(server, token)).toEqual(['account_deleted']);
+  expect(await requestProtectedRoutes(server, token)).toEqual(['unauthorized']);
 });

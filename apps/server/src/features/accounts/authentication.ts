@@ -6,6 +6,7 @@ import { ApiError } from '../../http/api-error';
 import type { App } from '../../http/app';
 import { createRateLimitHook } from '../../http/rate-limits';
 import type { AccountDependencies } from './account-dependencies';
+import { createMissingUserError } from './deleted-accounts';
 import { createSessionTokenVerifier, type SessionReference } from './session-tokens';
 
 const CALLER_DECORATOR = 'caller';
@@ -42,7 +43,7 @@ async function loadCaller(
   { userId, sessionId }: SessionReference,
 ): Promise<Caller> {
   const [user] = await prepareFindUser(executor).execute({ userId, sessionId });
-  if (!user) throw new ApiError('account_deleted', `User ${userId} has been deleted`);
+  if (!user) throw await createMissingUserError(executor, userId);
   if (user.sessionId === null) throw new ApiError('unauthorized', 'The session has been revoked');
   return { ...user, userId, sessionId };
 }

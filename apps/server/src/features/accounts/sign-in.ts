@@ -1,6 +1,4 @@
 import type { AuthProvider, SignInRequest, SignInResponse } from '@pcos/core';
-import { sql } from 'drizzle-orm';
-import { users } from '../../database/schema';
 import { ApiError } from '../../http/api-error';
 import { findRecords } from '../records';
 import type { AccountDependencies } from './account-dependencies';
@@ -8,6 +6,7 @@ import { consumeEmailCode, issueEmailCode } from './email-codes';
 import { consumeNonce } from './nonces';
 import { createSession } from './sessions';
 import type { Identity, SignInProviders } from './sign-in-providers';
+import { upsertUser } from './upsert-user';
 
 function getProvider<Name extends AuthProvider>(
   providers: SignInProviders,
@@ -37,23 +36,6 @@ async function verifyIdentity(
   }
 }
 
-/** Returns the ID of the user with `identity`, who is created if necessary. */
-async function upsertUser(
-  { database, clock }: AccountDependencies,
-  identity: Identity,
-): Promise<string> {
-  const [user] = await database.executor
-    .insert(users)
-    .values({ ...identity, createdAt: clock.getTime() })
-    .onConflictDoUpdate({
-      target: [users.authProvider, users.subject],
-      set: { encryptedRefreshToken: sql`excluded.encrypted_refresh_token` },
-    })
-    .returning({ id: users.id });
-  if (!user) throw new Error('Upserting the user returned no row');
-  return user.id;
-}
-
 export async function sendEmailCode(
   dependencies: AccountDependencies,
   email: string,
@@ -66,13 +48,16 @@ export async function signIn(
   dependencies: AccountDependencies,
   request: SignInRequest,
 ): Promise<SignInResponse> {
-  const userId = await upsertUser(dependencies, await verifyIdentity(dependencies, request));
+  const identity = await verifyIdentity(dependencies, request);
+  const user = await upsertUser(dependencies, identity, request.recoverySeed);
+  const { id: userId, recoverySeed } = user;
   const token = await createSession(dependencies, userId);
   const [profile] = await dependencies.database.readSnapshot((executor) =>
     findRecords({ executor, userId }, [{ recordType: 'profile', recordId: userId }]),
   );
   return {
     session: { token, userId, authProvider: request.provider },
+    recoverySeed,
     profile: profile?.payload ? profile : null,
   };
 }

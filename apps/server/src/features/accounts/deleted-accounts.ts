@@ -1,0 +1,34 @@
+import { hash } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import type { Executor } from '../../database/database';
+import { deletedAccounts } from '../../database/schema';
+import { ApiError } from '../../http/api-error';
+
+export function hashUserId(userId: string): string {
+  return hash('sha256', userId);
+}
+
+export async function recordDeletedAccount(executor: Executor, digest: string): Promise<void> {
+  await executor.insert(deletedAccounts).values({ digest }).onConflictDoNothing();
+}
+
+export async function isAccountDeleted(executor: Executor, userId: string): Promise<boolean> {
+  const rowCount = await executor.$count(
+    deletedAccounts,
+    eq(deletedAccounts.digest, hashUserId(userId)),
+  );
+  return rowCount > 0;
+}
+
+/**
+ * `account_deleted` makes a phone erase its copy, so it requires a record of the deletion. Without
+ * one, a database restore lost the account, and the phone holds its only data.
+ */
+export async function createMissingUserError(
+  executor: Executor,
+  userId: string,
+): Promise<ApiError> {
+  return (await isAccountDeleted(executor, userId))
+    ? new ApiError('account_deleted', `User ${userId} has been deleted`)
+    : new ApiError('unauthorized', `User ${userId} does not exist`);
+}

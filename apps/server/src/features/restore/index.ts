@@ -1,0 +1,1 @@
+export { finishRestore } from './finish-restore';
