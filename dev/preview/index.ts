@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { createFakeBilling } from '@pcos/dev-phone/fake-billing';
 import { fakeSignInProviders } from '@pcos/dev-phone/fake-sign-in';
+import { foodCatalogue } from '@pcos/foods';
 import { portableServices } from '@pcos/mobile/src/native/portable-services';
 import { registerApp } from '@pcos/mobile/src/register-app';
 import { toast } from 'sonner-native';
@@ -32,6 +33,7 @@ registerApp({
   secureStorage: portableServices.plainStorage,
   databaseFiles: browserDatabaseFiles,
   openPhotoFiles: openBrowserPhotoFiles,
+  getFoodCatalogue: () => foodCatalogue,
   healthStore: createFakeHealthStore(generateHealthData(Date.now())),
   camera: browserCamera,
   notifications: browserNotifications,

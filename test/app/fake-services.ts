@@ -1,3 +1,4 @@
+import { foodCatalogue } from '@pcos/foods';
 import type { Services } from '@pcos/mobile/src/services/services';
 import { GoogleButton } from '@pcos/mobile/src/ui/google-button';
 import { memoize, noop } from 'es-toolkit';
@@ -33,6 +34,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     plainStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),
     openPhotoFiles: memoize<Services['openPhotoFiles']>(createMemoryPhotoFiles),
+    getFoodCatalogue: () => foodCatalogue,
     healthStore: createFakeHealthStore(),
     notifications: createFakeNotifications(),
     deviceLock: createFakeDeviceLock(),

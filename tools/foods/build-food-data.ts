@@ -1,5 +1,6 @@
 import { join } from 'node:path';
-import { encodeFoodTable, type FoodTable, type SearchIndex } from '@pcos/foods/tooling';
+import type { FoodData } from '@pcos/foods';
+import { encodeFoodTable } from '@pcos/foods/tooling';
 import { sortBy } from 'es-toolkit';
 import { buildSearchIndex } from './build-search-index';
 import { readFoodDefinitions } from './food-definitions';
@@ -8,10 +9,12 @@ import { listCuratedEntries, listUsdaEntries } from './search-entries';
 import { readSr28Foods } from './sr28';
 import { convertSr28Food } from './usda-foods';
 
-export const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../packages/foods/src/generated');
+export const OUTPUT_PATH = join(
+  import.meta.dirname,
+  '../../packages/foods/src/generated/food_data.json',
+);
 
-/** Returns the content of each generated file of `@pcos/foods`, by file name. */
-export function buildFoodData(): Record<string, FoodTable | SearchIndex> {
+export function buildFoodData(): FoodData {
   const definitions = readFoodDefinitions();
   const usdaFoods = readSr28Foods().map(convertSr28Food);
   const foods = sortBy([...resolveFoods(definitions, usdaFoods), ...usdaFoods], ['id']);
@@ -24,8 +27,8 @@ export function buildFoodData(): Record<string, FoodTable | SearchIndex> {
   }
 
   return {
-    'food-table.json': encodeFoodTable(foods),
-    'curated-index.json': buildSearchIndex(listCuratedEntries(definitions, getFoodIndex)),
-    'usda-index.json': buildSearchIndex(listUsdaEntries(usdaFoods, getFoodIndex)),
+    table: encodeFoodTable(foods),
+    curatedIndex: buildSearchIndex(listCuratedEntries(definitions, getFoodIndex)),
+    usdaIndex: buildSearchIndex(listUsdaEntries(usdaFoods, getFoodIndex)),
   };
 }

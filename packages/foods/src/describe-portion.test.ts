@@ -2,7 +2,7 @@ import { mapNutrientKeys } from '@pcos/core';
 import { describe, expect, it } from 'vitest';
 import { describePortion } from './describe-portion';
 import type { Food } from './food';
-import { listFoods } from './get-food';
+import { listFoods } from './imported-foods';
 
 function buildFood(...portions: Food['portions']): Food {
   const nutrientsPer100G = mapNutrientKeys(() => null);

@@ -1,4 +1,2 @@
-export * from './describe-portion';
-export * from './food';
-export { getFood } from './get-food';
-export * from './search-foods';
+export { foodCatalogue, getFood, searchFoods } from './imported-foods';
+export * from './without-data';

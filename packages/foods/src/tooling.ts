@@ -1,5 +1,5 @@
-// For the table builder and the benchmarks. The app and the server use `index.ts`.
-export { listFoods } from './get-food';
+// For the table builder and the benchmarks.
+export { listFoods } from './imported-foods';
 export { encodePostings, type SearchIndex } from './search-index';
-export { encodeFoodTable, type FoodTable } from './table-format';
+export { encodeFoodTable } from './table-format';
 export { isStopWord, splitWords } from './words';

@@ -1,8 +1,6 @@
 import { uniq } from 'es-toolkit';
 import type { Food } from './food';
-import curatedIndex from './generated/curated-index.json';
-import table from './generated/food-table.json';
-import usdaIndex from './generated/usda-index.json';
+import type { FoodData } from './food-data';
 import { matchLiterally, matchWithTypos } from './match-terms';
 import { listCompoundVariants, parseQuery, type QueryWord } from './parse-query';
 import {
@@ -34,14 +32,18 @@ function findLiteralMatches(index: SearchIndex, query: QueryWord[]): number[] {
   );
 }
 
-function findCorrectedUsdaMatches(query: QueryWord[]): number[] {
+function findCorrectedUsdaMatches(usdaIndex: SearchIndex, query: QueryWord[]): number[] {
   if (query.length > MAX_CORRECTED_USDA_WORD_COUNT) return [];
   const words = matchWords(usdaIndex, query, matchWithTypos);
   return rankFoodIndexes(scoreCompleteMatches(usdaIndex, words));
 }
 
 /** Curated foods come first, unless only USDA rows match the query as it was typed. */
-function findFoodIndexes(query: QueryWord[], limit: number): number[] {
+function findFoodIndexes(
+  { curatedIndex, usdaIndex }: FoodData,
+  query: QueryWord[],
+  limit: number,
+): number[] {
   const curatedMatches = findLiteralMatches(curatedIndex, query);
   if (curatedMatches.length >= limit) return curatedMatches;
 
@@ -52,7 +54,7 @@ function findFoodIndexes(query: QueryWord[], limit: number): number[] {
   const correctedMatches = rankFoodIndexes(scoreCompleteMatches(curatedIndex, words));
   const partialMatches = rankFoodIndexes(scorePartialMatches(curatedIndex, words));
   const hasCompleteMatch = usdaMatches.length > 0 || correctedMatches.length > 0;
-  const usdaRows = hasCompleteMatch ? usdaMatches : findCorrectedUsdaMatches(query);
+  const usdaRows = hasCompleteMatch ? usdaMatches : findCorrectedUsdaMatches(usdaIndex, query);
   return uniq([
     ...usdaRows.slice(0, LEADING_USDA_ROW_COUNT),
     ...correctedMatches,
@@ -61,12 +63,11 @@ function findFoodIndexes(query: QueryWord[], limit: number): number[] {
   ]);
 }
 
-/** Returns up to `limit` foods that match `query`, best first. `query` may be partly typed. */
-export function searchFoods(query: string, limit = DEFAULT_LIMIT): Food[] {
+export function searchFoodData(data: FoodData, query: string, limit = DEFAULT_LIMIT): Food[] {
   if (!Number.isInteger(limit) || limit < 0) {
     throw new RangeError(`Invalid limit ${limit}: expected a non-negative integer`);
   }
-  return findFoodIndexes(parseQuery(query), limit)
+  return findFoodIndexes(data, parseQuery(query), limit)
     .slice(0, limit)
-    .map((foodIndex) => decodeFood(table, foodIndex));
+    .map((foodIndex) => decodeFood(data.table, foodIndex));
 }

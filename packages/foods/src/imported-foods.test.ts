@@ -1,7 +1,7 @@
 import { mealItemSchema } from '@pcos/core';
 import { describe, expect, it } from 'vitest';
 import { createMealItem } from './food';
-import { getFood, listFoods } from './get-food';
+import { getFood, listFoods } from './imported-foods';
 
 const foods = listFoods();
 const curatedFoods = foods.filter(({ kind }) => kind !== 'usda');

@@ -1,7 +1,6 @@
 import { assert, property, string } from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { listFoods } from './get-food';
-import { searchFoods } from './search-foods';
+import { listFoods, searchFoods } from './imported-foods';
 
 function searchIds(query: string, limit?: number): string[] {
   return searchFoods(query, limit).map(({ id }) => id);
