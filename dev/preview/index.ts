@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import { EXAMPLE_OPERATOR } from '@pcos/dev-phone/example-operator';
 import { createFakeBilling } from '@pcos/dev-phone/fake-billing';
 import { fakeSignInProviders } from '@pcos/dev-phone/fake-sign-in';
 import { foodCatalogue } from '@pcos/foods';
@@ -28,6 +29,7 @@ const hasStore = new URLSearchParams(location.search).get('store') !== 'none';
 registerApp({
   ...portableServices,
   apiUrl,
+  operator: EXAMPLE_OPERATOR,
   billing: hasStore ? createFakeBilling(apiUrl, showPurchaseDialog) : null,
   signInProviders: fakeSignInProviders,
   secureStorage: portableServices.plainStorage,

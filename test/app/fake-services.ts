@@ -2,6 +2,7 @@ import { foodCatalogue } from '@pcos/foods';
 import type { Services } from '@pcos/mobile/src/services/services';
 import { GoogleButton } from '@pcos/mobile/src/ui/google-button';
 import { memoize, noop } from 'es-toolkit';
+import { EXAMPLE_OPERATOR } from '../../dev/phone/example-operator';
 import { DEFAULT_TIME } from '../factories';
 import { createFakeHealthStore } from '../health/fake-health-store';
 import { createMemoryDataFiles } from '../storage/memory-data-files';
@@ -18,6 +19,7 @@ import { createFakeFetch } from './fake-fetch';
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: 'https://api.example.com',
+    operator: EXAMPLE_OPERATOR,
     fetch: createFakeFetch(),
     clock: { getTime: () => DEFAULT_TIME },
     createId: () => crypto.randomUUID(),

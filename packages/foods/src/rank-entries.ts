@@ -1,12 +1,14 @@
-import { minBy } from 'es-toolkit';
+import { minBy, uniq } from 'es-toolkit';
 import type { TermMatch } from './match-terms';
 import type { QueryWord } from './parse-query';
 import { listEntryIndexes, type SearchIndex } from './search-index';
 
 export interface WordMatch {
   isOptional: boolean;
-  /** The best match quality of the word in each entry that it matches. */
-  qualitiesByEntry: Map<number, number>;
+  /** The entries that the word matches. */
+  entryIndexes: number[];
+  /** By entry index, the word's best match quality, or 0. Without a JIT, a Map is much slower. */
+  qualities: Float64Array;
 }
 
 export interface FoodMatch {
@@ -33,15 +35,17 @@ export function matchWords(
   return query.map((word) => {
     // In "chicken chi", the second word must not match "chicken" again.
     const otherWords = query.filter((other) => other !== word).map(({ text }) => text);
-    const qualitiesByEntry = new Map<number, number>();
+    const entryIndexes: number[] = [];
+    const qualities = new Float64Array(index.foodIndexes.length);
     for (const { term, quality } of matchTerms(index, word)) {
       if (otherWords.includes(term.text)) continue;
       for (const entryIndex of listEntryIndexes(index, term)) {
-        const isBest = quality > (qualitiesByEntry.get(entryIndex) ?? 0);
-        if (isBest) qualitiesByEntry.set(entryIndex, quality);
+        const bestQuality = qualities[entryIndex] ?? 0;
+        if (bestQuality === 0) entryIndexes.push(entryIndex);
+        if (quality > bestQuality) qualities[entryIndex] = quality;
       }
     }
-    return { isOptional: word.isOptional, qualitiesByEntry };
+    return { isOptional: word.isOptional, entryIndexes, qualities };
   });
 }
 
@@ -54,8 +58,8 @@ function scoreEntry(
   let requiredQuality = 0;
   let optionalQuality = 0;
   let matchedCount = 0;
-  for (const { isOptional, qualitiesByEntry } of words) {
-    const quality = qualitiesByEntry.get(entryIndex) ?? 0;
+  for (const { isOptional, qualities } of words) {
+    const quality = qualities[entryIndex] ?? 0;
     if (quality > 0) matchedCount += 1;
     if (isOptional) {
       optionalQuality += quality;
@@ -73,27 +77,27 @@ function scoreEntry(
   return { foodIndex: index.foodIndexes[entryIndex] ?? 0, score, coverage };
 }
 
-function listRequiredMatches(words: WordMatch[]): Map<number, number>[] {
-  return words.filter((word) => !word.isOptional).map((word) => word.qualitiesByEntry);
+function hasEntry({ qualities }: WordMatch, entryIndex: number): boolean {
+  return qualities[entryIndex] !== 0;
 }
 
 /** Scores the entries that match every required word. */
 export function scoreCompleteMatches(index: SearchIndex, words: WordMatch[]): FoodMatch[] {
-  const requiredMatches = listRequiredMatches(words);
-  const candidates = minBy(requiredMatches, (matches) => matches.size)?.keys() ?? [];
-  return [...candidates]
-    .filter((entryIndex) => requiredMatches.every((matches) => matches.has(entryIndex)))
+  const requiredWords = words.filter((word) => !word.isOptional);
+  const candidates = minBy(requiredWords, (word) => word.entryIndexes.length)?.entryIndexes ?? [];
+  return candidates
+    .filter((entryIndex) => requiredWords.every((word) => hasEntry(word, entryIndex)))
     .map((entryIndex) => scoreEntry(index, words, entryIndex));
 }
 
 /** Scores the entries whose every word is in the query, such as "toast" for "marmite on toast". */
 export function scorePartialMatches(index: SearchIndex, words: WordMatch[]): FoodMatch[] {
-  const requiredMatches = listRequiredMatches(words);
-  const lastWordMatches = requiredMatches[requiredMatches.length - 1];
-  const candidates = new Set(requiredMatches.flatMap((matches) => [...matches.keys()]));
-  return [...candidates].flatMap((entryIndex) => {
+  const requiredWords = words.filter((word) => !word.isOptional);
+  const lastWord = requiredWords[requiredWords.length - 1];
+  const candidates = uniq(requiredWords.flatMap((word) => word.entryIndexes));
+  return candidates.flatMap((entryIndex) => {
     const { foodIndex, score, coverage } = scoreEntry(index, words, entryIndex);
-    const bonus = lastWordMatches?.has(entryIndex) ? POINTS.lastWord : 0;
+    const bonus = lastWord && hasEntry(lastWord, entryIndex) ? POINTS.lastWord : 0;
     return coverage === 1 ? [{ foodIndex, score: score + bonus }] : [];
   });
 }
