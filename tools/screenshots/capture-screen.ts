@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import path from 'node:path';
 
 export const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
+export const SMALL_PHONE = { width: 320, height: 568 };
 const ANIMATION_SETTLE_MS = 600;
 
 /** Writes `screenshots/<name>-light.png` and `<name>-dark.png` of the current state. */

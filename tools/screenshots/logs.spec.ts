@@ -10,14 +10,14 @@ import {
 } from '../../test/acceptance/support/app-actions';
 import {
   buildCustomSymptom,
+  buildPeriod,
   buildSupplement,
   buildSymptomEntry,
   buildWaterEntry,
   buildWeightEntry,
 } from '../../test/factories';
-import { captureScreen, captureScreenAtSize } from './capture-screen';
+import { captureScreen, captureScreenAtSize, SMALL_PHONE } from './capture-screen';
 
-const SMALL_PHONE = { width: 320, height: 568 };
 const LONG_NAME = 'Myo-inositol and D-chiro-inositol with folate, chromium and vitamin D3';
 
 async function switchLogTab(page: Page, name: string): Promise<void> {
@@ -27,9 +27,6 @@ async function switchLogTab(page: Page, name: string): Promise<void> {
 
 test('Log sheet', async ({ page }) => {
   await openToday(page, 'free');
-  await page.getByRole('checkbox').first().waitFor();
-  await captureScreenAtSize(page, 'logs-today', { height: 1500 });
-
   await getButton(page, 'Log a symptom').click();
   await page.getByRole('checkbox', { name: 'Bloating' }).click();
   await captureScreen(page, 'log-symptom');
@@ -43,6 +40,7 @@ test('Log sheet', async ({ page }) => {
   await getTab(page, 'Weight').click();
   await captureScreen(page, 'log-discard');
   await getButton(page, 'Discard').click();
+  await captureScreen(page, 'log-weight');
   await page.getByLabel('Weight in kg').fill('400');
   await captureScreen(page, 'log-weight-error');
 
@@ -98,9 +96,39 @@ test('Empty lists', async ({ page }) => {
   await getTab(page, 'History').click();
   await captureScreen(page, 'history-empty');
 
+  await getButton(page, 'Previous month').click();
+  await captureScreen(page, 'history-empty-month');
+
   await page.goto('/supplements');
   await getButton(page, 'Add to your list').waitFor();
   await captureScreen(page, 'supplements-empty');
+
+  await page.goto(`/log?tab=weight&recordId=${crypto.randomUUID()}`);
+  await page.getByText('no longer here').waitFor();
+  await captureScreen(page, 'log-entry-missing');
+});
+
+test('A past day with doses to tick off', async ({ page }) => {
+  await page.clock.setSystemTime('2026-06-15T09:00:00Z');
+  await openTodayWithNewAccount(page, {
+    records: {
+      supplement: [buildSupplement(), buildSupplement({ name: 'Metformin', dose: '500 mg' })],
+      period: [buildPeriod({ startDate: '2026-06-03', endDate: '2026-06-09' })],
+      logEntry: [buildSymptomEntry({ localDate: '2026-06-14' })],
+    },
+  });
+  await getTab(page, 'History').click();
+  await getButton(page, / 14 June, Symptom$/).click();
+  await page.getByRole('checkbox', { name: 'Inositol, Morning' }).click();
+  await page.getByRole('checkbox', { name: 'Metformin, Morning' }).click();
+  await captureScreenAtSize(page, 'history-past-day', { height: 1100 });
+
+  await getButton(page, /^Add to .* 14 June$/).click();
+  await captureScreen(page, 'log-symptom-again');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, 'Next month').click();
+  await captureScreen(page, 'history-future');
 });
 
 test('Long names and hidden weight on a small phone', async ({ page }) => {
@@ -120,7 +148,7 @@ test('Long names and hidden weight on a small phone', async ({ page }) => {
       ],
     },
   });
-  await page.getByRole('checkbox', { name: 'Ibuprofen, As needed' }).click();
+  await getButton(page, 'Log a dose of Ibuprofen').click();
   await captureScreenAtSize(page, 'logs-today-small', { height: 1500 });
 
   await getButton(page, 'Log a symptom').click();

@@ -14,6 +14,8 @@ const DATE_STYLES = {
   longWithYear: { day: 'numeric', month: 'long', year: 'numeric' },
   /** Tuesday 16 March */
   withWeekday: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Tue 16 March */
+  withShortWeekday: { weekday: 'short', day: 'numeric', month: 'long' },
   /** March 2027 */
   month: { month: 'long', year: 'numeric' },
   /** Mar */

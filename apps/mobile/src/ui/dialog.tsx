@@ -5,7 +5,7 @@ import type { Action } from './empty-state';
 import { Column } from './layout';
 import { Text } from './text';
 import { createStylesHook } from './theme';
-import { RADII, SCREEN_MARGIN, SPACING } from './tokens';
+import { RADII, SCREEN_MARGIN, SIZES, SPACING } from './tokens';
 import { WindowOverlay } from './window-overlay';
 
 interface DialogProps {
@@ -52,6 +52,8 @@ const useStyles = createStylesHook((colors) => ({
     padding: SCREEN_MARGIN,
     paddingBottom: SPACING.md,
     borderRadius: RADII.sheet,
+    borderWidth: SIZES.border,
+    borderColor: colors.outline,
     backgroundColor: colors.background,
   },
   actions: { marginTop: SPACING.xs },

@@ -6,6 +6,8 @@ import { Column } from './layout';
 import { Text } from './text';
 import { SPACING } from './tokens';
 
+const MIN_ACTION_WIDTH = 160;
+
 export interface Action {
   label: string;
   onPress: () => unknown;
@@ -36,12 +38,14 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
           {message}
         </Text>
       )}
-      {action && <Button {...action} style={{ marginTop: SPACING.sm }} />}
+      {action && (
+        <Button {...action} style={{ minWidth: MIN_ACTION_WIDTH, marginTop: SPACING.sm }} />
+      )}
     </Column>
   );
 }
 
-/** Stands in for one empty section of a screen. */
+/** Replaces one empty section of a screen. */
 export function EmptyCard({ illustration, title, message, action }: EmptyStateProps): ReactNode {
   return (
     <Card gap="xs" style={[{ alignItems: 'center' }, action && { paddingBottom: SPACING.xs }]}>

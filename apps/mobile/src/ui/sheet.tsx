@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +10,15 @@ import { Row } from './layout';
 import { Text } from './text';
 import { createStylesHook } from './theme';
 import { Toaster } from './toaster';
-import { MOTION_DURATION_MS, RADII, REDUCED_FONT_SCALE, SCREEN_MARGIN, SPACING } from './tokens';
+import {
+  MOTION_DURATION_MS,
+  RADII,
+  REDUCED_FONT_SCALE,
+  SCREEN_MARGIN,
+  SIZES,
+  SPACING,
+} from './tokens';
+import { useDragToClose } from './use-drag-to-close';
 
 interface SheetFrameProps {
   title: string;
@@ -27,6 +35,7 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
   const { title, onClose, closeLabel = 'Cancel', isTall = false, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { gesture, dragStyle } = useDragToClose(onClose);
   // A toast from the screen below would cover the sheet's controls and intercept their taps.
   useEffect(() => void toast.dismiss(), []);
   return (
@@ -46,19 +55,24 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
         role="dialog"
         aria-label={title}
         entering={SlideInDown.duration(MOTION_DURATION_MS)}
-        style={[
-          styles.sheet,
-          { marginTop: insets.top + SPACING.xxl, paddingBottom: insets.bottom + SPACING.md },
-          isTall && styles.tall,
-        ]}
+        style={[styles.frame, { marginTop: insets.top + SPACING.xxl }, isTall && styles.tall]}
       >
-        <Row justify="space-between" style={styles.header}>
-          <Text variant="section" role="heading" maxFontSizeMultiplier={REDUCED_FONT_SCALE}>
-            {title}
-          </Text>
-          <TextButton label={closeLabel} onPress={onClose} />
-        </Row>
-        {children}
+        <Animated.View
+          style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }, dragStyle]}
+        >
+          <GestureDetector gesture={gesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={styles.handle} />
+              <Row justify="space-between">
+                <Text variant="section" role="heading" maxFontSizeMultiplier={REDUCED_FONT_SCALE}>
+                  {title}
+                </Text>
+                <TextButton label={closeLabel} onPress={onClose} />
+              </Row>
+            </View>
+          </GestureDetector>
+          {children}
+        </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -102,15 +116,23 @@ export function Sheet(props: SheetFrameProps): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   overlay: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  frame: { flexShrink: 1 },
   sheet: {
+    flexGrow: 1,
     flexShrink: 1,
-    paddingTop: SPACING.md,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
   },
   tall: { flex: 1 },
-  header: { paddingHorizontal: SCREEN_MARGIN },
+  header: { paddingTop: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  handle: {
+    alignSelf: 'center',
+    width: SIZES.touchTarget,
+    height: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.outline,
+  },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md },
   footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
 }));

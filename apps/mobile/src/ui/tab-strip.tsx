@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import type { Option } from './segmented-control';
 import { Text } from './text';
@@ -26,6 +26,9 @@ export function TabStrip<Value>({ options, value, onChange }: TabStripProps<Valu
     scrollView.current?.scrollTo({ x, animated });
   }
 
+  // Follows `value` and not the press, because the parent may refuse a change.
+  useEffect(() => scrollToTab(value, true), [value]);
+
   return (
     <ScrollView
       ref={scrollView}
@@ -49,10 +52,7 @@ export function TabStrip<Value>({ options, value, onChange }: TabStripProps<Valu
               offsets.current.set(option.value, nativeEvent.layout.x);
               if (isSelected) scrollToTab(value, false);
             }}
-            onPress={() => {
-              scrollToTab(option.value, true);
-              onChange(option.value);
-            }}
+            onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selected]}
           >
             <Text variant="bodyStrong" color={isSelected ? 'primary' : 'textMuted'} isCentered>

@@ -6,7 +6,9 @@ import { Text } from './text';
 import { createStylesHook, useAppTheme } from './theme';
 import { MAX_FONT_SCALE, RADII, SIZES, SPACING, TYPOGRAPHY } from './tokens';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+export type ThemedTextInputProps = Omit<TextInputProps, 'style'>;
+
+export interface TextFieldProps extends ThemedTextInputProps {
   label: string;
   /** For a search field, whose icon and placeholder already name it. */
   isLabelHidden?: boolean;
@@ -25,10 +27,25 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
   );
 }
 
+/** The bare input, which fills the row of its field. */
+export function ThemedTextInput(props: ThemedTextInputProps): ReactNode {
+  const styles = useStyles();
+  const { colors, dark } = useAppTheme();
+  return (
+    <TextInput
+      placeholderTextColor={colors.textMuted}
+      selectionColor={colors.primary}
+      keyboardAppearance={dark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[styles.input, props.multiline && styles.multiline]}
+    />
+  );
+}
+
 export function TextField(props: TextFieldProps): ReactNode {
   const { label, isLabelHidden = false, icon, suffix, error, ...inputProps } = props;
   const styles = useStyles();
-  const { colors, dark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap="xs">
@@ -39,12 +56,8 @@ export function TextField(props: TextFieldProps): ReactNode {
       )}
       <Row style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>
         {icon && <Icon source={icon} color="textMuted" />}
-        <TextInput
+        <ThemedTextInput
           aria-label={label}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.primary}
-          keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -54,7 +67,6 @@ export function TextField(props: TextFieldProps): ReactNode {
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
         />
         {suffix !== undefined && <Text color="textMuted">{suffix}</Text>}
       </Row>

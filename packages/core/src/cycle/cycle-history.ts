@@ -6,9 +6,12 @@ import type { CycleRecords } from './cycle-records';
 import { findPausesBetween, listStartedPauses } from './pause';
 import type { Period } from './period';
 import { buildPhaseSegments, getPhaseOfDay, type CyclePhase, type PhaseSegment } from './phase';
-import { isPredictedDateMisleading, predictNextPeriod, type PeriodPrediction } from './prediction';
-
-const MAX_PHASE_WINDOW_WIDTH_DAYS = 21;
+import {
+  hasWideWindow,
+  isPredictedDateMisleading,
+  predictNextPeriod,
+  type PeriodPrediction,
+} from './prediction';
 
 export interface Cycle extends MeasuredCycle<Period> {
   startDate: CalendarDate;
@@ -37,9 +40,7 @@ function getPredictedPhaseLength(
   prediction: PeriodPrediction | null,
   today: CalendarDate,
 ): number | null {
-  if (!prediction || today > prediction.windowEndDate) return null;
-  const widthDays = countDaysBetween(prediction.windowStartDate, prediction.windowEndDate) + 1;
-  if (widthDays > MAX_PHASE_WINDOW_WIDTH_DAYS) return null;
+  if (!prediction || today > prediction.windowEndDate || hasWideWindow(prediction)) return null;
   return countDaysBetween(startDate, prediction.startDate);
 }
 

@@ -39,8 +39,8 @@ type CycleOutlook =
   | { kind: 'longer_than_usual'; ownRange: LengthRange }
   /** Two of the last three cycles were over 90 days, so no date is given. */
   | { kind: 'own_range'; ownRange: LengthRange }
-  /** A date that came from the Onboarding length has passed, which is no evidence of lateness. */
-  | { kind: 'insufficient_history'; hasWindowPassed: boolean };
+  /** A window around the Onboarding length has passed, which is no evidence of lateness. */
+  | { kind: 'insufficient_history' };
 
 /** The states that have a cycle day. `'cycleDay' in status` narrows to them. */
 export type ActiveCycleStatus = CurrentCycle & CycleOutlook;
@@ -69,12 +69,9 @@ function getOutlook(
   }
   const daysUntilStart = countDaysBetween(today, prediction.startDate);
   if (daysUntilStart >= 0) return { kind: 'expected', prediction, daysUntilStart };
-
-  const hasWindowPassed = today > prediction.windowEndDate;
-  if (!ownRange || averagedLengthsDays.length === 0) {
-    return { kind: 'insufficient_history', hasWindowPassed };
-  }
-  return hasWindowPassed ? { kind: 'longer_than_usual', ownRange } : { kind: 'due', prediction };
+  if (today <= prediction.windowEndDate) return { kind: 'due', prediction };
+  if (!ownRange || averagedLengthsDays.length === 0) return { kind: 'insufficient_history' };
+  return { kind: 'longer_than_usual', ownRange };
 }
 
 function buildRing(cycle: Cycle, outlook: CycleOutlook): CycleRing {

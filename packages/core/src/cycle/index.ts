@@ -26,4 +26,4 @@ export {
   type PeriodDraft,
 } from './period-editing';
 export { cyclePhaseSchema, type CyclePhase, type PhaseSegment } from './phase';
-export { predictNextPeriod, type PeriodPrediction } from './prediction';
+export { hasWideWindow, predictNextPeriod, type PeriodPrediction } from './prediction';

@@ -1,5 +1,10 @@
 import { mean } from 'es-toolkit';
-import { addDays, calendarDateSchema, type CalendarDate } from '../time/calendar-date';
+import {
+  addDays,
+  calendarDateSchema,
+  countDaysBetween,
+  type CalendarDate,
+} from '../time/calendar-date';
 import {
   listRepresentativeLengths,
   listUsableLengths,
@@ -14,6 +19,7 @@ import type { PauseDates } from './pause';
 const MIN_AVERAGED_CYCLE_COUNT = 2;
 const MAX_AVERAGED_CYCLE_COUNT = 3;
 const MISLEADING_LONG_CYCLE_COUNT = 2;
+const MAX_NARROW_WINDOW_DAYS = 21;
 
 /** The window includes both of its ends and always contains `startDate`. */
 export interface PeriodPrediction {
@@ -43,6 +49,11 @@ export function isPredictedDateMisleading(cycles: readonly MeasuredCycle[]): boo
     .slice(-MAX_AVERAGED_CYCLE_COUNT)
     .filter((lengthDays) => lengthDays > MAX_USABLE_CYCLE_LENGTH_DAYS);
   return longLengths.length >= MISLEADING_LONG_CYCLE_COUNT;
+}
+
+/** Returns whether the window is too wide for phases or a countdown to be derived from the date. */
+export function hasWideWindow({ windowStartDate, windowEndDate }: PeriodPrediction): boolean {
+  return countDaysBetween(windowStartDate, windowEndDate) + 1 > MAX_NARROW_WINDOW_DAYS;
 }
 
 function validateInput({ periods, defaultCycleLengthDays }: PredictionInput): void {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createTextSchema, MAX_NAME_LENGTH, nameSchema, noteSchema } from '../text-schema';
 import { entryTimeSchema, hasConsistentLocalDate } from '../time/entry-time';
 import { doseSchema, timeOfDaySchema } from './supplement';
+import { CUSTOM_SYMPTOM_KEY_PREFIX } from './symptom';
 
 export const MIN_WEIGHT_KG = 25;
 export const MAX_WEIGHT_KG = 350;
@@ -17,7 +18,7 @@ export const logEntrySchema = z
     baseSchema.extend({
       type: z.literal('symptom'),
       /** A key of the built-in list, or `custom:` followed by the user's name for it. */
-      symptomKey: createTextSchema(MAX_NAME_LENGTH + 'custom:'.length).min(1),
+      symptomKey: createTextSchema(MAX_NAME_LENGTH + CUSTOM_SYMPTOM_KEY_PREFIX.length).min(1),
       severity: z.int().min(1).max(MAX_SEVERITY),
     }),
     baseSchema.extend({ type: z.literal('no_symptoms') }),

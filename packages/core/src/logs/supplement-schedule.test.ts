@@ -1,6 +1,26 @@
-import { expect, it } from 'vitest';
+import { afterEach, expect, it, vi } from 'vitest';
 import { buildEntryTime, buildSupplement, buildSupplementEntry } from '../../../../test/factories';
-import { findNearestUncheckedTime, findSavedSupplement } from './supplement-schedule';
+import {
+  createDoseTime,
+  findNearestUncheckedTime,
+  findSavedSupplement,
+} from './supplement-schedule';
+
+afterEach(() => {
+  vi.unstubAllEnvs();
+});
+
+it.each([
+  ['2026-06-15', 'morning', '2026-06-15T12:30:00Z'],
+  ['2026-06-14', 'morning', '2026-06-14T08:00:00Z'],
+  ['2026-06-14', null, '2026-06-14T12:30:00Z'],
+] as const)('at 12:30 on 15 June, times a dose for %s, %s at %s', (date, timeOfDay, expected) => {
+  vi.stubEnv('TZ', 'UTC');
+
+  const { loggedAt } = createDoseTime(Date.parse('2026-06-15T12:30:00Z'), date, timeOfDay);
+
+  expect(loggedAt).toBe(Date.parse(expected));
+});
 
 it.each([
   [[], 'evening'],

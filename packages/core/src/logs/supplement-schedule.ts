@@ -1,8 +1,15 @@
 import { minBy } from 'es-toolkit';
-import { getMinuteOfDay, type EntryTime } from '../time/entry-time';
+import type { CalendarDate } from '../time/calendar-date';
+import {
+  createEntryTimeOnDate,
+  getMinuteOfDay,
+  moveEntryTime,
+  type EntryTime,
+} from '../time/entry-time';
 import type { LogEntryOf } from './log-entry';
 import type { Supplement, TimeOfDay } from './supplement';
 
+const MINUTES_PER_HOUR = 60;
 const TYPICAL_HOURS: Record<TimeOfDay, number> = {
   morning: 8,
   midday: 13,
@@ -10,11 +17,23 @@ const TYPICAL_HOURS: Record<TimeOfDay, number> = {
   bedtime: 22,
 };
 
-/** Returns the entry that checks off one dose. A `timeOfDay` of `null` is a dose as needed. */
+/** Returns `now`, or for an earlier `localDate` the typical hour of `timeOfDay` on that date. */
+export function createDoseTime(
+  now: number,
+  localDate: CalendarDate,
+  timeOfDay: TimeOfDay | null,
+): EntryTime {
+  const entryTime = createEntryTimeOnDate(now, localDate);
+  const isBackdated = entryTime.loggedAt < now;
+  if (!isBackdated || timeOfDay === null) return entryTime;
+  return moveEntryTime(entryTime, { minuteOfDay: TYPICAL_HOURS[timeOfDay] * MINUTES_PER_HOUR });
+}
+
+/** Returns the entry that checks off one scheduled dose. */
 export function findDoseEntry(
   dayEntries: readonly LogEntryOf<'supplement'>[],
   supplement: Supplement,
-  timeOfDay: TimeOfDay | null,
+  timeOfDay: TimeOfDay,
 ): LogEntryOf<'supplement'> | undefined {
   return dayEntries.find(
     (entry) => entry.supplementId === supplement.id && entry.timeOfDay === timeOfDay,
@@ -27,7 +46,7 @@ export function findNearestUncheckedTime(
   supplement: Supplement,
   entryTime: EntryTime,
 ): TimeOfDay | null {
-  const hour = getMinuteOfDay(entryTime) / 60;
+  const hour = getMinuteOfDay(entryTime) / MINUTES_PER_HOUR;
   const uncheckedTimes = supplement.timesOfDay.filter(
     (timeOfDay) => !findDoseEntry(dayEntries, supplement, timeOfDay),
   );

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { nameSchema } from '../text-schema';
 import symptomGroups from './symptom-groups.json' with { type: 'json' };
 
-const CUSTOM_KEY_PREFIX = 'custom:';
+export const CUSTOM_SYMPTOM_KEY_PREFIX = 'custom:';
 
 export interface Symptom {
   key: string;
@@ -21,11 +21,11 @@ export type CustomSymptom = z.infer<typeof customSymptomSchema>;
 
 /** The key holds the name, so that entries stay readable after the custom symptom is removed. */
 export function createCustomSymptomKey(name: string): string {
-  return `${CUSTOM_KEY_PREFIX}${name}`;
+  return `${CUSTOM_SYMPTOM_KEY_PREFIX}${name}`;
 }
 
 export function getSymptomName(symptomKey: string): string {
-  return NAMES_BY_KEY.get(symptomKey) ?? symptomKey.replace(CUSTOM_KEY_PREFIX, '');
+  return NAMES_BY_KEY.get(symptomKey) ?? symptomKey.replace(CUSTOM_SYMPTOM_KEY_PREFIX, '');
 }
 
 /** Returns the key of the built-in or custom symptom with this name, in any letter case. */

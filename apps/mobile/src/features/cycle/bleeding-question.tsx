@@ -1,5 +1,4 @@
-import { getBleedingPrompt, type CycleRecords, type Period } from '@pcos/core';
-import { router } from 'expo-router';
+import { addDays, getBleedingPrompt, type CycleRecords, type Period } from '@pcos/core';
 import type { ReactNode } from 'react';
 import { useWriteRecords } from '../../account/use-write-records';
 import { useFormatter } from '../../format/formatter';
@@ -7,9 +6,10 @@ import { useServices } from '../../services/services-context';
 import { createSave } from '../../sync/record-write';
 import { Card } from '../../ui/card';
 import { Chip } from '../../ui/chip';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { showUndoToast } from '../../ui/undo-toast';
+import { openPeriodEditor } from './open-period-editor';
 
 /** Asks about an open period once its usual length has passed. */
 export function BleedingQuestion({ records }: { records: CycleRecords }): ReactNode {
@@ -19,6 +19,7 @@ export function BleedingQuestion({ records }: { records: CycleRecords }): ReactN
   const prompt = getBleedingPrompt(records);
   if (prompt === null) return null;
   const { period, suggestedEndDate } = prompt;
+  const isEndYesterday = suggestedEndDate === addDays(records.today, -1);
 
   async function updatePeriod(changes: Partial<Period>): Promise<void> {
     playHaptic();
@@ -28,7 +29,12 @@ export function BleedingQuestion({ records }: { records: CycleRecords }): ReactN
 
   return (
     <Card tone="menstrual">
-      <Text variant="bodyStrong">Still bleeding?</Text>
+      <Column gap="xxs">
+        <Text variant="bodyStrong">Still bleeding?</Text>
+        <Text variant="caption">
+          Your period started on {formatDate(period.startDate, 'long')}.
+        </Text>
+      </Column>
       <Row isWrapping>
         <Chip
           label="Yes"
@@ -36,12 +42,13 @@ export function BleedingQuestion({ records }: { records: CycleRecords }): ReactN
           onPress={() => updatePeriod({ lastBleedingDate: records.today })}
         />
         <Chip
-          label={`Ended ${formatDate(suggestedEndDate, 'short')}`}
+          label={`Ended ${isEndYesterday ? 'yesterday' : formatDate(suggestedEndDate, 'short')}`}
           onPress={() => updatePeriod({ endDate: suggestedEndDate, lastBleedingDate: null })}
         />
         <Chip
-          label="Another day"
-          onPress={() => router.push(`/log?tab=period&recordId=${period.id}`)}
+          label="Other date"
+          accessibilityLabel="Other date: choose when it ended"
+          onPress={() => openPeriodEditor(period.id)}
         />
       </Row>
     </Card>

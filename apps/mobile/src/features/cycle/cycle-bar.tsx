@@ -14,7 +14,8 @@ const UNUSABLE_NOTES: Record<UnusableReason, string> = {
   excluded: 'Left out of predictions',
   paused: 'Includes a pause, so not in your average',
   too_short: 'Too short to count as a cycle',
-  too_long: 'Over 90 days. Is a period or a pause missing?',
+  too_long:
+    'Over 90 days, so not in your average. You can add a period or a pause if one is missing.',
 };
 
 interface CycleBarProps {
@@ -33,6 +34,11 @@ export function CycleBar({ cycle, maxDayCount, onPress }: CycleBarProps): ReactN
   const note = unusableReason && UNUSABLE_NOTES[unusableReason];
   const bleedingText =
     bleeding.isEndRecorded && `${formatCount(bleeding.dayCount, 'day')} of bleeding`;
+  const captions = [
+    dateText,
+    lengthDays === null && 'current',
+    lengthDays !== null && bleeding.isEndRecorded && `${bleeding.dayCount}-day period`,
+  ];
   const bleedingShare = Math.min(bleeding.dayCount / elapsedDayCount, 1);
   return (
     <Touchable
@@ -40,9 +46,9 @@ export function CycleBar({ cycle, maxDayCount, onPress }: CycleBarProps): ReactN
       onPress={onPress}
     >
       <Column gap="sm" style={styles.row}>
-        <Row justify="space-between">
+        <Row justify="space-between" isWrapping style={styles.heading}>
           <Text variant="label" color="textMuted">
-            {lengthDays === null ? `${dateText} · current` : dateText}
+            {captions.filter(Boolean).join(' · ')}
           </Text>
           <Text variant="bodyStrong">{lengthText}</Text>
         </Row>
@@ -63,6 +69,7 @@ const BAR_HEIGHT = 12;
 
 const useStyles = createStylesHook((colors) => ({
   row: { paddingVertical: SPACING.md },
+  heading: { rowGap: SPACING.none },
   bar: {
     height: BAR_HEIGHT,
     minWidth: BAR_HEIGHT,

@@ -1,25 +1,36 @@
-import { getCycleStatus, type CycleRecords } from '@pcos/core';
+import leaves from '@lobehub/fluent-emoji-3d/assets/1f343.webp';
+import type { CycleStatus } from '@pcos/core';
 import { router } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormatter } from '../../format/formatter';
-import { Card } from '../../ui/card';
+import { Card, ListCard } from '../../ui/card';
 import { Column } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { Tile } from '../../ui/tile';
 import { Touchable } from '../../ui/touchable';
 import { PHASES } from './cycle-labels';
 import { CycleRing } from './cycle-ring';
-import { describeCycleStatus } from './describe-cycle-status';
+import { describeCycleStatus, type CycleSummary } from './describe-cycle-status';
 
-export function CycleCard({ records }: { records: CycleRecords }): ReactNode {
-  const status = useMemo(() => getCycleStatus(records), [records]);
-  const { headline, details } = describeCycleStatus(status, useFormatter());
+const DOWNLOADING_SUMMARY: CycleSummary = {
+  headline: 'Fetching your cycles',
+  details: ['You can start logging in the meantime.'],
+};
+
+function openCycleScreen(): void {
+  router.push('/cycle');
+}
+
+function RingCard({ status, summary }: { status: CycleStatus; summary: CycleSummary }): ReactNode {
+  const { headline, details } = summary;
   const dayLabels =
     'cycleDay' in status ? [`Cycle day ${status.cycleDay}`, PHASES[status.phase].estimate] : [];
   return (
     <Touchable
       label={[...dayLabels, headline, ...details].join('. ')}
       accessibilityHint="Opens your cycles"
-      onPress={() => router.push('/cycle')}
+      onPress={openCycleScreen}
     >
       <Card gap="sm" style={{ alignItems: 'center' }}>
         <CycleRing status={status} />
@@ -36,4 +47,34 @@ export function CycleCard({ records }: { records: CycleRecords }): ReactNode {
       </Card>
     </Touchable>
   );
+}
+
+/** A pause can last for years, so it takes one row instead of an empty ring. */
+function PauseCard({ summary }: { summary: CycleSummary }): ReactNode {
+  return (
+    <ListCard>
+      <ListRow
+        leading={<Tile tone="primary" illustration={leaves} />}
+        title={summary.headline}
+        subtitle={summary.details.join(' ')}
+        accessibilityHint="Opens your cycles"
+        onPress={openCycleScreen}
+      />
+    </ListCard>
+  );
+}
+
+interface CycleCardProps {
+  status: CycleStatus;
+  /** While true, a status without a current prediction may only reflect missing periods. */
+  isDownloading: boolean;
+}
+
+export function CycleCard({ status, isDownloading }: CycleCardProps): ReactNode {
+  const summary = describeCycleStatus(status, useFormatter());
+  if (isDownloading && !('prediction' in status)) {
+    return <RingCard status={{ kind: 'no_data' }} summary={DOWNLOADING_SUMMARY} />;
+  }
+  if ('pause' in status) return <PauseCard summary={summary} />;
+  return <RingCard status={status} summary={summary} />;
 }

@@ -1,8 +1,7 @@
 import calendar from '@lobehub/fluent-emoji-3d/assets/1f5d3-fe0f.webp';
-import { FREE_PERIOD_COUNT, listCycles, type CycleRecords } from '@pcos/core';
-import { router } from 'expo-router';
+import { FREE_PERIOD_COUNT } from '@pcos/core';
 import Lock from 'lucide-react-native/icons/lock';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useHasAccess } from '../../account/entitlements';
 import { formatCount } from '../../format/format-count';
 import { TextButton } from '../../ui/button';
@@ -12,13 +11,14 @@ import { ListRow } from '../../ui/list-row';
 import { Tile } from '../../ui/tile';
 import { openPaywall } from '../paywall';
 import { CycleBar } from './cycle-bar';
+import type { CycleOverview } from './cycle-overview';
+import { openPeriodEditor } from './open-period-editor';
 
 const PAGE_SIZE = 8;
 
-export function CycleList({ records }: { records: CycleRecords }): ReactNode {
+export function CycleList({ records, cycles }: CycleOverview): ReactNode {
   const hasFullHistory = useHasAccess('full_history');
   const [requestedCount, setRequestedCount] = useState(PAGE_SIZE);
-  const cycles = useMemo(() => listCycles(records).reverse(), [records]);
   if (cycles.length === 0) {
     return (
       <EmptyCard
@@ -29,7 +29,9 @@ export function CycleList({ records }: { records: CycleRecords }): ReactNode {
     );
   }
 
-  const visibleCycles = cycles.slice(0, hasFullHistory ? requestedCount : FREE_PERIOD_COUNT);
+  const visibleCycles = cycles
+    .slice(-(hasFullHistory ? requestedCount : FREE_PERIOD_COUNT))
+    .reverse();
   const hiddenCount = cycles.length - visibleCycles.length;
   const maxDayCount = Math.max(
     records.profile.cycleLengthDays,
@@ -42,7 +44,7 @@ export function CycleList({ records }: { records: CycleRecords }): ReactNode {
           key={cycle.period.id}
           cycle={cycle}
           maxDayCount={maxDayCount}
-          onPress={() => router.push(`/log?tab=period&recordId=${cycle.period.id}`)}
+          onPress={() => openPeriodEditor(cycle.period.id)}
         />
       ))}
       {hiddenCount > 0 && hasFullHistory && (

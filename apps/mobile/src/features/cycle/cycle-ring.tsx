@@ -1,5 +1,4 @@
 import moon from '@lobehub/fluent-emoji-3d/assets/1f319.webp';
-import seedling from '@lobehub/fluent-emoji-3d/assets/1f331.webp';
 import type { ActiveCycleStatus, CycleStatus } from '@pcos/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -88,11 +87,7 @@ export function CycleRing({ status }: { status: CycleStatus }): ReactNode {
           <RingArc ring={RING} start={0} end={1} color={colors.surfaceMuted} />
         )}
       </Svg>
-      {isActive ? (
-        <RingLabel status={status} />
-      ) : (
-        <Illustration source={status.kind === 'no_data' ? moon : seedling} size={72} />
-      )}
+      {isActive ? <RingLabel status={status} /> : <Illustration source={moon} size={72} />}
     </View>
   );
 }

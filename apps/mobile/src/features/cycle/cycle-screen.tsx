@@ -1,7 +1,5 @@
-import { getCycleStatus, type CycleRecords } from '@pcos/core';
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormatter } from '../../format/formatter';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -9,25 +7,26 @@ import { NavigationHeader, SectionHeader } from '../../ui/headers';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { CycleList } from './cycle-list';
+import { useCycleOverview, type CycleOverview } from './cycle-overview';
 import { describeCycleStatus } from './describe-cycle-status';
+import { NewPeriodSheet } from './new-period-sheet';
 import { PauseList } from './pause-list';
 import { PredictionMethod } from './prediction-method';
-import { useCycleRecords } from './use-cycle-records';
 
-function CycleSections({ records }: { records: CycleRecords }): ReactNode {
-  const status = useMemo(() => getCycleStatus(records), [records]);
+function CycleSections(overview: CycleOverview): ReactNode {
+  const { records, status } = overview;
   const { headline, details } = describeCycleStatus(status, useFormatter());
   return (
     <>
       {status.kind !== 'no_data' && (
-        <Card tone="menstrual" gap="xs">
+        <Card tone={'pause' in status ? 'primary' : 'menstrual'} gap="xs">
           <Text variant="section">{headline}</Text>
           {details.map((detail) => (
             <Text key={detail}>{detail}</Text>
           ))}
         </Card>
       )}
-      <CycleList records={records} />
+      <CycleList {...overview} />
       <SectionHeader title="Pauses" />
       <PauseList records={records} />
       <SectionHeader title="How we predict" />
@@ -37,15 +36,17 @@ function CycleSections({ records }: { records: CycleRecords }): ReactNode {
 }
 
 export function CycleScreen(): ReactNode {
-  const records = useCycleRecords();
+  const overview = useCycleOverview();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Screen
       header={<NavigationHeader title="Your cycles" />}
-      footer={
-        <Button label="Add a period" icon={Plus} onPress={() => router.push('/log?tab=period')} />
-      }
+      footer={<Button label="Add a period" icon={Plus} onPress={() => setIsSheetOpen(true)} />}
     >
-      {records && <CycleSections records={records} />}
+      {overview && <CycleSections {...overview} />}
+      {overview && isSheetOpen && (
+        <NewPeriodSheet records={overview.records} onClose={() => setIsSheetOpen(false)} />
+      )}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ describe('the cycle card', () => {
   it.each([
     ['no data', [], 'No period logged yet'],
     ['a period', ['2026-06-14'], 'On your period'],
-    ['a date in 5 days', ['2026-03-22', '2026-04-21', '2026-05-21'], 'In 5 days'],
+    ['a date in 5 days', ['2026-03-22', '2026-04-21', '2026-05-21'], /^In 5 days · most likely /],
     [
       'a passed date',
       ['2026-03-16', '2026-04-15', '2026-05-15'],
@@ -24,7 +24,8 @@ describe('the cycle card', () => {
       ['2026-02-20', '2026-03-22', '2026-04-21'],
       'If pregnancy is possible, take a test.',
     ],
-    ['day 30 of a first cycle', ['2026-05-17'], 'Still learning your cycle'],
+    ['day 30 of a first cycle', ['2026-05-17'], 'Your period could start any day'],
+    ['day 60 of a first cycle', ['2026-04-17'], 'Still learning your cycle'],
     [
       'cycles of 104 and 108 days',
       ['2025-10-01', '2026-01-13', '2026-05-01'],
@@ -34,6 +35,16 @@ describe('the cycle card', () => {
     await renderApp({ records: { period: buildPeriods(startDates) } });
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('gives no countdown inside the wide window of "It varies"', async () => {
+    await renderApp({
+      profile: { cycleLengthDays: 35, isCycleLengthVariable: true },
+      records: { period: buildPeriods(['2026-05-12']) },
+    });
+
+    expect(await screen.findByText(/^A rough guide · most likely /)).toBeOnTheScreen();
+    expect(screen.queryByText(/tomorrow/)).toBeNull();
   });
 
   it('shows no care notice during a pause', async () => {
@@ -59,6 +70,15 @@ describe('the cycle card', () => {
     await pressControl('Yes, still bleeding');
 
     expect(await screen.findByText('9 days of bleeding')).toBeOnTheScreen();
+  });
+
+  it('ends a period yesterday through "Still bleeding?"', async () => {
+    const app = await renderApp({ records: { period: buildPeriods(['2026-06-10']) } });
+
+    await pressControl('Ended yesterday');
+
+    await screen.findByText('Period updated');
+    expect(await app.listStoredRecords('period')).toMatchObject([{ endDate: '2026-06-14' }]);
   });
 });
 
@@ -91,12 +111,33 @@ describe('the period form', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
-  it('opens the current period so that it can be ended', async () => {
+  it('stores a picked end date', async () => {
     const app = await renderApp({ records: { period: buildPeriods(['2026-06-12']) } });
     await pressControl('Log a period');
 
     await pressControl('End date: Choose a date');
-    await pickDateOrTime('2026-06-15');
+    await pickDateOrTime('2026-06-14');
+    await pressControl('Save');
+
+    await waitFor(async () =>
+      expect(await app.listStoredRecords('period')).toMatchObject([{ endDate: '2026-06-14' }]),
+    );
+  });
+
+  it('deletes a period', async () => {
+    await renderApp({ records: { period: buildPeriods(['2026-06-12']) } });
+    await pressControl('Log a period');
+
+    await pressControl('Delete');
+
+    expect(await screen.findByText('No period logged yet')).toBeOnTheScreen();
+  });
+
+  it('opens the current period so that it can be ended', async () => {
+    const app = await renderApp({ records: { period: buildPeriods(['2026-06-12']) } });
+    await pressControl('Log a period');
+
+    await pressControl('Ended today', 'radio');
     await pressControl('Save');
 
     await waitFor(async () =>
@@ -130,6 +171,36 @@ describe('the cycle screen', () => {
     expect(await screen.findAllByRole('button', { name: /^Cycle from/ })).toHaveLength(
       expectedCount,
     );
+  });
+
+  it('adds a past period during a period, and keeps the current one', async () => {
+    await renderApp({ url: '/cycle', records: { period: buildPeriods(['2026-06-14']) } });
+
+    await pressControl('Add a period');
+    await pressControl('Start date: Today');
+    await pickDateOrTime('2026-05-01');
+    await pressControl('Save');
+
+    expect(await screen.findByLabelText('Cycle from 1 May, 44 days')).toBeOnTheScreen();
+  });
+
+  it('explains the date for "It varies" without calling 35 days a setting', async () => {
+    await renderApp({
+      url: '/cycle',
+      profile: { cycleLengthDays: 35, isCycleLengthVariable: true },
+    });
+
+    expect(await screen.findByText(/^You told us that your cycle varies/)).toBeOnTheScreen();
+  });
+
+  it('ends a pause today', async () => {
+    await renderApp({ url: '/cycle', records: { pause: [buildPause()] } });
+
+    await pressControl(/^Hormonal contraception, Since/);
+    await pressControl('Ended today', 'radio');
+    await pressControl('Save');
+
+    expect(await screen.findByText('Waiting for your next period')).toBeOnTheScreen();
   });
 
   it('excludes a cycle', async () => {

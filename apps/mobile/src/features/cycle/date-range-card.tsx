@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@pcos/core';
 import type { ReactNode } from 'react';
+import { useToday } from '../../services/use-today';
 import { Card, Divider } from '../../ui/card';
 import { Chip } from '../../ui/chip';
 import { DateChip } from '../../ui/date-chips';
@@ -16,16 +17,16 @@ interface DateRangeCardProps {
   range: OpenDateRange;
   /** Names the choice of no end date. */
   openEndLabel: string;
+  /** Offers today as the end date in one tap. */
+  canEndToday: boolean;
   error: string | undefined;
   onChange: (changes: Partial<OpenDateRange>) => unknown;
 }
 
-export function DateRangeCard({
-  range,
-  openEndLabel,
-  error,
-  onChange,
-}: DateRangeCardProps): ReactNode {
+export function DateRangeCard(props: DateRangeCardProps): ReactNode {
+  const { range, openEndLabel, canEndToday, error, onChange } = props;
+  const today = useToday();
+  const pickedEndDate = canEndToday && range.endDate === today ? null : range.endDate;
   return (
     <Card>
       <Row justify="space-between" isWrapping>
@@ -45,11 +46,20 @@ export function DateRangeCard({
           isSelected={range.endDate === null}
           onPress={() => onChange({ endDate: null })}
         />
+        {canEndToday && (
+          <Chip
+            role="radio"
+            label="Today"
+            accessibilityLabel="Ended today"
+            isSelected={range.endDate === today}
+            onPress={() => onChange({ endDate: today })}
+          />
+        )}
         <DateChip
           label="End date"
-          value={range.endDate}
+          value={pickedEndDate}
           minimumDate={range.startDate}
-          isSelected={range.endDate !== null}
+          isSelected={pickedEndDate !== null}
           onChange={(endDate) => onChange({ endDate })}
         />
       </Row>

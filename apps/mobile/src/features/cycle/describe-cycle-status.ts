@@ -1,5 +1,9 @@
-import type { CycleStatus, LengthRange, PeriodPrediction } from '@pcos/core';
-import { formatCount } from '../../format/format-count';
+import {
+  hasWideWindow,
+  type CycleStatus,
+  type LengthRange,
+  type PeriodPrediction,
+} from '@pcos/core';
 import type { Formatter } from '../../format/formatter';
 import { PAUSE_NAMES } from './cycle-labels';
 
@@ -10,18 +14,25 @@ export interface CycleSummary {
   details: string[];
 }
 
-export function formatLengthRange({ minDays, maxDays }: LengthRange): string {
+function formatLengthRange({ minDays, maxDays }: LengthRange): string {
   return minDays === maxDays ? `about ${minDays} days` : `${minDays} to ${maxDays} days`;
-}
-
-function describeWindow(prediction: PeriodPrediction, { formatDate }: Formatter): string {
-  const start = formatDate(prediction.windowStartDate, 'short');
-  return `Most likely between ${start} and ${formatDate(prediction.windowEndDate, 'short')}`;
 }
 
 function describeCountdown(dayCount: number): string {
   if (dayCount === 0) return "That's today";
-  return dayCount === 1 ? "That's tomorrow" : `In ${formatCount(dayCount, 'day')}`;
+  return dayCount === 1 ? "That's tomorrow" : `In ${dayCount} days`;
+}
+
+/** A countdown inside a wide window would claim more certainty than the prediction has. */
+function describeWindow(
+  prediction: PeriodPrediction,
+  daysUntilStart: number,
+  { formatDate }: Formatter,
+): string {
+  const startText = formatDate(prediction.windowStartDate, 'short');
+  const endText = formatDate(prediction.windowEndDate, 'short');
+  const prefix = hasWideWindow(prediction) ? 'A rough guide' : describeCountdown(daysUntilStart);
+  return `${prefix} · most likely ${startText} to ${endText}`;
 }
 
 export function describeCycleStatus(status: CycleStatus, formatter: Formatter): CycleSummary {
@@ -46,20 +57,19 @@ export function describeCycleStatus(status: CycleStatus, formatter: Formatter): 
     case 'expected':
       return {
         headline: `Next period around ${formatter.formatDate(status.prediction.startDate, 'long')}`,
-        details: [
-          describeWindow(status.prediction, formatter),
-          describeCountdown(status.daysUntilStart),
-        ],
+        details: [describeWindow(status.prediction, status.daysUntilStart, formatter)],
       };
     case 'due':
       return {
         headline: 'Your period could start any day',
-        details: [describeWindow(status.prediction, formatter)],
+        details: [
+          `The likely range runs until ${formatter.formatDate(status.prediction.windowEndDate, 'long')}`,
+        ],
       };
     case 'longer_than_usual':
       return {
         headline: 'A longer cycle than your usual',
-        details: [`Yours run ${formatLengthRange(status.ownRange)}.`, PREGNANCY_TEST_ADVICE],
+        details: [`Yours have run ${formatLengthRange(status.ownRange)}.`, PREGNANCY_TEST_ADVICE],
       };
     case 'own_range':
       return {
@@ -69,10 +79,7 @@ export function describeCycleStatus(status: CycleStatus, formatter: Formatter): 
     case 'insufficient_history':
       return {
         headline: 'Still learning your cycle',
-        details: [
-          "There isn't enough history for a date yet. Adding past periods helps.",
-          ...(status.hasWindowPassed ? [PREGNANCY_TEST_ADVICE] : []),
-        ],
+        details: ['Add earlier periods for a prediction of your own.', PREGNANCY_TEST_ADVICE],
       };
   }
 }

@@ -1,8 +1,13 @@
+export { BleedingQuestion } from './bleeding-question';
+export { CareNotices } from './care-notices';
 export { CycleBar } from './cycle-bar';
 export { CycleCard } from './cycle-card';
 export { FLOW_NAMES, PAUSE_NAMES, PHASES } from './cycle-labels';
-export { useCycleRecords } from './use-cycle-records';
-export { BleedingQuestion } from './bleeding-question';
-export { CareNotices } from './care-notices';
+export {
+  CycleOverviewProvider,
+  useCycleOverview,
+  useCycleRecords,
+  type CycleOverview,
+} from './cycle-overview';
 export { CycleScreen } from './cycle-screen';
 export { PeriodForm } from './period-form';

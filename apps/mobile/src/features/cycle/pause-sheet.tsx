@@ -3,14 +3,18 @@ import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useDeleteRecord, useWriteRecords } from '../../account/use-write-records';
 import { createSave } from '../../sync/record-write';
-import { Button, TextButton } from '../../ui/button';
-import { Chip } from '../../ui/chip';
 import { validateWithSchema } from '../../ui/form';
-import { Row } from '../../ui/layout';
-import { Sheet, SheetBody } from '../../ui/sheet';
+import { FormSheet } from '../../ui/form-sheet';
+import { RadioChips } from '../../ui/radio-chips';
+import { SaveButtons } from '../../ui/save-buttons';
 import { Text } from '../../ui/text';
 import { PAUSE_NAMES } from './cycle-labels';
 import { DateRangeCard } from './date-range-card';
+
+const REASON_OPTIONS = pauseReasonSchema.options.map((value) => ({
+  value,
+  label: PAUSE_NAMES[value],
+}));
 
 interface PauseSheetProps {
   pause: Pause;
@@ -21,44 +25,50 @@ interface PauseSheetProps {
 export function PauseSheet({ pause, isStored, onClose }: PauseSheetProps): ReactNode {
   const writeRecords = useWriteRecords();
   const deleteRecord = useDeleteRecord();
-  const { values, errors, isValid, setValues, submitForm } = useFormik({
+  const form = useFormik({
     initialValues: pause,
     validate: (draft) => validateWithSchema(pauseSchema, draft),
     async onSubmit(draft) {
       if (await writeRecords([createSave('pause', draft)])) onClose();
     },
   });
+  const changePause = (changes: Partial<Pause>): void =>
+    void form.setValues({ ...form.values, ...changes });
 
   async function deletePause(): Promise<void> {
     if (await deleteRecord('pause', pause, 'Pause deleted')) onClose();
   }
 
   return (
-    <Sheet title={isStored ? 'Edit pause' : 'Pause predictions'} onClose={onClose}>
-      <SheetBody footer={<Button label="Save" isDisabled={!isValid} onPress={submitForm} />}>
-        <Text color="textMuted">
-          During a pause there are no predictions or late notices, and the gap stays out of your
-          averages. You can still log everything.
-        </Text>
-        <Row isWrapping role="radiogroup" aria-label="Reason">
-          {pauseReasonSchema.options.map((reason) => (
-            <Chip
-              key={reason}
-              role="radio"
-              label={PAUSE_NAMES[reason]}
-              isSelected={values.reason === reason}
-              onPress={() => setValues({ ...values, reason })}
-            />
-          ))}
-        </Row>
-        <DateRangeCard
-          range={values}
-          openEndLabel="Not yet"
-          error={errors.endDate}
-          onChange={(changes) => setValues({ ...values, ...changes })}
+    <FormSheet
+      title={isStored ? 'Edit pause' : 'Pause predictions'}
+      form={form}
+      footer={
+        <SaveButtons
+          isSaveDisabled={!form.isValid}
+          onSave={form.submitForm}
+          onDelete={isStored ? deletePause : undefined}
         />
-        {isStored && <TextButton label="Delete pause" color="error" onPress={deletePause} />}
-      </SheetBody>
-    </Sheet>
+      }
+      onClose={onClose}
+    >
+      <Text color="textMuted">
+        During a pause there are no predictions or late notices, and the gap stays out of your
+        averages. You can still log everything.
+      </Text>
+      <RadioChips
+        label="Reason"
+        options={REASON_OPTIONS}
+        value={form.values.reason}
+        onChange={(reason) => changePause({ reason })}
+      />
+      <DateRangeCard
+        range={form.values}
+        openEndLabel="Not yet"
+        canEndToday={isStored && pause.endDate === null}
+        error={form.errors.endDate}
+        onChange={changePause}
+      />
+    </FormSheet>
   );
 }

@@ -2,12 +2,11 @@ import { countDaysBetween, flowSchema, type CycleRecords, type Period } from '@p
 import { useEffect, type ReactNode } from 'react';
 import { useDeleteRecord } from '../../account/use-write-records';
 import { useFormatter } from '../../format/formatter';
-import { Button, TextButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
-import { Chip } from '../../ui/chip';
 import { Dialog } from '../../ui/dialog';
 import { Overline } from '../../ui/headers';
-import { Row } from '../../ui/layout';
+import { RadioChips } from '../../ui/radio-chips';
+import { SaveButtons } from '../../ui/save-buttons';
 import { SheetBody } from '../../ui/sheet';
 import { SwitchRow } from '../../ui/switch-row';
 import { TextField } from '../../ui/text-field';
@@ -17,6 +16,8 @@ import { usePeriodForm, type ExtensionOffer } from './use-period-form';
 
 /** An open period that started longer ago than this has probably ended on an unknown date. */
 const RECENT_PERIOD_DAYS = 14;
+
+const FLOW_OPTIONS = flowSchema.options.map((value) => ({ value, label: FLOW_NAMES[value] }));
 
 function ExtensionDialog({ offer }: { offer: ExtensionOffer }): ReactNode {
   const date = useFormatter().formatDate(offer.previousPeriod.startDate, 'long');
@@ -28,24 +29,6 @@ function ExtensionDialog({ offer }: { offer: ExtensionOffer }): ReactNode {
       secondaryAction={{ label: 'Keep them separate', onPress: offer.decline }}
       onCancel={offer.cancel}
     />
-  );
-}
-
-function FlowChips(
-  props: Pick<Period, 'flow'> & { onChange: (flow: Period['flow']) => void },
-): ReactNode {
-  return (
-    <Row isWrapping role="radiogroup" aria-label="Flow">
-      {flowSchema.options.map((flow) => (
-        <Chip
-          key={flow}
-          role="radio"
-          label={FLOW_NAMES[flow]}
-          isSelected={props.flow === flow}
-          onPress={() => props.onChange(props.flow === flow ? null : flow)}
-        />
-      ))}
-    </Row>
   );
 }
 
@@ -80,17 +63,29 @@ export function PeriodEditor(props: PeriodEditorProps): ReactNode {
 
   return (
     <SheetBody
-      footer={<Button label="Save" isDisabled={isSaveDisabled} onPress={form.submitForm} />}
+      footer={
+        <SaveButtons
+          isSaveDisabled={isSaveDisabled}
+          onSave={form.submitForm}
+          onDelete={storedPeriod && (() => deletePeriod(storedPeriod))}
+        />
+      }
     >
       {props.children}
       <DateRangeCard
         range={period}
         openEndLabel={isRecent ? 'Not yet' : "I don't remember"}
+        canEndToday={isRecent && period.startDate < records.today}
         error={errors.startDate ?? errors.endDate}
         onChange={changePeriod}
       />
       <Overline>Flow</Overline>
-      <FlowChips flow={period.flow} onChange={(flow) => changePeriod({ flow })} />
+      <RadioChips
+        label="Flow"
+        options={FLOW_OPTIONS}
+        value={period.flow}
+        onChange={(flow) => changePeriod({ flow: flow === period.flow ? null : flow })}
+      />
       {isCycleFinished && (
         <ListCard>
           <SwitchRow
@@ -102,19 +97,12 @@ export function PeriodEditor(props: PeriodEditorProps): ReactNode {
         </ListCard>
       )}
       <TextField
-        label="Note"
+        label="Note (optional)"
         value={period.note}
         error={errors.note}
         onChangeText={form.handleChange('note')}
         multiline
       />
-      {storedPeriod && (
-        <TextButton
-          label="Delete period"
-          color="error"
-          onPress={() => deletePeriod(storedPeriod)}
-        />
-      )}
       {extensionOffer && <ExtensionDialog offer={extensionOffer} />}
     </SheetBody>
   );

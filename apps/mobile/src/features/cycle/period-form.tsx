@@ -1,9 +1,8 @@
 import {
   createOpenPeriod,
   isDateInRange,
-  listCycles,
   type CalendarDate,
-  type CycleRecords,
+  type Cycle,
   type Period,
 } from '@pcos/core';
 import Droplet from 'lucide-react-native/icons/droplet';
@@ -11,8 +10,8 @@ import { useState, type ReactNode } from 'react';
 import { useEditableRecord } from '../../account/use-records';
 import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
+import { useCycleOverview, type CycleOverview } from './cycle-overview';
 import { PeriodEditor } from './period-editor';
-import { useCycleRecords } from './use-cycle-records';
 
 interface PeriodFormProps {
   /** The period to edit. Without it, the form opens the period on `date`, or a new one. */
@@ -23,15 +22,15 @@ interface PeriodFormProps {
   onDirtyChange: (isDirty: boolean) => void;
 }
 
-function findPeriodOnDate(records: CycleRecords, date: CalendarDate): Period | null {
-  return listCycles(records).find(({ bleeding }) => isDateInRange(date, bleeding))?.period ?? null;
+function findPeriodOnDate(cycles: readonly Cycle[], date: CalendarDate): Period | null {
+  return cycles.find(({ bleeding }) => isDateInRange(date, bleeding))?.period ?? null;
 }
 
-function PeriodOnDateForm(props: PeriodFormProps & { records: CycleRecords }): ReactNode {
-  const { records, date = records.today, onSaved, onDirtyChange } = props;
+function PeriodOnDateForm(props: PeriodFormProps & CycleOverview): ReactNode {
+  const { records, cycles, date = records.today, onSaved, onDirtyChange } = props;
   const { createId } = useServices();
   const [newPeriod] = useState(() => createOpenPeriod(createId(), date));
-  const [existingPeriod, setExistingPeriod] = useState(() => findPeriodOnDate(records, date));
+  const [existingPeriod, setExistingPeriod] = useState(() => findPeriodOnDate(cycles, date));
   const period = existingPeriod ?? newPeriod;
   return (
     <PeriodEditor key={period.id} initialPeriod={period} {...{ records, onSaved, onDirtyChange }}>
@@ -50,9 +49,10 @@ function PeriodOnDateForm(props: PeriodFormProps & { records: CycleRecords }): R
 /** The Period tab of the Log sheet. */
 export function PeriodForm(props: PeriodFormProps): ReactNode {
   const { periodId, onSaved, onDirtyChange } = props;
-  const records = useCycleRecords();
+  const overview = useCycleOverview();
   const editedPeriod = useEditableRecord('period', periodId);
-  if (records === undefined || editedPeriod === undefined) return null;
-  if (editedPeriod === null) return <PeriodOnDateForm {...props} records={records} />;
+  if (overview === undefined || editedPeriod === undefined) return null;
+  if (editedPeriod === null) return <PeriodOnDateForm {...props} {...overview} />;
+  const { records } = overview;
   return <PeriodEditor initialPeriod={editedPeriod} {...{ records, onSaved, onDirtyChange }} />;
 }

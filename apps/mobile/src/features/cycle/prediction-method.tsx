@@ -11,7 +11,10 @@ function describeDateMethod(status: CycleStatus, profile: CycleProfile): string 
   if (lengthsDays.length > 0) {
     return `Your last period's start, plus the average of your latest cycles (${lengthsDays.join(', ')} days). Cycles under 15 or over 90 days aren't averaged.`;
   }
-  return `Your last period's start, plus ${profile.cycleLengthDays} days from your cycle settings. After two cycles of 15 to 90 days, we use your own average.`;
+  const startingRule = profile.isCycleLengthVariable
+    ? `You told us that your cycle varies, so for now we count ${profile.cycleLengthDays} days from your last period's start and give a wide range.`
+    : `Your last period's start, plus ${profile.cycleLengthDays} days from your cycle settings.`;
+  return `${startingRule} After two cycles of 15 to 90 days, we use your own average.`;
 }
 
 export function PredictionMethod(props: { status: CycleStatus; profile: CycleProfile }): ReactNode {

@@ -42,7 +42,8 @@ function getBand(date: CalendarDate, source: CalendarSource): Band | null {
   const { today, bleedings, predictedWindow } = source;
   if (getState(date, source) === 'locked') return null;
   if (date <= today && bleedings.some((bleeding) => isDateInRange(date, bleeding))) return 'period';
-  return predictedWindow && isDateInRange(date, predictedWindow) ? 'predicted' : null;
+  if (date < today || predictedWindow === null) return null;
+  return isDateInRange(date, predictedWindow) ? 'predicted' : null;
 }
 
 function listMarkers(rows: HistoryRow[]): Marker[] {

@@ -6,6 +6,8 @@ import type { Band } from './calendar-day';
 import type { Marker } from './history-row';
 
 const MARKER_SIZE = 5;
+/** The height of a band, and the diameter of the disc behind a day's number. */
+export const BAND_HEIGHT = 32;
 
 /** Each marker has its own shape, so that colour never carries the meaning alone. */
 export function MarkerShape({ marker }: { marker: Marker }): ReactNode {
@@ -57,7 +59,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.water,
   },
   predicted: {
-    borderRadius: RADII.tile,
+    borderRadius: RADII.card,
     borderWidth: SIZES.border,
     borderStyle: 'dashed',
     borderColor: colors.menstrual,

@@ -1,17 +1,16 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useFormatter } from '../../format/formatter';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme';
-import { RADII, SIZES, SPACING, type ColorName } from '../../ui/tokens';
+import { RADII, SIZES, type ColorName } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { MARK_NAMES, type CalendarDay } from './calendar-day';
-import { BandShape, MarkerShape } from './calendar-marks';
+import { BAND_HEIGHT, BandShape, MarkerShape } from './calendar-marks';
 
-const DISC_SIZE = 30;
 const LOCK_SIZE = 10;
 // Seven columns cannot grow with the text size; the label and the list carry the same facts.
 const MAX_FONT_SCALE = 1.3;
@@ -50,7 +49,7 @@ export function DayCell({ day, isSelected, onPress }: DayCellProps): ReactNode {
           band={band}
           isRoundedStart={day.isBandStart}
           isRoundedEnd={day.isBandEnd}
-          style={StyleSheet.absoluteFill}
+          style={styles.band}
         />
       )}
       <View style={[styles.disc, state === 'today' && styles.today, isSelected && styles.selected]}>
@@ -89,20 +88,20 @@ export function DayCell({ day, isSelected, onPress }: DayCellProps): ReactNode {
   );
 }
 
-const centered = { alignItems: 'center', justifyContent: 'center' } as const;
-
 const useStyles = createStylesHook((colors) => ({
   cell: {
-    ...centered,
     flex: 1,
     minWidth: 0,
     minHeight: SIZES.touchTarget,
-    paddingVertical: SPACING.xxs,
+    alignItems: 'center',
+    justifyContent: 'space-between',
   },
+  band: { position: 'absolute', top: 0, start: 0, end: 0, height: BAND_HEIGHT },
   disc: {
-    ...centered,
-    width: DISC_SIZE,
-    height: DISC_SIZE,
+    width: BAND_HEIGHT,
+    height: BAND_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADII.pill,
   },
   today: { borderWidth: SIZES.selection, borderColor: colors.primary },

@@ -4,37 +4,20 @@ import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextButton } from '../../ui/button';
-import { Chip, ChipScroller } from '../../ui/chip';
 import { TabHeader } from '../../ui/headers';
 import { Column } from '../../ui/layout';
+import { RadioChips } from '../../ui/radio-chips';
 import { Screen } from '../../ui/screen';
 import { SCREEN_MARGIN } from '../../ui/tokens';
 import { getMonth } from './calendar-month';
 import { DaySection } from './day-section';
-import { ALL_ENTRIES, FILTER_OPTIONS, type FilterOption } from './history-filters';
+import { ALL_ENTRIES, FILTER_OPTIONS } from './history-filters';
 import { MonthCalendar } from './month-calendar';
 import { MonthFooter } from './month-footer';
 import { useCycleCalendar } from './use-cycle-calendar';
 import { useHistoryView } from './use-history-view';
 
-function FilterChips(props: {
-  value: FilterOption;
-  onChange: (option: FilterOption) => void;
-}): ReactNode {
-  return (
-    <ChipScroller>
-      {FILTER_OPTIONS.map((option) => (
-        <Chip
-          key={option.filter}
-          role="radio"
-          label={option.name}
-          isSelected={option === props.value}
-          onPress={() => props.onChange(option)}
-        />
-      ))}
-    </ChipScroller>
-  );
-}
+const FILTER_CHIPS = FILTER_OPTIONS.map((option) => ({ value: option, label: option.name }));
 
 /** `onShowToday` is `null` while the current month is shown. */
 function HistoryHeader({ onShowToday }: { onShowToday: (() => void) | null }): ReactNode {
@@ -75,6 +58,7 @@ export function HistoryScreen(): ReactNode {
             cycleDay={cycleCalendar.getDayNumber(date)}
             rows={rowsByDate[date] ?? []}
             filterOption={filterOption}
+            hasDoseList={date === view.doseListDate}
           />
         )}
         ListHeaderComponent={
@@ -87,7 +71,15 @@ export function HistoryScreen(): ReactNode {
               onMonthChange={view.selectMonth}
               onDateChange={view.selectDate}
             />
-            <FilterChips value={filterOption} onChange={setFilterOption} />
+            {!view.isMonthLocked && (
+              <RadioChips
+                label="Show"
+                options={FILTER_CHIPS}
+                value={filterOption}
+                isScrolling
+                onChange={setFilterOption}
+              />
+            )}
           </Column>
         }
         ListFooterComponent={

@@ -6,6 +6,8 @@ import {
   buildMeal,
   buildPause,
   buildPeriod,
+  buildSupplement,
+  buildSupplementEntry,
   buildSymptomEntry,
   buildWaterEntry,
   buildWeightEntry,
@@ -41,6 +43,23 @@ describe('calendar', () => {
     await renderHistory({ records: { period: [buildPeriod()] } });
 
     expect(await screen.findByLabelText(/ 29 June, Period may start$/)).toBeOnTheScreen();
+  });
+
+  it('does not mark the past days of the predicted window', async () => {
+    await renderHistory({ records: { period: [buildPeriod({ startDate: '2026-05-19' })] } });
+
+    await findButton(/ 15 June, Today, Period may start$/);
+
+    expect(screen.getByRole('button', { name: /^Sunday,? 14 June$/ })).toBeOnTheScreen();
+  });
+
+  it('does not invite entries in a future month', async () => {
+    await renderHistory({ records: { period: [buildPeriod({ startDate: '2026-06-10' })] } });
+
+    await pressControl('Next month');
+
+    await findButton('Show June 2026');
+    expect(screen.queryByText(/^No entries/)).toBeNull();
   });
 
   it('draws a period without an end for the usual period length only', async () => {
@@ -102,6 +121,35 @@ describe('list', () => {
     expect(await findButton('Water, 12:00 · 1,000 ml')).toBeOnTheScreen();
   });
 
+  it("summarises a day's doses in one row", async () => {
+    const logEntry = ['Metformin', 'Inositol', 'Metformin'].map((name) =>
+      buildSupplementEntry({ name }),
+    );
+
+    await renderHistory({ records: { logEntry } });
+
+    expect(await findButton('3 doses, Inositol, Metformin ×2')).toBeOnTheScreen();
+  });
+
+  it('checks off a dose of a past day at its typical hour', async () => {
+    const app = await renderHistory({ records: { supplement: [buildSupplement()] } });
+    await pressControl(/^Sunday,? 14 June$/);
+
+    await pressControl('Inositol, Evening', 'checkbox');
+
+    await findButton('Inositol, 19:00 · 2 g');
+    expect(await app.listStoredRecords('logEntry')).toMatchObject([{ localDate: '2026-06-14' }]);
+  });
+
+  it.each([
+    ['an ongoing period', '2026-06-15', 'Period started, Medium flow'],
+    ['a past period', '2026-06-08', 'Period started, Medium flow · End not logged'],
+  ])('describes %s that has no end date', async (_state, startDate, expectedLabel) => {
+    await renderHistory({ records: { period: [buildPeriod({ startDate })] } });
+
+    expect(await findButton(expectedLabel)).toBeOnTheScreen();
+  });
+
   it('opens a new entry on the viewed day', async () => {
     await renderHistory();
     await pressControl(/^Sunday,? 14 June$/);
@@ -153,6 +201,16 @@ describe('30-day lock', () => {
     await findButton(/^Weight, /);
     expect(screen.getByRole('button', { name: / 16 May, Locked$/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^(Fatigue|Period)/ })).toBeNull();
+  });
+
+  it('offers no filter in a month that is wholly locked', async () => {
+    await renderHistory();
+
+    await pressControl('Previous month');
+    await pressControl('Previous month');
+
+    await findButton(/ 30 April, Locked$/);
+    expect(screen.queryByRole('radio', { name: 'Meals' })).toBeNull();
   });
 
   it('does not open a locked entry from a link', async () => {

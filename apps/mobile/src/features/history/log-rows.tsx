@@ -1,8 +1,9 @@
 import { filterLogEntries, omitContradictedCheckIns, type LogEntry } from '@pcos/core';
-import { groupBy } from 'es-toolkit';
+import { groupBy, maxBy } from 'es-toolkit';
+import type { ComponentType } from 'react';
 import { getLogTab, LogEntryRow } from '../logs';
+import { DoseGroupRow, WaterGroupRow } from './entry-group-row';
 import type { HistoryRow } from './history-row';
-import { WaterRow } from './water-row';
 
 function createLogRow(entry: LogEntry): HistoryRow {
   return {
@@ -15,18 +16,30 @@ function createLogRow(entry: LogEntry): HistoryRow {
   };
 }
 
-function listWaterRows(entries: LogEntry[]): HistoryRow[] {
-  const entriesByDate = groupBy(filterLogEntries(entries, 'water'), (entry) => entry.localDate);
-  return Object.entries(entriesByDate).flatMap(([date, dayEntries]): HistoryRow[] => {
-    if (dayEntries.length === 1) return dayEntries.map(createLogRow);
-    const loggedAt = Math.max(...dayEntries.map((entry) => entry.loggedAt));
-    const content = <WaterRow entries={dayEntries} />;
-    return [{ key: `water/${date}`, kind: 'water', marker: 'other', date, loggedAt, content }];
+/** Returns one row for each date of `entries`, which are all of one type. */
+function listGroupRows<Entry extends LogEntry>(
+  entries: Entry[],
+  GroupRow: ComponentType<{ entries: Entry[] }>,
+): HistoryRow[] {
+  return Object.values(groupBy(entries, (entry) => entry.localDate)).flatMap((dayEntries) => {
+    const latestEntry = maxBy(dayEntries, (entry) => entry.loggedAt);
+    if (latestEntry === undefined || dayEntries.length === 1) return dayEntries.map(createLogRow);
+    return {
+      ...createLogRow(latestEntry),
+      key: `${latestEntry.type}/${latestEntry.localDate}`,
+      content: <GroupRow entries={dayEntries} />,
+    };
   });
 }
 
-/** Returns a row for each entry, except that the water of one date shares a row. */
+/** Returns a row for each entry, except that a date's drinks share one, and so do its doses. */
 export function listLogRows(entries: LogEntry[]): HistoryRow[] {
-  const singleEntries = omitContradictedCheckIns(entries).filter(({ type }) => type !== 'water');
-  return [...singleEntries.map(createLogRow), ...listWaterRows(entries)];
+  const singleEntries = omitContradictedCheckIns(entries).filter(
+    ({ type }) => type !== 'water' && type !== 'supplement',
+  );
+  return [
+    ...singleEntries.map(createLogRow),
+    ...listGroupRows(filterLogEntries(entries, 'water'), WaterGroupRow),
+    ...listGroupRows(filterLogEntries(entries, 'supplement'), DoseGroupRow),
+  ];
 }

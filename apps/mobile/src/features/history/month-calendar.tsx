@@ -12,12 +12,12 @@ import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { SCREEN_MARGIN, SIZES, SPACING } from '../../ui/tokens';
+import { REDUCED_FONT_SCALE, SCREEN_MARGIN, SIZES, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { openPaywall } from '../paywall';
 import { describeCalendarDay, type CalendarDay, type CalendarSource } from './calendar-day';
 import { CalendarLegend } from './calendar-legend';
-import { BandShape } from './calendar-marks';
+import { BAND_HEIGHT, BandShape } from './calendar-marks';
 import { addMonths, getMonth, listWeeks, type Month } from './calendar-month';
 import { DayCell } from './day-cell';
 import { MonthPicker } from './month-picker';
@@ -83,7 +83,7 @@ function PredictedOutline({ days }: { days: (CalendarDay | null)[] }): ReactNode
   return <BandShape band="predicted" style={[styles.outline, { start, width }]} />;
 }
 
-/** Gives up the padding, then the screen margin, so that each day stays a full touch target. */
+/** Reduces the padding, then the screen margin, so that each day stays a full touch target. */
 function getCardInsets(windowWidth: number): ViewStyle {
   const spareWidth = (windowWidth - MIN_CARD_WIDTH) / 2 - SCREEN_MARGIN;
   return {
@@ -105,7 +105,14 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
       <MonthHeader {...props} />
       <Row gap="none" aria-hidden>
         {weeks[0]?.map((date) => (
-          <Text key={date} variant="caption" color="textMuted" isCentered style={styles.column}>
+          <Text
+            key={date}
+            variant="caption"
+            color="textMuted"
+            isCentered
+            maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+            style={styles.column}
+          >
             {formatDate(date, 'weekdayInitial')}
           </Text>
         ))}
@@ -137,5 +144,5 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   column: { flex: 1 },
-  outline: { position: 'absolute', top: 0, bottom: 0 },
+  outline: { position: 'absolute', top: 0, height: BAND_HEIGHT },
 });

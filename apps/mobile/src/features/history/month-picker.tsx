@@ -2,8 +2,8 @@ import { range } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useFormatter } from '../../format/formatter';
 import { Button } from '../../ui/button';
-import { Chip, ChipScroller } from '../../ui/chip';
 import { Row } from '../../ui/layout';
+import { RadioChips } from '../../ui/radio-chips';
 import { Sheet, SheetBody } from '../../ui/sheet';
 import { addMonths, type Month } from './calendar-month';
 
@@ -30,17 +30,13 @@ export function MonthPicker({ month, lastMonth, onChange, onClose }: MonthPicker
   return (
     <Sheet title={`Go to a month in ${shownYear}`} onClose={onClose}>
       <SheetBody>
-        <ChipScroller>
-          {years.map((year) => (
-            <Chip
-              key={year}
-              role="radio"
-              label={String(year)}
-              isSelected={year === shownYear}
-              onPress={() => setShownYear(year)}
-            />
-          ))}
-        </ChipScroller>
+        <RadioChips
+          label="Year"
+          options={years.map((year) => ({ value: year, label: String(year) }))}
+          value={shownYear}
+          isScrolling
+          onChange={setShownYear}
+        />
         <Row isWrapping>
           {months.map((option) => (
             <Button

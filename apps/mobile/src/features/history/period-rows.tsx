@@ -7,19 +7,23 @@ import { FLOW_NAMES } from '../cycle';
 import { LOG_TABS, openLogSheet } from '../logs';
 import type { HistoryRow } from './history-row';
 
+function isBleedingToday({ lengthDays, elapsedDayCount, bleeding }: Cycle): boolean {
+  return lengthDays === null && elapsedDayCount <= bleeding.dayCount;
+}
+
 function describePeriodDay(cycle: Cycle, date: CalendarDate, previousCycle?: Cycle): string {
   const { flow, endDate } = cycle.period;
   const details = flow === null ? [] : [`${FLOW_NAMES[flow]} flow`];
   if (date === cycle.startDate && previousCycle && previousCycle.unusableReason !== 'paused') {
     details.push(`${formatCount(previousCycle.elapsedDayCount, 'day')} since the last`);
   }
-  if (endDate === null) details.push('No end date');
+  if (endDate === null && !isBleedingToday(cycle)) details.push('End not logged');
   if (endDate === date) details.push('Last day');
   return details.join(' · ');
 }
 
 /** Returns a row for each bleeding day in `dateRange`, up to today. `cycles` are oldest first. */
-export function listPeriodRows(cycles: Cycle[], dateRange: DateRange): HistoryRow[] {
+export function listPeriodRows(cycles: readonly Cycle[], dateRange: DateRange): HistoryRow[] {
   return cycles.flatMap((cycle, cycleIndex) => {
     const { bleeding, period } = cycle;
     if (bleeding.endDate < dateRange.startDate || bleeding.startDate > dateRange.endDate) return [];

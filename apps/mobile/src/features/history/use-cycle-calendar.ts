@@ -2,14 +2,11 @@ import {
   addDays,
   findActivePause,
   getCycleDay,
-  getCycleStatus,
-  listCycles,
   type CalendarDate,
-  type CycleRecords,
   type DateRange,
 } from '@pcos/core';
 import { useMemo } from 'react';
-import { useCycleRecords } from '../cycle';
+import { useCycleOverview, type CycleOverview } from '../cycle';
 
 interface CycleCalendar {
   bleedings: DateRange[];
@@ -18,10 +15,7 @@ interface CycleCalendar {
   getDayNumber: (date: CalendarDate) => number | null;
 }
 
-function createCycleCalendar(records: CycleRecords): CycleCalendar {
-  const cycles = listCycles(records);
-  const status = getCycleStatus(records);
-
+function createCycleCalendar({ records, cycles, status }: CycleOverview): CycleCalendar {
   function getDayNumber(date: CalendarDate): number | null {
     const dayNumber = getCycleDay(cycles, date)?.cycleDay;
     if (dayNumber === undefined || findActivePause(records.pauses, date)) return null;
@@ -44,6 +38,6 @@ function createCycleCalendar(records: CycleRecords): CycleCalendar {
 
 /** Returns what History draws of the cycle, or `undefined` until SQLite answers. */
 export function useCycleCalendar(): CycleCalendar | undefined {
-  const records = useCycleRecords();
-  return useMemo(() => records && createCycleCalendar(records), [records]);
+  const overview = useCycleOverview();
+  return useMemo(() => overview && createCycleCalendar(overview), [overview]);
 }

@@ -1,8 +1,8 @@
-import { isDateInRange, listCycles, type DateRange } from '@pcos/core';
+import { isDateInRange, type DateRange } from '@pcos/core';
 import { orderBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useRecords, type ReadOptions } from '../../account/use-records';
-import { useCycleRecords } from '../cycle';
+import { useCycleOverview } from '../cycle';
 import type { HistoryRow } from './history-row';
 import { listImportedRows } from './imported-rows';
 import { listLabRows } from './lab-rows';
@@ -20,8 +20,7 @@ export function useHistoryRows(
   const meals = useRecords('meal', { dateRange }, options);
   const healthSamples = useRecords('healthSample', { dateRange }, options);
   const labResults = useRecords('labResult', { dateRange }, options);
-  const cycleRecords = useCycleRecords();
-  const cycles = useMemo(() => cycleRecords && listCycles(cycleRecords), [cycleRecords]);
+  const cycles = useCycleOverview()?.cycles;
 
   return useMemo(() => {
     if (!logEntries || !meals || !healthSamples || !labResults || !cycles) return undefined;

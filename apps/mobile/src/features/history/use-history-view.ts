@@ -21,7 +21,10 @@ interface HistoryView extends Pick<CalendarSource, 'today' | 'earliestDate' | 'r
   selectedDate: CalendarDate | null;
   /** The selected date, then the month's earlier dates that have a row. */
   listedDates: CalendarDate[];
-  /** True when the month has unlocked days, and nothing to list for them. */
+  /** The selected date, if it is past and the filter includes supplements. */
+  doseListDate: CalendarDate | null;
+  isMonthLocked: boolean;
+  /** True when the month has unlocked days up to today, and nothing to list for them. */
   isEmpty: boolean;
   selectMonth: (month: Month) => void;
   selectDate: (date: CalendarDate) => void;
@@ -46,6 +49,15 @@ function listDates(
   return uniq([selectedDate, ...otherDates]);
 }
 
+function getDoseListDate(
+  selectedDate: CalendarDate | null,
+  today: CalendarDate,
+  filter: FilterOption['filter'],
+): CalendarDate | null {
+  const hasSupplements = filter === 'all' || filter === 'supplement';
+  return hasSupplements && selectedDate !== today ? selectedDate : null;
+}
+
 /** Reads one month, so the cost does not depend on the length of the history. */
 export function useHistoryView({ filter }: FilterOption): HistoryView {
   const today = useToday();
@@ -59,6 +71,8 @@ export function useHistoryView({ filter }: FilterOption): HistoryView {
   const monthRows = useHistoryRows(range, { isPaused: !useIsFocused() });
   const rows = monthRows?.filter((row) => filter === 'all' || row.kind === filter);
   const listedDates = rows ? listDates(rows, selectedDate, today) : [];
+  const isMonthLocked = range.startDate > range.endDate;
+  const hasUnlockedPastDays = !isMonthLocked && range.startDate <= today;
 
   return {
     today,
@@ -67,7 +81,9 @@ export function useHistoryView({ filter }: FilterOption): HistoryView {
     selectedDate,
     rowsByDate: groupBy(rows ?? [], (row) => row.date),
     listedDates,
-    isEmpty: rows !== undefined && listedDates.length === 0 && range.startDate <= range.endDate,
+    doseListDate: getDoseListDate(selectedDate, today, filter),
+    isMonthLocked,
+    isEmpty: hasUnlockedPastDays && rows?.length === 0 && selectedDate === null,
     selectMonth: (nextMonth) =>
       setSelection(nextMonth === getMonth(today) ? null : { month: nextMonth, date: null }),
     selectDate: (nextDate) =>

@@ -2,6 +2,7 @@ import type { CalendarDate, LabResult } from '@pcos/core';
 import { router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactNode } from 'react';
+import { createNotePreview } from '../../format/note-preview';
 import { ListRow } from '../../ui/list-row';
 import { Tile } from '../../ui/tile';
 
@@ -16,11 +17,12 @@ export function formatLabValue({ value, unit }: LabResult): string {
 
 export function LabResultRow({ result }: { result: LabResult }): ReactNode {
   const range = result.referenceRange && `lab's range ${result.referenceRange}`;
+  const summary = [formatLabValue(result), range].filter(Boolean).join(' · ');
   return (
     <ListRow
       leading={<Tile tone="water" icon={FlaskConical} />}
       title={result.testName}
-      subtitle={[formatLabValue(result), range].filter(Boolean).join(' · ')}
+      subtitle={[summary, createNotePreview(result.note)].filter(Boolean).join('\n')}
       trailing={null}
       onPress={() => openLabResult({ recordId: result.id })}
     />

@@ -1,109 +1,90 @@
-import { calendarDateSchema, labResultSchema, type LabResult } from '@pcos/core';
+import { calendarDateSchema, labResultSchema, type CalendarDate, type LabResult } from '@pcos/core';
 import { useLocalSearchParams } from 'expo-router';
-import { FormikProvider, useFormik, useFormikContext } from 'formik';
-import { useState, type ReactNode } from 'react';
+import { FormikProvider, useFormik } from 'formik';
+import Check from 'lucide-react-native/icons/check';
+import { useRef, useState, type ReactNode } from 'react';
 import { useEditableRecord } from '../../account/use-records';
 import { useDeleteRecord, useWriteRecords } from '../../account/use-write-records';
 import { useServices } from '../../services/services-context';
 import { useToday } from '../../services/use-today';
 import { createSave } from '../../sync/record-write';
-import { Button, TextButton } from '../../ui/button';
-import { Chip, ChipScroller } from '../../ui/chip';
-import { DateChip } from '../../ui/date-chips';
-import { FormTextField, validateWithSchema } from '../../ui/form';
-import { Column, Row } from '../../ui/layout';
+import { Banner } from '../../ui/banner';
+import { TextButton } from '../../ui/button';
+import { validateWithSchema } from '../../ui/form';
 import { navigateBack } from '../../ui/navigate-back';
+import { SaveButtons } from '../../ui/save-buttons';
 import { SheetBody, SheetFrame } from '../../ui/sheet';
 import { DiscardChangesDialog, useLeaveGuard } from '../../ui/use-leave-guard';
-import commonTests from './common-tests.json';
+import { LockedEntryNotice, useHistoryLock } from '../logs';
+import { LabResultFields } from './lab-result-fields';
 
-function SuggestionChips({
-  field,
-  texts,
-}: {
-  field: 'testName' | 'unit';
-  texts: string[];
-}): ReactNode {
-  const { values, setFieldValue } = useFormikContext<LabResult>();
-  if (texts.length === 0) return null;
-  return (
-    <ChipScroller>
-      {texts.map((text) => (
-        <Chip
-          key={text}
-          role="radio"
-          label={text}
-          isSelected={values[field] === text}
-          onPress={() => setFieldValue(field, text)}
-        />
-      ))}
-    </ChipScroller>
-  );
+const EDIT_TITLE = 'Edit lab result';
+
+function createEmptyResult(id: string, localDate: CalendarDate): LabResult {
+  return { id, localDate, testName: '', value: '', unit: '', referenceRange: '', note: '' };
 }
 
-function LabResultFields(): ReactNode {
-  const { values, setFieldValue } = useFormikContext<LabResult>();
-  const units = commonTests.find((test) => test.name === values.testName)?.units ?? [];
-  return (
-    <>
-      <FormTextField name="testName" label="Test" />
-      <SuggestionChips field="testName" texts={commonTests.map((test) => test.name)} />
-      <Row gap="md" align="flex-start">
-        <Column isFlexible>
-          <FormTextField name="value" label="Result" keyboardType="numbers-and-punctuation" />
-        </Column>
-        <Column isFlexible>
-          <FormTextField name="unit" label="Unit" autoCapitalize="none" autoCorrect={false} />
-        </Column>
-      </Row>
-      <SuggestionChips field="unit" texts={units} />
-      <FormTextField
-        name="referenceRange"
-        label="The lab's range (optional)"
-        placeholder="As printed on the report"
-      />
-      <FormTextField name="note" label="Note (optional)" />
-      <Row>
-        <DateChip
-          label="Date of the test"
-          value={values.localDate}
-          onChange={(date) => setFieldValue('localDate', date)}
-        />
-      </Row>
-    </>
-  );
-}
-
-function LabResultForm({
-  initialResult,
-  isStored,
-}: {
+interface LabResultFormProps {
   initialResult: LabResult;
   isStored: boolean;
-}): ReactNode {
+}
+
+function LabResultForm({ initialResult, isStored }: LabResultFormProps): ReactNode {
+  const { createId, playHaptic } = useServices();
   const writeRecords = useWriteRecords();
   const deleteRecord = useDeleteRecord();
+  const [lastSavedName, setLastSavedName] = useState<string | null>(null);
+  const shouldAddAnother = useRef(false);
   const form = useFormik({
     initialValues: initialResult,
     validate: (result) => validateWithSchema(labResultSchema, result),
-    async onSubmit(result): Promise<void> {
-      if (await writeRecords([createSave('labResult', result)])) guard.leaveScreen();
+    async onSubmit(result, { resetForm }): Promise<void> {
+      if (!(await writeRecords([createSave('labResult', result)]))) return;
+      playHaptic();
+      if (!shouldAddAnother.current) return guard.leaveScreen();
+      setLastSavedName(result.testName);
+      resetForm({ values: createEmptyResult(createId(), result.localDate) });
     },
   });
   const guard = useLeaveGuard(form.dirty);
+
+  function submitResult({ isAddingAnother }: { isAddingAnother: boolean }): Promise<void> {
+    shouldAddAnother.current = isAddingAnother;
+    return form.submitForm();
+  }
 
   async function deleteResult(): Promise<void> {
     if (await deleteRecord('labResult', initialResult, 'Result deleted')) guard.leaveScreen();
   }
 
+  const footer = (
+    <>
+      <SaveButtons
+        isSaveDisabled={form.isSubmitting}
+        onSave={() => submitResult({ isAddingAnother: false })}
+        onDelete={isStored ? deleteResult : undefined}
+      />
+      {!isStored && (
+        <TextButton
+          label="Save and add another"
+          isDisabled={form.isSubmitting}
+          onPress={() => submitResult({ isAddingAnother: true })}
+        />
+      )}
+    </>
+  );
   return (
     <FormikProvider value={form}>
-      <SheetFrame title={isStored ? 'Edit lab result' : 'Add a lab result'} onClose={navigateBack}>
-        <SheetBody
-          footer={<Button label="Save" isDisabled={form.isSubmitting} onPress={form.submitForm} />}
-        >
+      <SheetFrame
+        title={isStored ? EDIT_TITLE : 'Add a lab result'}
+        closeLabel={lastSavedName === null ? 'Cancel' : 'Done'}
+        onClose={navigateBack}
+      >
+        <SheetBody key={form.values.id} footer={footer}>
+          {lastSavedName !== null && (
+            <Banner icon={Check} tone="primary" message={`${lastSavedName} saved`} />
+          )}
           <LabResultFields />
-          {isStored && <TextButton label="Delete result" color="error" onPress={deleteResult} />}
         </SheetBody>
         <DiscardChangesDialog request={guard.request} />
       </SheetFrame>
@@ -115,13 +96,20 @@ export function LabResultSheet(): ReactNode {
   const { recordId, date } = useLocalSearchParams<{ recordId?: string; date?: string }>();
   const { createId } = useServices();
   const today = useToday();
+  const { isRecordLocked } = useHistoryLock();
   const storedResult = useEditableRecord('labResult', recordId);
-  const [emptyResult] = useState<LabResult>(() => {
+  const [emptyResult] = useState(() => {
     const localDate = calendarDateSchema.safeParse(date).data ?? today;
-    const emptyFields = { testName: '', value: '', unit: '', referenceRange: '', note: '' };
-    return { id: createId(), localDate: localDate < today ? localDate : today, ...emptyFields };
+    return createEmptyResult(createId(), localDate < today ? localDate : today);
   });
   if (storedResult === undefined) return null;
+  if (storedResult !== null && isRecordLocked(storedResult)) {
+    return (
+      <SheetFrame title={EDIT_TITLE} onClose={navigateBack}>
+        <LockedEntryNotice />
+      </SheetFrame>
+    );
+  }
   return (
     <LabResultForm initialResult={storedResult ?? emptyResult} isStored={storedResult !== null} />
   );

@@ -9,7 +9,10 @@ import { SIZES, SPACING, TYPOGRAPHY } from '../../ui/tokens';
 
 const MAX_INPUT_WIDTH = 200;
 
-interface AmountCardProps extends Pick<TextInputProps, 'value' | 'onChangeText' | 'autoFocus'> {
+interface AmountCardProps extends Pick<
+  TextInputProps,
+  'value' | 'placeholder' | 'onChangeText' | 'autoFocus'
+> {
   /** Names the amount and its unit. */
   label: string;
   error?: string;
@@ -34,6 +37,7 @@ export function AmountCard(props: AmountCardProps): ReactNode {
         <TextInput
           aria-label={label}
           inputMode="decimal"
+          placeholderTextColor={colors.textMuted}
           selectionColor={colors.primary}
           keyboardAppearance={dark ? 'dark' : 'light'}
           allowFontScaling={false}

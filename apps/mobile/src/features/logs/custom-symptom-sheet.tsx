@@ -13,9 +13,9 @@ import { createSave } from '../../sync/record-write';
 import { Button, IconButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { FormTextField, validateWithSchema } from '../../ui/form';
+import { FormSheet } from '../../ui/form-sheet';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { FormSheet } from './form-sheet';
 
 interface CustomSymptomSheetProps {
   customSymptoms: CustomSymptom[];
@@ -78,6 +78,7 @@ export function CustomSymptomSheet(props: CustomSymptomSheetProps): ReactNode {
       <FormTextField
         name="name"
         label="Name of the symptom"
+        placeholder="In your own words"
         returnKeyType="done"
         onSubmitEditing={() => form.handleSubmit()}
         autoFocus

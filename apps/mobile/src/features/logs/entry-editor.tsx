@@ -1,18 +1,17 @@
 import searchIllustration from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
-import lockIllustration from '@lobehub/fluent-emoji-3d/assets/1f512.webp';
 import type { LogEntry } from '@pcos/core';
 import type { ReactNode } from 'react';
-import { useEarliestVisibleDate } from '../../account/entitlements';
-import { useEditableRecord, useRejections } from '../../account/use-records';
+import { useEditableRecord } from '../../account/use-records';
 import { useDeleteRecord } from '../../account/use-write-records';
 import { EmptyState } from '../../ui/empty-state';
 import { SheetBody } from '../../ui/sheet';
-import { openPaywall } from '../paywall';
 import type { LogFormProps } from './entry-form';
+import { LockedEntryNotice } from './locked-entry-notice';
 import { MovementForm } from './movement-form';
 import { SupplementForm } from './supplement-form';
 import { SymptomForm } from './symptom-form';
 import { useExclusiveAction } from './use-exclusive-action';
+import { useHistoryLock } from './use-history-lock';
 import { WaterForm } from './water-form';
 import { WeightForm } from './weight-form';
 
@@ -46,8 +45,7 @@ export function EntryEditor({
   ...callbacks
 }: FormCallbacks & { recordId: string }): ReactNode {
   const entry = useEditableRecord('logEntry', recordId);
-  const earliestDate = useEarliestVisibleDate();
-  const isRejected = useRejections()?.some((rejection) => rejection.recordId === recordId);
+  const { isRecordLocked } = useHistoryLock();
   if (entry === undefined) return null;
   if (entry === null) {
     return (
@@ -60,17 +58,6 @@ export function EntryEditor({
       </SheetBody>
     );
   }
-  if (earliestDate !== null && entry.localDate < earliestDate && !isRejected) {
-    return (
-      <SheetBody>
-        <EmptyState
-          illustration={lockIllustration}
-          title="This entry is over 30 days old"
-          message="It's kept safe, and Premium opens it."
-          action={{ label: 'See plans', onPress: () => openPaywall('history_locked') }}
-        />
-      </SheetBody>
-    );
-  }
+  if (isRecordLocked(entry)) return <LockedEntryNotice />;
   return <StoredEntryForm entry={entry} {...callbacks} />;
 }

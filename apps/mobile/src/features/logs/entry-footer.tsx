@@ -8,11 +8,12 @@ import { Divider } from '../../ui/card';
 import { Chip, ChipScroller } from '../../ui/chip';
 import { EntryTimeChips } from '../../ui/date-chips';
 import { FormTextField } from '../../ui/form';
+import { SaveButtons } from '../../ui/save-buttons';
 import { Sheet, SheetBody } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { FieldError } from '../../ui/text-field';
 import { SCREEN_MARGIN, SPACING } from '../../ui/tokens';
-import { SaveButtons } from './save-buttons';
+import { LockedDateHint } from './locked-date-hint';
 
 export interface EntryDetails {
   time: EntryTime;
@@ -32,7 +33,7 @@ function NoteSheet({ onClose }: { onClose: () => void }): ReactNode {
 
 /** The date, time and note of an entry, above Save. */
 export function EntryFooter({ onDelete }: { onDelete?: () => unknown }): ReactNode {
-  const { values, errors } = useFormikContext<EntryDetails>();
+  const { values, errors, isValid, submitForm } = useFormikContext<EntryDetails>();
   const [, timeMeta, timeHelpers] = useField<EntryTime>('time');
   const [isNoteOpen, setIsNoteOpen] = useState(false);
   const hasNote = values.note.trim() !== '';
@@ -49,13 +50,15 @@ export function EntryFooter({ onDelete }: { onDelete?: () => unknown }): ReactNo
       <ChipScroller>
         <EntryTimeChips value={values.time} onChange={timeHelpers.setValue} />
         <Chip
-          label={hasNote ? 'Edit note' : 'Add a note'}
+          label="Note"
+          accessibilityLabel={hasNote ? 'Edit note' : 'Add a note'}
           icon={Pencil}
           onPress={() => setIsNoteOpen(true)}
         />
       </ChipScroller>
+      <LockedDateHint date={values.time.localDate} />
       <FieldError message={timeMeta.error ?? errors.note} />
-      <SaveButtons onDelete={onDelete} />
+      <SaveButtons isSaveDisabled={!isValid} onSave={submitForm} onDelete={onDelete} />
       {isNoteOpen && <NoteSheet onClose={() => setIsNoteOpen(false)} />}
     </>
   );

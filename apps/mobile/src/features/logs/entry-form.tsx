@@ -7,7 +7,7 @@ import {
   type LogEntry,
 } from '@pcos/core';
 import { pick } from 'es-toolkit';
-import { FormikProvider, useFormik } from 'formik';
+import { FormikProvider, useFormik, type FormikErrors, type FormikHelpers } from 'formik';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
 import type { z } from 'zod';
@@ -19,7 +19,7 @@ import type { RecordWrite } from '../../sync/record-write';
 import { validateWithSchema } from '../../ui/form';
 import { SheetBody } from '../../ui/sheet';
 import { EntryFooter, type EntryDetails } from './entry-footer';
-import { useReadDayLogEntries } from './use-day-log-entries';
+import { useDayLogEntries, useReadDayLogEntries } from './use-day-log-entries';
 
 /** What the Log sheet passes to each of its forms. */
 export interface LogFormProps<Entry extends LogEntry = LogEntry> {
@@ -64,23 +64,28 @@ export function EntryForm<Fields extends object, Output>(
   // Stays set after a save, because the sheet takes taps until it has closed.
   const isSaveStarted = useRef(false);
 
-  async function readContext(fields: Values): Promise<EntryContext<Fields>> {
-    const dayEntries = await readDayLogEntries(fields.time.localDate);
-    return { fields, otherEntries: dayEntries.filter(({ id }) => id !== entry?.id) };
+  function createContext(values: Values, entries: LogEntry[]): EntryContext<Fields> {
+    const otherEntries = entries.filter(
+      ({ id, localDate }) => id !== entry?.id && localDate === values.time.localDate,
+    );
+    return { fields: values, otherEntries };
   }
 
-  async function validateValues(values: Values): Promise<object> {
+  function validateValues(values: Values, entries: LogEntry[]): FormikErrors<Values> {
     const timeError = validateEntryTime(values.time, clock.getTime(), entry);
     return {
-      ...validateWithSchema<object>(createSchema(await readContext(values)), values),
-      ...validateWithSchema<object>(noteFormSchema, values),
+      ...validateWithSchema(createSchema(createContext(values, entries)), values),
+      ...validateWithSchema(noteFormSchema, values),
       ...(timeError !== undefined && { time: timeError }),
     };
   }
 
-  async function saveValues(values: Values): Promise<void> {
-    const context = await readContext(values);
-    if (isSaveStarted.current) return;
+  async function saveValues(values: Values, { setErrors }: FormikHelpers<Values>): Promise<void> {
+    const storedEntries = await readDayLogEntries(values.time.localDate);
+    const errors = validateValues(values, storedEntries);
+    setErrors(errors);
+    if (isSaveStarted.current || Object.keys(errors).length > 0) return;
+    const context = createContext(values, storedEntries);
     const base = { ...values.time, id: entry?.id ?? createId(), note: values.note };
     const writes = createWrites(createSchema(context).parse(values), base, context);
     isSaveStarted.current = true;
@@ -100,10 +105,13 @@ export function EntryForm<Fields extends object, Output>(
       note: entry?.note ?? '',
     },
     enableReinitialize: true,
-    validateOnMount: true,
-    validate: validateValues,
+    // Cached entries keep Save in step with typing while SQLite is busy. A save reads them again.
+    validate: (values): FormikErrors<Values> => validateValues(values, cachedEntries ?? []),
     onSubmit: saveValues,
   });
+  const cachedEntries = useDayLogEntries(form.values.time.localDate);
+  const { validateForm } = form;
+  useEffect(() => void validateForm(), [validateForm, cachedEntries]);
   useEffect(() => onDirtyChange(form.dirty), [onDirtyChange, form.dirty]);
 
   return (

@@ -1,10 +1,15 @@
 export { describeLogEntry } from './describe-log-entry';
+export { DoseList } from './dose-list';
+export { LockedDateHint } from './locked-date-hint';
+export { LockedEntryNotice } from './locked-entry-notice';
 export { LogEntryRow } from './log-entry-row';
 export { getLogTab, LOG_TABS, TIME_OF_DAY_NAMES } from './log-labels';
 export { LogSheet } from './log-sheet';
 export { openLogSheet, type LogTab } from './open-log-sheet';
-export { SupplementChecklist } from './supplement-checklist';
+export { SupplementChecklist, SupplementListPrompt } from './supplement-checklist';
 export { SupplementListScreen } from './supplement-list-screen';
 export { SymptomCheckIn } from './symptom-check-in';
-export { useLogMovement } from './use-log-now';
+export { useHistoryLock } from './use-history-lock';
+export { useLogMovement } from './use-quick-log';
+export { useSavedSupplements } from './use-saved-supplements';
 export { WaterCard } from './water-card';

@@ -1,11 +1,10 @@
 import { movementFormSchema, type LogEntryOf } from '@pcos/core';
 import { uniqBy } from 'es-toolkit';
-import { useField } from 'formik';
+import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { createSave } from '../../sync/record-write';
-import { Chip } from '../../ui/chip';
 import { FormTextField } from '../../ui/form';
-import { Row } from '../../ui/layout';
+import { SuggestionChips } from '../../ui/suggestion-chips';
 import { EntryForm, type LogFormProps } from './entry-form';
 import { useRecentLogEntries } from './use-recent-log-entries';
 
@@ -23,27 +22,41 @@ const DEFAULT_NAMES = [
 ];
 const SUGGESTED_MINUTES = ['15', '30', '45', '60'];
 
-interface SuggestionChipsProps {
-  /** The text field that a chip fills. */
+interface MovementFieldValues {
   name: string;
-  values: string[];
-  suffix?: string;
+  durationMinutes: string;
 }
 
-function SuggestionChips({ name, values, suffix = '' }: SuggestionChipsProps): ReactNode {
-  const [field, , { setValue }] = useField<string>(name);
+/** `recentEntries` are latest first. */
+function MovementFields({ recentEntries }: { recentEntries: LogEntryOf<'movement'>[] }): ReactNode {
+  const { values, setValues } = useFormikContext<MovementFieldValues>();
+  const names = [...recentEntries.map(({ name }) => name), ...DEFAULT_NAMES];
+  const suggestedNames = uniqBy(names, (name) => name.toLowerCase()).slice(0, SUGGESTION_COUNT);
+
+  /** Fills empty minutes with those of the activity's latest entry. */
+  function selectActivity(name: string): Promise<unknown> {
+    const lastMinutes = recentEntries.find((entry) => entry.name === name)?.durationMinutes;
+    const durationMinutes = values.durationMinutes || String(lastMinutes ?? '');
+    return setValues({ ...values, name, durationMinutes });
+  }
+
   return (
-    <Row isWrapping>
-      {values.map((value) => (
-        <Chip
-          key={value}
-          role="radio"
-          label={`${value}${suffix}`}
-          isSelected={value === field.value}
-          onPress={() => setValue(value)}
-        />
-      ))}
-    </Row>
+    <>
+      <FormTextField name="name" label="Activity" placeholder="Choose one or type your own" />
+      <SuggestionChips
+        name="name"
+        label="Suggested activities"
+        suggestions={suggestedNames}
+        onChange={selectActivity}
+      />
+      <FormTextField name="durationMinutes" label="Minutes" suffix="min" inputMode="numeric" />
+      <SuggestionChips
+        name="durationMinutes"
+        label="Suggested durations"
+        suggestions={SUGGESTED_MINUTES}
+        suffix=" min"
+      />
+    </>
   );
 }
 
@@ -51,24 +64,20 @@ export function MovementForm(props: LogFormProps<LogEntryOf<'movement'>>): React
   const { entry } = props;
   const recentEntries = useRecentLogEntries('movement', RECENT_MOVEMENT_DAY_COUNT);
   if (!recentEntries) return null;
-  const names = [...recentEntries.map(({ name }) => name), ...DEFAULT_NAMES];
-  const suggestedNames = uniqBy(names, (name) => name.toLowerCase()).slice(0, SUGGESTION_COUNT);
+  const initialFields: MovementFieldValues = {
+    name: entry?.name ?? '',
+    durationMinutes: entry ? String(entry.durationMinutes) : '',
+  };
   return (
     <EntryForm
       {...props}
-      initialFields={{
-        name: entry?.name ?? '',
-        durationMinutes: entry ? String(entry.durationMinutes) : '',
-      }}
+      initialFields={initialFields}
       createSchema={() => movementFormSchema}
       createWrites={(movement, base) => [
         createSave('logEntry', { ...base, type: 'movement', ...movement }),
       ]}
     >
-      <FormTextField name="name" label="Activity" placeholder="Choose one or type your own" />
-      <SuggestionChips name="name" values={suggestedNames} />
-      <FormTextField name="durationMinutes" label="Minutes" suffix="min" inputMode="numeric" />
-      <SuggestionChips name="durationMinutes" values={SUGGESTED_MINUTES} suffix=" min" />
+      <MovementFields recentEntries={recentEntries} />
     </EntryForm>
   );
 }

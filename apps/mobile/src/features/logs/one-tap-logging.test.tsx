@@ -117,6 +117,16 @@ it('deletes the dose when its check-off is pressed again', async () => {
   expect(await app.listStoredRecords('logEntry')).toEqual([]);
 });
 
+it('adds a second as-needed dose and keeps the first', async () => {
+  const supplement = buildSupplement({ name: 'Ibuprofen', dose: '', timesOfDay: [] });
+  const entry = buildSupplementEntry({ name: 'Ibuprofen', supplementId: supplement.id });
+  await renderApp({ records: { supplement: [supplement], logEntry: [entry] } });
+
+  await pressControl('Log a dose of Ibuprofen');
+
+  expect(await screen.findByText('2 doses logged')).toBeOnTheScreen();
+});
+
 it('stores one check-in for a double tap on "No symptoms today"', async () => {
   const app = await renderApp();
   const checkInButton = await findButton('No symptoms today');

@@ -13,9 +13,9 @@ import { useServices } from '../../services/services-context';
 import { createSave, type RecordWrite } from '../../sync/record-write';
 import { TextButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
-import { Chip } from '../../ui/chip';
 import { Overline } from '../../ui/headers';
 import { Column, Row } from '../../ui/layout';
+import { RadioChips } from '../../ui/radio-chips';
 import { SwitchRow } from '../../ui/switch-row';
 import { EntryForm, type EntryBase, type EntryContext, type LogFormProps } from './entry-form';
 import { NameAndDoseFields, TimesOfDayField } from './supplement-fields';
@@ -26,24 +26,18 @@ type SupplementFields = Omit<Supplement, 'id'> & { isAddedToList: boolean };
 function SavedSupplementChips({ supplements }: { supplements: Supplement[] }): ReactNode {
   const { values, setValues } = useFormikContext<SupplementFields>();
   if (supplements.length === 0) return null;
-  const selectedId = findSavedSupplement(supplements, values)?.id;
   return (
     <Column>
       <Row justify="space-between">
         <Overline>Your list</Overline>
         <TextButton label="Edit list" onPress={() => router.replace('/supplements')} />
       </Row>
-      <Row isWrapping>
-        {supplements.map(({ id, name, dose }) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={name}
-            isSelected={id === selectedId}
-            onPress={() => setValues({ ...values, name, dose })}
-          />
-        ))}
-      </Row>
+      <RadioChips
+        label="Your list"
+        options={supplements.map((supplement) => ({ value: supplement, label: supplement.name }))}
+        value={findSavedSupplement(supplements, values) ?? null}
+        onChange={({ name, dose }) => setValues({ ...values, name, dose })}
+      />
     </Column>
   );
 }

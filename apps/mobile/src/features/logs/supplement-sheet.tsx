@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useDeleteRecord, useWriteRecords } from '../../account/use-write-records';
 import { createSave } from '../../sync/record-write';
 import { validateWithSchema } from '../../ui/form';
-import { FormSheet } from './form-sheet';
-import { SaveButtons } from './save-buttons';
+import { FormSheet } from '../../ui/form-sheet';
+import { SaveButtons } from '../../ui/save-buttons';
 import { NameAndDoseFields, TimesOfDayField } from './supplement-fields';
 
 interface SupplementSheetProps {
@@ -36,7 +36,13 @@ export function SupplementSheet({ supplement, isNew, onClose }: SupplementSheetP
     <FormSheet
       title={isNew ? 'Add to your list' : 'Edit item'}
       form={form}
-      footer={<SaveButtons onDelete={isNew ? undefined : deleteSupplement} />}
+      footer={
+        <SaveButtons
+          isSaveDisabled={!form.isValid}
+          onSave={form.submitForm}
+          onDelete={isNew ? undefined : deleteSupplement}
+        />
+      }
       onClose={onClose}
     >
       <NameAndDoseFields />

@@ -8,21 +8,21 @@ import { getLogTab } from './log-labels';
 import { openLogSheet } from './open-log-sheet';
 import { useDayLogEntries } from './use-day-log-entries';
 import { useExclusiveAction } from './use-exclusive-action';
-import { useLogNow } from './use-log-now';
+import { useQuickLog } from './use-quick-log';
 
 /** Renders nothing once today has a symptom or a check-in. */
 export function SymptomCheckIn(): ReactNode {
   const entries = useDayLogEntries(useToday());
-  const logNow = useLogNow();
-  const checkIn = useExclusiveAction(() =>
-    logNow({ type: 'no_symptoms' }, 'Noted: no symptoms today'),
+  const logEntry = useQuickLog();
+  const logNoSymptoms = useExclusiveAction(() =>
+    logEntry({ type: 'no_symptoms' }, { undoMessage: 'Noted: no symptoms today' }),
   );
   if (!entries || entries.some((entry) => getLogTab(entry.type) === 'symptom')) return null;
   return (
     <Card tone="luteal">
       <Text variant="bodyStrong">How are you feeling?</Text>
       <Row isWrapping>
-        <Chip label="No symptoms today" onPress={checkIn} />
+        <Chip label="No symptoms today" onPress={logNoSymptoms} />
         <Chip
           label="I have some"
           accessibilityLabel="I have some symptoms"

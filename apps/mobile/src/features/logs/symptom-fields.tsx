@@ -1,13 +1,18 @@
 import {
+  filterLogEntries,
   getSymptomName,
+  type CalendarDate,
   type CustomSymptom,
   type SymptomFormValues,
   type SymptomUsage,
 } from '@pcos/core';
+import { uniq } from 'es-toolkit';
 import { useFormikContext } from 'formik';
+import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../services/use-today';
+import { Banner } from '../../ui/banner';
 import { Chip } from '../../ui/chip';
 import { Overline } from '../../ui/headers';
 import { Column, Row } from '../../ui/layout';
@@ -17,6 +22,8 @@ import { CustomSymptomSheet } from './custom-symptom-sheet';
 import type { EntryDetails } from './entry-footer';
 import { SeverityCard } from './severity-card';
 import { listSymptomSections, type SymptomSection } from './symptom-sections';
+import { useDayLogEntries } from './use-day-log-entries';
+import { useHistoryLock } from './use-history-lock';
 
 const DEFAULT_SEVERITY = 3;
 
@@ -79,9 +86,22 @@ function SymptomGroup(props: SymptomSection & SymptomSelection): ReactNode {
   );
 }
 
+/** Returns no name for a locked date. */
+function useLoggedSymptomNames(date: CalendarDate): string[] {
+  const entries = filterLogEntries(useDayLogEntries(date) ?? [], 'symptom');
+  const { isDateLocked } = useHistoryLock();
+  if (isDateLocked(date)) return [];
+  return uniq(entries.map(({ symptomKey }) => getSymptomName(symptomKey))).sort();
+}
+
+/** On a date that has symptoms, names them instead of offering a choice that would be refused. */
 function NoSymptomsField(): ReactNode {
   const { values, errors, setValues } = useFormikContext<SymptomValues>();
   const isToday = useToday() === values.time.localDate;
+  const loggedNames = useLoggedSymptomNames(values.time.localDate);
+  if (loggedNames.length > 0 && !values.hasNoSymptoms) {
+    return <Banner icon={Check} message={`Already logged: ${loggedNames.join(', ')}`} />;
+  }
   return (
     <Column gap="xs" align="flex-start">
       <Chip

@@ -1,4 +1,5 @@
 import type { CalendarDate, LogEntry } from '@pcos/core';
+import { useMemo } from 'react';
 import { useAccount } from '../../account/account-context';
 import { useRecords } from '../../account/use-records';
 import { listRecords, type RecordFilter } from '../../storage/record-queries';
@@ -9,7 +10,9 @@ function createDayFilter(date: CalendarDate): RecordFilter {
 
 /** Returns `undefined` until SQLite answers. */
 export function useDayLogEntries(date: CalendarDate): LogEntry[] | undefined {
-  return useRecords('logEntry', createDayFilter(date))?.filter((entry) => entry.localDate === date);
+  const entries = useRecords('logEntry', createDayFilter(date));
+  // `useRecords` returns the previous date's entries while a new date loads.
+  return useMemo(() => entries?.filter((entry) => entry.localDate === date), [entries, date]);
 }
 
 /** Returns a function that reads a date's entries afresh, for a rule that a save must keep. */

@@ -21,7 +21,7 @@ import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { openLogSheet } from './open-log-sheet';
 import { useDayLogEntries, useReadDayLogEntries } from './use-day-log-entries';
-import { useLogNow } from './use-log-now';
+import { useQuickLog } from './use-quick-log';
 import { useWaterTotal, WaterProgress } from './water-progress';
 
 const MIN_SUMMARY_WIDTH = 140;
@@ -32,7 +32,7 @@ export function WaterCard(): ReactNode {
   const { formatNumber } = useFormatter();
   const entries = useDayLogEntries(useToday()) ?? [];
   const readDayLogEntries = useReadDayLogEntries();
-  const logNow = useLogNow();
+  const logEntry = useQuickLog();
 
   const stepMl = convertVolumeToMl(WATER_STEPS[volumeUnit], volumeUnit);
   const stepText = formatVolume(stepMl, volumeUnit, formatNumber);
@@ -45,7 +45,10 @@ export function WaterCard(): ReactNode {
       toast.error(getWaterLimitMessage(volumeUnit));
       return;
     }
-    await logNow({ type: 'water', volumeMl: stepMl }, `${stepText} of water added`);
+    await logEntry(
+      { type: 'water', volumeMl: stepMl },
+      { undoMessage: `${stepText} of water added` },
+    );
   }
 
   return (

@@ -14,7 +14,6 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { useEarliestVisibleDate } from '../../account/entitlements';
 import { useSettings } from '../../account/settings-context';
 import { useFormatter } from '../../format/formatter';
 import { createSave } from '../../sync/record-write';
@@ -25,6 +24,7 @@ import { AmountCard } from './amount-card';
 import type { EntryDetails } from './entry-footer';
 import { EntryForm, type LogFormProps } from './entry-form';
 import { useDayLogEntries } from './use-day-log-entries';
+import { useHistoryLock } from './use-history-lock';
 import { useWaterTotal, WaterProgress } from './water-progress';
 
 function VolumeField(): ReactNode {
@@ -69,10 +69,10 @@ function VolumeField(): ReactNode {
 function DayTotalCard(): ReactNode {
   const { values } = useFormikContext<EntryDetails>();
   const { localDate } = values.time;
-  const earliestDate = useEarliestVisibleDate();
+  const { isDateLocked } = useHistoryLock();
   const storedMl = sumWaterMl(filterLogEntries(useDayLogEntries(localDate) ?? [], 'water'));
   const total = useWaterTotal(storedMl);
-  if (earliestDate !== null && localDate < earliestDate) return null;
+  if (isDateLocked(localDate)) return null;
   return (
     <Card>
       <Overline>Already logged</Overline>

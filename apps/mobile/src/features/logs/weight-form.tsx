@@ -23,6 +23,8 @@ import { useRecentLogEntries } from './use-recent-log-entries';
 /** Text that further digits could still make valid, so its message is a hint and not an error. */
 const PARTIAL_WEIGHT_PATTERN = /^\d{0,2}$/;
 
+const DEFAULT_HINT = "It's normal for weight to shift from day to day";
+
 /** Returns `undefined` when weight is hidden, or none is on a day that every user can see. */
 function useLatestWeightText(): string | undefined {
   const { weightUnit, hideWeight } = useSettings();
@@ -44,9 +46,10 @@ function WeightField({ isNew }: { isNew: boolean }): ReactNode {
     <AmountCard
       label={`Weight in ${weightUnit}`}
       value={value}
+      placeholder="0"
       onChangeText={(text) => void setValue(text)}
       error={PARTIAL_WEIGHT_PATTERN.test(value) ? undefined : typedError}
-      hint={typedError ?? (isNew ? latestWeightText : undefined) ?? 'Type your weight on the line'}
+      hint={typedError ?? (isNew ? latestWeightText : undefined) ?? DEFAULT_HINT}
       autoFocus={isNew && !hideWeight}
     />
   );

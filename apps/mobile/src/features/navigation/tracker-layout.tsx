@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { CycleOverviewProvider } from '../cycle';
 import { useOpenRequestedImport } from '../data-transfer';
 import { useForegroundImport } from '../health';
 import { useContent } from '../library';
@@ -7,8 +8,8 @@ import { useOpenPendingInvite } from '../partners';
 import { useReminders } from '../reminders';
 import { SHEET_OPTIONS, STACK_OPTIONS, TASK_OPTIONS } from './stack-options';
 
-/** The screens of a user who has finished Onboarding. Only those with options are listed. */
-export function TrackerLayout(): ReactNode {
+/** Lists only the screens that have options. */
+function TrackerStack(): ReactNode {
   // Downloads the content for offline use before any screen asks for it.
   useContent();
   useOpenPendingInvite();
@@ -23,5 +24,14 @@ export function TrackerLayout(): ReactNode {
       <Stack.Screen name="meal/capture" options={TASK_OPTIONS} />
       <Stack.Screen name="paywall" options={TASK_OPTIONS} />
     </Stack>
+  );
+}
+
+/** The screens of a user who has finished Onboarding. */
+export function TrackerLayout(): ReactNode {
+  return (
+    <CycleOverviewProvider>
+      <TrackerStack />
+    </CycleOverviewProvider>
   );
 }

@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { useServices } from '../../services/services-context';
+import { TextButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { ChoiceCard } from '../../ui/choice-card';
 import { ListRow } from '../../ui/list-row';
@@ -38,10 +40,11 @@ export function ConsentFields({
       <ChoiceCard
         role="checkbox"
         title="I agree to my health data being stored"
-        subtitle="Cycle, symptoms, meals, photos and other logs"
+        subtitle="Your logs, meals and photos"
         isSelected={hasConsented}
         onPress={() => onChange({ consentedAt: hasConsented ? null : clock.getTime() })}
       />
+      <TextButton label="Read the privacy notice" onPress={() => router.push('/privacy')} />
     </>
   );
 }

@@ -27,6 +27,14 @@ it('does not continue without consent', async () => {
   expect(await screen.findByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
+it('opens the privacy notice before consent is given', async () => {
+  await renderApp({ profile: null });
+
+  await pressControl('Read the privacy notice');
+
+  expect(await screen.findByRole('heading', { name: 'Privacy notice' })).toBeOnTheScreen();
+});
+
 it('resumes at the same step with its answers after a restart', async () => {
   const { services } = await renderApp({ profile: null });
   await giveConsent();

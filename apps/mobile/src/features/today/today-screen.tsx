@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
+import { useSyncStatus } from '../../account/account-context';
 import { useFormatter } from '../../format/formatter';
 import { useToday } from '../../services/use-today';
 import { IconButton, TextButton } from '../../ui/button';
 import { SectionHeader, TabHeader } from '../../ui/headers';
 import { Screen } from '../../ui/screen';
-import { BleedingQuestion, CareNotices, CycleCard, useCycleRecords } from '../cycle';
+import { BleedingQuestion, CareNotices, CycleCard, useCycleOverview } from '../cycle';
 import { HealthCard } from '../health';
 import { DayEntries } from '../history';
-import { SupplementChecklist, SymptomCheckIn, WaterCard } from '../logs';
+import { SupplementChecklist, SupplementListPrompt, SymptomCheckIn, WaterCard } from '../logs';
 import { PathChecklist } from '../path';
 import { SyncBanners } from '../sync-status';
 import { QuickAdd } from './quick-add';
@@ -17,8 +18,10 @@ import { QuickAdd } from './quick-add';
 export function TodayScreen(): ReactNode {
   const today = useToday();
   const { formatDate } = useFormatter();
-  const cycleRecords = useCycleRecords();
-  if (cycleRecords === undefined) return <Screen />;
+  const overview = useCycleOverview();
+  // Until the history has arrived, the latest stored period may be years old.
+  const isDownloading = useSyncStatus() === 'downloading';
+  if (overview === undefined) return <Screen />;
   return (
     <Screen>
       <TabHeader
@@ -34,11 +37,11 @@ export function TodayScreen(): ReactNode {
           />
         }
       />
-      <CycleCard records={cycleRecords} />
+      <CycleCard status={overview.status} isDownloading={isDownloading} />
       <QuickAdd />
       <SyncBanners />
-      <BleedingQuestion records={cycleRecords} />
-      <CareNotices records={cycleRecords} />
+      {!isDownloading && <BleedingQuestion records={overview.records} />}
+      {!isDownloading && <CareNotices records={overview.records} />}
       <WaterCard />
       <SymptomCheckIn />
       <PathChecklist />
@@ -47,7 +50,8 @@ export function TodayScreen(): ReactNode {
         title="Logged today"
         trailing={<TextButton label="See all" onPress={() => router.navigate('/history')} />}
       />
-      <DayEntries date={today} />
+      <DayEntries date={today} isDownloading={isDownloading} />
+      {!isDownloading && <SupplementListPrompt />}
       <HealthCard />
     </Screen>
   );

@@ -14,15 +14,19 @@ interface Movement {
   durationMinutes: number;
 }
 
-/**
- * Returns a function that logs an entry at the current time with a haptic, shows `undoMessage`
- * with Undo if one is given, and resolves with whether it saved.
- */
-export function useLogNow(): (fields: LogFields, undoMessage?: string) => Promise<boolean> {
+interface QuickLogOptions {
+  /** Shown with Undo after the save. */
+  undoMessage?: string;
+  /** Defaults to the current time. */
+  time?: EntryTime;
+}
+
+/** Returns a function that logs an entry without a form, and resolves with whether it saved. */
+export function useQuickLog(): (fields: LogFields, options: QuickLogOptions) => Promise<boolean> {
   const { clock, createId, playHaptic } = useServices();
   const writeRecords = useWriteRecords();
-  return async (fields, undoMessage) => {
-    const entry = { ...fields, ...createEntryTime(clock.getTime()), id: createId(), note: '' };
+  return async (fields, { undoMessage, time = createEntryTime(clock.getTime()) }) => {
+    const entry = { ...fields, ...time, id: createId(), note: '' };
     if (!(await writeRecords([createSave('logEntry', entry)]))) return false;
     playHaptic();
     if (undoMessage !== undefined) {
@@ -34,7 +38,7 @@ export function useLogNow(): (fields: LogFields, undoMessage?: string) => Promis
 
 /** Returns a function that logs a movement now, offers Undo, and resolves with whether it saved. */
 export function useLogMovement(): (movement: Movement) => Promise<boolean> {
-  const logNow = useLogNow();
+  const logEntry = useQuickLog();
   return ({ name, durationMinutes }) =>
-    logNow({ type: 'movement', name, durationMinutes }, `${name} logged`);
+    logEntry({ type: 'movement', name, durationMinutes }, { undoMessage: `${name} logged` });
 }
