@@ -1,9 +1,4 @@
-import {
-  syncResponseSchema,
-  type DetectedItem,
-  type MealAnalysis,
-  type MealItem,
-} from '@pcos/core';
+import { type DetectedItem, type MealAnalysis, type MealItem } from '@pcos/core';
 import { expect, test, type Page } from '@playwright/test';
 import type { AccountOptions } from '../../test/acceptance/support/accounts';
 import { getPastDate } from '../../test/acceptance/support/accounts';
@@ -15,31 +10,35 @@ import {
 import {
   choosePhoto,
   createFoodPhoto,
+  replaceAnalyses,
   searchFood,
 } from '../../test/acceptance/support/meal-actions';
-import {
-  buildCustomFood,
-  buildDetectedItem,
-  buildMeal,
-  buildMealAnalysis,
-  buildMealItem,
-} from '../../test/factories';
+import { buildCustomFood, buildDetectedItem, buildMeal, buildMealItem } from '../../test/factories';
 import { captureScreen, captureScreenAtSize } from './capture-screen';
 
 const PAELLA = { name: 'Paella', foodId: 'paella', portionG: 350, calories: 560, carbsG: 68 };
 const SALAD = { name: 'Green salad', foodId: 'green_salad', portionG: 80, calories: 20, fibreG: 2 };
+const SMALL_PHONE = { width: 320, height: 568 };
 const LONG_NAME = "Grandmother's slow-cooked aubergine and chickpea tagine with preserved lemons";
 
 function buildItems(...names: string[]): MealItem[] {
   return names.map((name) => buildMealItem({ name, proteinG: 14, fibreG: 4.5, carbsG: 30 }));
 }
 
-function buildPlate(overrides: Partial<DetectedItem> = {}): DetectedItem[] {
+function buildDish(overrides: Partial<DetectedItem> = {}): DetectedItem {
   const alternativeFoodIds = ['risotto', 'biryani', 'fried_rice', 'shakshuka'];
-  return [
-    buildDetectedItem({ ...PAELLA, proteinG: 24, fibreG: 6, alternativeFoodIds, ...overrides }),
-    buildDetectedItem({ ...SALAD, proteinG: 1, fatG: 0, alternativeFoodIds: ['leafy_greens'] }),
-  ];
+  return buildDetectedItem({
+    ...PAELLA,
+    proteinG: 24,
+    fibreG: 8,
+    alternativeFoodIds,
+    ...overrides,
+  });
+}
+
+function buildPlate(): DetectedItem[] {
+  const alternativeFoodIds = ['leafy_greens', 'broccoli'];
+  return [buildDish(), buildDetectedItem({ ...SALAD, proteinG: 1, fatG: 0, alternativeFoodIds })];
 }
 
 function buildRecords() {
@@ -49,19 +48,6 @@ function buildRecords() {
     buildMeal({ localDate: getPastDate(3), items: buildItems(LONG_NAME, 'Brown rice') }),
   ];
   return { meal, customFood: [buildCustomFood()] };
-}
-
-/** Replaces each analysis that the server sends, so that a screenshot shows one chosen state. */
-async function replaceAnalyses(page: Page, overrides: Partial<MealAnalysis>): Promise<void> {
-  await page.route('**/v1/sync', async (route) => {
-    const response = syncResponseSchema.parse(await (await route.fetch()).json());
-    const changes = response.changes.map((change) =>
-      change.recordType === 'mealAnalysis' && change.payload
-        ? { ...change, payload: buildMealAnalysis({ ...overrides, id: change.recordId }) }
-        : change,
-    );
-    await route.fulfill({ json: { ...response, changes } });
-  });
 }
 
 async function openCapture(page: Page, options?: AccountOptions): Promise<void> {
@@ -86,13 +72,17 @@ test('meal capture and search', async ({ page }) => {
   await openCapture(page, { records: buildRecords() });
   await expect(getButton(page, 'Take photo')).toBeEnabled();
   await captureScreen(page, 'meal-capture');
-  await captureScreenAtSize(page, 'meal-capture-small', { width: 320, height: 568 });
+  await captureScreenAtSize(page, 'meal-capture-small', SMALL_PHONE);
 
   await getButton(page, 'Search foods').click();
   await captureScreen(page, 'meal-search-suggestions');
+  await getButton(page, 'Edit Overnight oats').click();
+  await captureScreen(page, 'meal-custom-food');
+  await getButton(page, 'Cancel').click();
   await page.getByLabel('Food or dish').fill('chiken');
   await expect(page.getByText('Foods', { exact: true })).toBeVisible();
   await captureScreen(page, 'meal-search-results');
+  await captureScreenAtSize(page, 'meal-search-small', SMALL_PHONE);
   await page.getByLabel('Food or dish').fill('xqzv');
   await expect(page.getByText('No foods found')).toBeVisible();
   await captureScreen(page, 'meal-search-empty');
@@ -103,16 +93,19 @@ test('meal capture and search', async ({ page }) => {
   await page.getByLabel('Name').fill(LONG_NAME);
   await page.getByLabel('Protein', { exact: true }).fill('9000');
   await captureScreen(page, 'meal-typed-nutrients');
+  await getButton(page, 'Cancel').click();
+  await captureScreen(page, 'meal-typed-nutrients-discard');
+  await getButton(page, 'Keep editing').click();
   await page.getByLabel('Protein', { exact: true }).fill('12');
   await getButton(page, 'Add to meal').click();
   await captureScreenAtSize(page, 'meal-review-long-name', { width: 320, height: 1100 });
 });
 
 test('meal review', async ({ page }) => {
-  await openPhotoReview(page, { items: buildPlate() });
+  await openPhotoReview(page, { items: [buildDish()] });
   await expect(getButton(page, 'Edit Paella')).toBeVisible();
   await captureScreen(page, 'meal-review');
-  await captureScreenAtSize(page, 'meal-review-whole', { height: 1250 });
+  await captureScreenAtSize(page, 'meal-review-small', SMALL_PHONE);
 
   await getButton(page, 'About our rule of thumb').click();
   await captureScreen(page, 'meal-score-rules');
@@ -126,9 +119,16 @@ test('meal review', async ({ page }) => {
   await captureScreen(page, 'meal-keep-draft');
 });
 
+test('meal review of a plate', async ({ page }) => {
+  await openPhotoReview(page, { items: buildPlate() });
+  await expect(page.getByText("What's on your plate?")).toBeVisible();
+  await captureScreen(page, 'meal-review-plate');
+  await captureScreenAtSize(page, 'meal-review-whole', { height: 1400 });
+});
+
 test('meal review when the analyser is unsure', async ({ page }) => {
   const records = buildRecords();
-  const items = buildPlate({ isConfident: false });
+  const items = [buildDish({ isConfident: false })];
   await openPhotoReview(page, { items, similarMealId: records.meal[1]?.id }, { records });
   await expect(page.getByText('Which is it?')).toBeVisible();
   await captureScreen(page, 'meal-review-unsure');
@@ -143,6 +143,8 @@ test('meal analysis in progress and offline', async ({ page }) => {
   await getButton(page, 'Done').click();
   await getButton(page, 'Log a meal').click();
   await captureScreen(page, 'meal-capture-offline');
+  await getButton(page, 'Search foods').click();
+  await captureScreen(page, 'meal-search-first');
 });
 
 test('meal analysis that failed', async ({ page }) => {
@@ -151,12 +153,19 @@ test('meal analysis that failed', async ({ page }) => {
   await captureScreen(page, 'meal-failed');
 });
 
-test('saved and locked meals', async ({ page }) => {
+test('meal analysis that found no food', async ({ page }) => {
+  await openPhotoReview(page, { status: 'failed', failureReason: 'no_food', items: [] });
+  await expect(page.getByText("We couldn't spot any food")).toBeVisible();
+  await captureScreen(page, 'meal-no-food');
+});
+
+test('saved, locked and deleted meals', async ({ page }) => {
   const savedMeal = buildMeal({ localDate: getPastDate(1), items: buildItems('Porridge') });
+  const photoMeal = buildMeal({ localDate: getPastDate(2), hasPhoto: true });
   const oldMeal = buildMeal({ localDate: getPastDate(45) });
   await openTodayWithNewAccount(page, {
     profile: { hideCalories: true, hideMealScore: true },
-    records: { meal: [savedMeal, oldMeal] },
+    records: { meal: [savedMeal, photoMeal, oldMeal] },
   });
   await page.goto(`/meal/${savedMeal.id}`);
   await expect(getButton(page, 'Edit Porridge')).toBeVisible();
@@ -164,6 +173,12 @@ test('saved and locked meals', async ({ page }) => {
   await page.goto(`/meal/${oldMeal.id}`);
   await expect(getButton(page, 'See plans')).toBeVisible();
   await captureScreen(page, 'meal-locked');
+  await page.goto(`/meal/${photoMeal.id}`);
+  await expect(page.getByText("This photo isn't on this phone yet")).toBeVisible();
+  await captureScreen(page, 'meal-photo-missing');
+  await page.goto(`/meal/${crypto.randomUUID()}`);
+  await expect(getButton(page, 'Go back')).toBeVisible();
+  await captureScreen(page, 'meal-deleted');
 });
 
 test.describe('without camera permission', () => {

@@ -1,6 +1,8 @@
+import { syncResponseSchema, type MealAnalysis } from '@pcos/core';
 import type { Page } from '@playwright/test';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
+import { buildMealAnalysis } from '../../factories';
 import { getButton } from './app-actions';
 
 const PHOTO_SIZE = { width: 640, height: 480 };
@@ -28,4 +30,17 @@ export async function searchFood(page: Page, name: string): Promise<void> {
   await page.getByLabel('Food or dish').fill(name);
   const results = page.getByRole('dialog').getByRole('button', { name: new RegExp(`^${name},`) });
   await results.first().click();
+}
+
+/** Replaces each analysis that the server sends, so that a state does not depend on the model. */
+export async function replaceAnalyses(page: Page, overrides: Partial<MealAnalysis>): Promise<void> {
+  await page.route('**/v1/sync', async (route) => {
+    const response = syncResponseSchema.parse(await (await route.fetch()).json());
+    const changes = response.changes.map((change) =>
+      change.recordType === 'mealAnalysis' && change.payload
+        ? { ...change, payload: buildMealAnalysis({ ...overrides, id: change.recordId }) }
+        : change,
+    );
+    await route.fulfill({ json: { ...response, changes } });
+  });
 }

@@ -1,5 +1,4 @@
 import { sumNutrients, type MealItem, type NutrientKey, type Nutrients } from '@pcos/core';
-import { describePortion, getFood, type Food } from '@pcos/foods';
 import type { Formatter } from '../../format/formatter';
 
 /** Smaller amounts keep one decimal place. */
@@ -59,15 +58,4 @@ export function formatMealTitle(items: readonly MealItem[]): string {
   const names = items.slice(0, MAX_TITLE_NAME_COUNT).map((item) => item.name);
   const omittedCount = items.length - names.length;
   return omittedCount > 0 ? `${names.join(', ')} and ${omittedCount} more` : names.join(', ');
-}
-
-/** Returns the table's food of `item`; `undefined` for typed nutrients and custom foods. */
-export function getItemFood(item: MealItem): Food | undefined {
-  return item.foodId === null ? undefined : getFood(item.foodId);
-}
-
-/** Returns a household measure such as "About 1 cup", or `null` when none fits. */
-export function describeItemPortion(item: MealItem): string | null {
-  const food = getItemFood(item);
-  return food ? describePortion(food, item.portionG) : null;
 }

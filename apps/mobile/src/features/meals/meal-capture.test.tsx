@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeCamera } from '../../../../../test/app/fake-camera';
 import { pickDateOrTime } from '../../../../../test/app/fake-date-time-picker';
 import { createFakeMealServer } from '../../../../../test/app/fake-meal-server';
@@ -188,6 +188,16 @@ describe('typed nutrients', () => {
 
     expect(await screen.findByText('Check the marked fields above')).toBeOnTheScreen();
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
+  });
+
+  it('return to the search that opened them on Cancel', async () => {
+    await renderApp({ url: CAPTURE_URL });
+    await pressControl('Search foods');
+    fireEvent.press(await screen.findByText('Type nutrients'));
+
+    await pressControl('Cancel');
+
+    expect(await screen.findByLabelText('Food or dish')).toBeOnTheScreen();
   });
 
   it('are not discarded without a question', async () => {

@@ -1,19 +1,18 @@
 import type { Nutrients } from '@pcos/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../format/formatter';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 import { describeTotal, NUTRIENT_LABELS, type TotalDescription } from './describe-meal';
 import { useVisibleNutrientKeys } from './use-visible-nutrient-keys';
 
-const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
-
 function NutrientCell(props: { label: string; total: TotalDescription | null }): ReactNode {
   const { label, total } = props;
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const prefix = total?.isLowerBound ? 'at least ' : '';
   const amountText = total?.amountText ?? 'Unknown';
   return (
@@ -21,8 +20,7 @@ function NutrientCell(props: { label: string; total: TotalDescription | null }):
       accessible
       role="group"
       aria-label={`${label}: ${prefix}${amountText}`}
-      justify="flex-end"
-      style={[styles.cell, { width: fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '50%' : '33.3%' }]}
+      style={[styles.cell, hasLargeText ? styles.wideCell : styles.narrowCell]}
     >
       {total?.isLowerBound && (
         <Text variant="caption" color="textMuted">
@@ -61,4 +59,7 @@ export function NutrientGrid({ items }: { items: readonly Nutrients[] }): ReactN
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md },
   cell: { paddingVertical: SPACING.xs },
+  // Keeps the amounts of a row level when only some have "at least" above them.
+  narrowCell: { width: '33.3%', justifyContent: 'flex-end' },
+  wideCell: { width: '50%' },
 });

@@ -16,6 +16,7 @@ import { Sheet, SheetBody } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 import {
   describeReason,
   describeRule,
@@ -68,6 +69,7 @@ function ScoreRulesSheet({ onClose }: { onClose: () => void }): ReactNode {
 
 function ScoreDetails({ items }: { items: readonly Nutrients[] }): ReactNode {
   const formatter = useFormatter();
+  const hasLargeText = useHasLargeText();
   const [isAboutOpen, setIsAboutOpen] = useState(false);
   const { reasons } = scoreMealItems(items);
   return (
@@ -88,7 +90,11 @@ function ScoreDetails({ items }: { items: readonly Nutrients[] }): ReactNode {
           {describeSuggestion(rule)}
         </Text>
       ))}
-      <Touchable label={ABOUT_LABEL} onPress={() => setIsAboutOpen(true)} style={styles.link}>
+      <Touchable
+        label={ABOUT_LABEL}
+        onPress={() => setIsAboutOpen(true)}
+        style={!hasLargeText && styles.compactLink}
+      >
         <Text variant="captionStrong" color="primary">
           {ABOUT_LABEL}
         </Text>
@@ -122,4 +128,7 @@ export function ScoreCard({ items }: { items: readonly Nutrients[] }): ReactNode
   );
 }
 
-const styles = StyleSheet.create({ link: { marginVertical: -SPACING.md } });
+const styles = StyleSheet.create({
+  // Removes the space that the 44 pt target adds around one line of small text.
+  compactLink: { marginVertical: -SPACING.md },
+});

@@ -9,7 +9,7 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { createStylesHook, useColors } from '../../../ui/theme';
 import { Tile } from '../../../ui/tile';
-import { RADII, SPACING } from '../../../ui/tokens';
+import { RADII, REDUCED_FONT_SCALE, SPACING } from '../../../ui/tokens';
 import { Touchable, type TouchableProps } from '../../../ui/touchable';
 
 const SHUTTER_SIZE = 76;
@@ -29,7 +29,9 @@ function SideControl(props: TouchableProps & { title: string; icon: IconSource }
     <Touchable {...touchableProps} style={useStyles().side}>
       <Column gap="xs" align="center">
         <Tile tone="meal" icon={icon} size={48} />
-        <Text variant="captionStrong">{title}</Text>
+        <Text variant="captionStrong" maxFontSizeMultiplier={REDUCED_FONT_SCALE}>
+          {title}
+        </Text>
       </Column>
     </Touchable>
   );

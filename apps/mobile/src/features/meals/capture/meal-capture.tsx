@@ -2,8 +2,9 @@ import type { CalendarDate, MealItem } from '@pcos/core';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { toast } from 'sonner-native';
 import { useSyncStatus } from '../../../account/account-context';
 import { useFormatter } from '../../../format/formatter';
 import type { ViewfinderHandle } from '../../../services/camera';
@@ -44,6 +45,8 @@ export function MealCapture({ date, onItemsChosen }: MealCaptureProps): ReactNod
   const [isCameraReady, setIsCameraReady] = useState(false);
   const [sheetPage, setSheetPage] = useState<FoodSheetPage | null>(null);
   const markCameraReady = useCallback(() => setIsCameraReady(true), []);
+  // A toast from the previous screen would cover the shutter.
+  useEffect(() => void toast.dismiss(), []);
 
   const hasViewfinder = access === 'granted' || access === 'checking';
   const typeNutrients = { label: 'Type nutrients', onPress: () => setSheetPage(NEW_ITEM_PAGE) };

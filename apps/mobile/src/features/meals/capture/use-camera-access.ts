@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import type { Camera, CameraPermission } from '../../../services/camera';
 import { useServices } from '../../../services/services-context';
@@ -20,17 +20,16 @@ async function ensurePermission(camera: Camera): Promise<CameraPermission> {
 export function useCameraAccess(): CameraAccessState {
   const { camera } = useServices();
   const [access, setAccess] = useState<CameraAccess>('checking');
+  const reportFailure = useCallback(() => setAccess('unavailable'), []);
 
   useEffect(() => {
-    const reportFailure = (): void => setAccess('unavailable');
     ensurePermission(camera).then(setAccess, reportFailure);
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') camera.getPermission().then(setAccess, reportFailure);
     });
     return () => subscription.remove();
-  }, [camera]);
+  }, [camera, reportFailure]);
 
-  const reportFailure = (): void => setAccess('unavailable');
   return {
     access,
     requestAccess: () => camera.requestPermission().then(setAccess, reportFailure),

@@ -2,17 +2,17 @@ import plate from '@lobehub/fluent-emoji-3d/assets/1f37d-fe0f.webp';
 import magnifier from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
 import { getFoodKey, MAX_NAME_LENGTH, type CustomFood, type MealItem } from '@pcos/core';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecords } from '../../../account/use-records';
+import { useFoodCatalogue } from '../../../services/use-food-catalogue';
 import { TextButton } from '../../../ui/button';
 import { ListCard } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
 import { Overline } from '../../../ui/headers';
 import { Column } from '../../../ui/layout';
+import { SearchField } from '../../../ui/search-field';
 import { SheetBody } from '../../../ui/sheet';
-import { TextField } from '../../../ui/text-field';
 import { SCREEN_MARGIN, SPACING } from '../../../ui/tokens';
 import { useLatestMeals } from '../use-latest-meals';
 import { FoodRow } from './food-row';
@@ -38,6 +38,7 @@ interface FoodSearchProps {
 export function FoodSearch(props: FoodSearchProps): ReactNode {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  const catalogue = useFoodCatalogue();
   const meals = useLatestMeals();
   const customFoods = useRecords('customFood');
   const personalFoods = useMemo(
@@ -45,8 +46,8 @@ export function FoodSearch(props: FoodSearchProps): ReactNode {
     [meals, customFoods],
   );
   const sections = useMemo(
-    () => personalFoods && listFoodSections(personalFoods, deferredQuery),
-    [personalFoods, deferredQuery],
+    () => personalFoods && listFoodSections(catalogue, personalFoods, deferredQuery),
+    [catalogue, personalFoods, deferredQuery],
   );
 
   function renderRow(item: MealItem): ReactNode {
@@ -71,15 +72,10 @@ export function FoodSearch(props: FoodSearchProps): ReactNode {
   return (
     <>
       <View style={styles.field}>
-        <TextField
+        <SearchField
           label="Food or dish"
-          placeholder="Search foods and dishes"
-          isLabelHidden
-          icon={Search}
+          placeholder="Search foods"
           autoFocus
-          autoCorrect={false}
-          returnKeyType="search"
-          clearButtonMode="while-editing"
           maxLength={MAX_NAME_LENGTH}
           value={query}
           onChangeText={setQuery}

@@ -6,7 +6,7 @@ import {
   type Meal,
   type MealItem,
 } from '@pcos/core';
-import { createMealItem, searchFoods } from '@pcos/foods';
+import { createMealItem, type FoodCatalogue } from '@pcos/foods/without-data';
 import { deburr, differenceBy, sortBy } from 'es-toolkit';
 
 const MAX_SUGGESTION_COUNT = 6;
@@ -58,11 +58,15 @@ function listSuggestionSections({ custom, frequent, recent }: PersonalFoods): Fo
   ];
 }
 
-function listResultSections({ custom, recent }: PersonalFoods, query: string): FoodSection[] {
+function listResultSections(
+  catalogue: FoodCatalogue,
+  { custom, recent }: PersonalFoods,
+  query: string,
+): FoodSection[] {
   const eatenItems = recent
     .filter((item) => matchesQuery(item, query))
     .slice(0, MAX_SUGGESTION_COUNT);
-  const tableItems = searchFoods(query).map((food) => createMealItem(food));
+  const tableItems = catalogue.searchFoods(query).map((food) => createMealItem(food));
   return [
     { title: 'My foods', items: custom.filter((item) => matchesQuery(item, query)) },
     { title: "You've had", items: eatenItems },
@@ -71,8 +75,14 @@ function listResultSections({ custom, recent }: PersonalFoods, query: string): F
 }
 
 /** Returns the sections that have items: suggestions for a blank `query`, and matches otherwise. */
-export function listFoodSections(foods: PersonalFoods, query: string): FoodSection[] {
+export function listFoodSections(
+  catalogue: FoodCatalogue,
+  foods: PersonalFoods,
+  query: string,
+): FoodSection[] {
   const sections =
-    query.trim() === '' ? listSuggestionSections(foods) : listResultSections(foods, query);
+    query.trim() === ''
+      ? listSuggestionSections(foods)
+      : listResultSections(catalogue, foods, query);
   return sections.filter((section) => section.items.length > 0);
 }

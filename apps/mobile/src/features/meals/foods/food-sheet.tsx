@@ -50,13 +50,20 @@ export function FoodSheet({ initialPage, onSubmit, onClose }: FoodSheetProps): R
     onSubmit(isSaved ? { ...item, foodId: id } : item);
   }
 
+  /** Returns to the search from a form that it opened, and otherwise closes the sheet. */
+  function leavePage(): void {
+    setIsConfirmingClose(false);
+    if (initialPage.type === 'search' && page.type !== 'search') setPage(SEARCH_PAGE);
+    else onClose();
+  }
+
   const formProps = { onDirtyChange: setIsDirty, onSubmit: submitItem };
-  const closeRequest = { confirm: onClose, cancel: () => setIsConfirmingClose(false) };
+  const closeRequest = { confirm: leavePage, cancel: () => setIsConfirmingClose(false) };
   return (
     <Sheet
       title={TITLES[page.type]}
       isTall
-      onClose={() => (isDirty ? setIsConfirmingClose(true) : onClose())}
+      onClose={() => (isDirty ? setIsConfirmingClose(true) : leavePage())}
     >
       {page.type === 'search' && (
         <FoodSearch
@@ -91,7 +98,7 @@ export function FoodSheet({ initialPage, onSubmit, onClose }: FoodSheetProps): R
         <CustomFoodForm
           food={page.food}
           onDirtyChange={setIsDirty}
-          onSaved={() => setPage(SEARCH_PAGE)}
+          onSaved={leavePage}
           onDeleted={onClose}
         />
       )}

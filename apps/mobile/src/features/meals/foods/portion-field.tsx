@@ -1,10 +1,11 @@
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useFormatter } from '../../../format/formatter';
+import { useFoodCatalogue } from '../../../services/use-food-catalogue';
 import { Chip } from '../../../ui/chip';
 import { Column, Row } from '../../../ui/layout';
 import { TextField } from '../../../ui/text-field';
-import { getItemFood } from '../describe-meal';
+import { getItemFood } from '../get-item-food';
 import { applyPortionText, type ItemFormValues } from './item-form-values';
 
 const MULTIPLES = [
@@ -16,6 +17,7 @@ export function PortionField(): ReactNode {
   const formatter = useFormatter();
   const { values, errors, setValues } = useFormikContext<ItemFormValues>();
   const { item } = values;
+  const food = getItemFood(useFoodCatalogue(), item);
 
   function changeText(text: string): void {
     void setValues(applyPortionText(values, text, formatter));
@@ -38,7 +40,7 @@ export function PortionField(): ReactNode {
       />
       {values.isScaledByPortion && (
         <Row isWrapping>
-          {getItemFood(item)?.portions.map(({ label, grams }) => (
+          {food?.portions.map(({ label, grams }) => (
             <Chip
               key={`${label} ${grams}`}
               label={label}

@@ -5,39 +5,65 @@ import {
   type DetectedItem,
   type MealItem,
 } from '@pcos/core';
-import { createMealItem, getFood, type Food } from '@pcos/foods';
+import { createMealItem, type Food, type FoodCatalogue } from '@pcos/foods/without-data';
 import { compact, uniq } from 'es-toolkit';
-import { getItemFood } from '../describe-meal';
+import { getItemFood } from '../get-item-food';
 
 /** A meal item under review, with the state that is not saved. */
 export interface DraftItem {
   key: string;
   item: MealItem;
+  /** `undefined` for typed nutrients and custom foods. */
+  food: Food | undefined;
   /** The portion that the stepper's steps derive from. */
   servingG: number;
   /** What the analyser thought it could be, most probable first. Empty unless it was detected. */
   candidates: Food[];
+  /** False while "Which is it?" is unanswered. */
   isConfident: boolean;
 }
 
-export function createDraftItem(key: string, item: MealItem): DraftItem {
-  const servingG = getItemFood(item)?.portions[0].grams ?? item.portionG;
-  return { key, item, servingG, candidates: [], isConfident: true };
+export function createDraftItem(key: string, item: MealItem, food: Food | undefined): DraftItem {
+  const servingG = food?.portions[0].grams ?? item.portionG;
+  return { key, item, food, servingG, candidates: [], isConfident: true };
 }
 
-export function createDetectedDraftItem(key: string, detectedItem: DetectedItem): DraftItem {
+export function createDetectedDraftItem(
+  catalogue: FoodCatalogue,
+  key: string,
+  detectedItem: DetectedItem,
+): DraftItem {
   const { foodId, alternativeFoodIds, isConfident } = detectedItem;
-  const candidates = compact(uniq(compact([foodId, ...alternativeFoodIds])).map(getFood));
+  const candidates = compact(uniq(compact([foodId, ...alternativeFoodIds])).map(catalogue.getFood));
+  const item = mealItemSchema.parse(detectedItem);
   return {
-    ...createDraftItem(key, mealItemSchema.parse(detectedItem)),
+    ...createDraftItem(key, item, getItemFood(catalogue, item)),
     candidates,
     isConfident: isConfident || candidates.length === 0,
   };
 }
 
+/** The foods of a plate are checked together, so only a single dish can be asked about. */
+export function createDetectedDraftItems(
+  catalogue: FoodCatalogue,
+  detectedItems: DetectedItem[],
+): DraftItem[] {
+  const isPlate = detectedItems.length > 1;
+  return detectedItems.map((item, index) =>
+    createDetectedDraftItem(catalogue, `detected-${index}`, {
+      ...item,
+      isConfident: item.isConfident || isPlate,
+    }),
+  );
+}
+
 /** Replaces the item, which also answers "Which is it?". The candidates stay one tap away. */
-export function replaceItem(draftItem: DraftItem, item: MealItem): DraftItem {
-  return { ...createDraftItem(draftItem.key, item), candidates: draftItem.candidates };
+export function replaceItem(
+  draftItem: DraftItem,
+  item: MealItem,
+  food: Food | undefined,
+): DraftItem {
+  return { ...createDraftItem(draftItem.key, item, food), candidates: draftItem.candidates };
 }
 
 export function resizeDraftItem(draftItem: DraftItem, portionG: number): DraftItem {
@@ -49,14 +75,16 @@ export function chooseCandidate(draftItem: DraftItem, food: Food): DraftItem {
   const { item, servingG } = draftItem;
   if (food.id === item.foodId) return { ...draftItem, isConfident: true };
   const chosenPortionG = item.portionG === servingG ? undefined : item.portionG;
-  return replaceItem(draftItem, createMealItem(food, chosenPortionG));
+  return replaceItem(draftItem, createMealItem(food, chosenPortionG), food);
 }
 
-/** Returns the detected items that `draftItems` holds neither as they were nor corrected. */
-export function listUnusedItems(detectedItems: DraftItem[], draftItems: DraftItem[]): DraftItem[] {
-  return detectedItems.filter((detected) =>
-    draftItems.every(
-      ({ key, item }) => key !== detected.key && getFoodKey(item) !== getFoodKey(detected.item),
-    ),
+export function findSameFood(draftItems: DraftItem[], item: MealItem): DraftItem | undefined {
+  return draftItems.find((draftItem) => getFoodKey(draftItem.item) === getFoodKey(item));
+}
+
+/** Returns the candidates of `draftItem`, without those that another of `items` already is. */
+export function listCandidates({ item, candidates }: DraftItem, items: MealItem[]): Food[] {
+  return candidates.filter(
+    (food) => food.id === item.foodId || items.every(({ foodId }) => foodId !== food.id),
   );
 }

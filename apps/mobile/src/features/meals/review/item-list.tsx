@@ -45,6 +45,7 @@ export function ItemList({ draft, onAdd, onEdit }: ItemListProps): ReactNode {
         <ItemRow
           key={draftItem.key}
           draftItem={draftItem}
+          items={draft.items}
           onChange={draft.updateItem}
           onEdit={() => onEdit(draftItem)}
         />

@@ -1,4 +1,5 @@
-import { getAdjacentPortions } from '@pcos/core';
+import { getAdjacentPortions, type MealItem } from '@pcos/core';
+import { describePortion } from '@pcos/foods/without-data';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,8 +11,9 @@ import { Stepper } from '../../../ui/stepper';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
-import { describeItemPortion, formatGrams } from '../describe-meal';
-import { chooseCandidate, resizeDraftItem, type DraftItem } from './draft-item';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
+import { formatGrams } from '../describe-meal';
+import { chooseCandidate, listCandidates, resizeDraftItem, type DraftItem } from './draft-item';
 
 const EDIT_ICON_SIZE = 13;
 /** The stepper wraps under a name that is longer, or has less room, than these. */
@@ -20,13 +22,15 @@ const MIN_NAME_WIDTH = 96;
 
 interface ItemRowProps {
   draftItem: DraftItem;
+  /** Every item of the meal. */
+  items: MealItem[];
   onChange: (draftItem: DraftItem) => void;
   onEdit: () => void;
 }
 
-function Alternatives({ draftItem, onChange }: Omit<ItemRowProps, 'onEdit'>): ReactNode {
-  const { item, candidates } = draftItem;
-  const alternatives = candidates.filter((food) => food.id !== item.foodId);
+function Alternatives({ draftItem, items, onChange }: Omit<ItemRowProps, 'onEdit'>): ReactNode {
+  const { item } = draftItem;
+  const alternatives = listCandidates(draftItem, items).filter((food) => food.id !== item.foodId);
   if (alternatives.length === 0) return null;
   return (
     <View style={styles.alternatives}>
@@ -47,9 +51,10 @@ function Alternatives({ draftItem, onChange }: Omit<ItemRowProps, 'onEdit'>): Re
   );
 }
 
-export function ItemRow({ draftItem, onChange, onEdit }: ItemRowProps): ReactNode {
+export function ItemRow({ draftItem, items, onChange, onEdit }: ItemRowProps): ReactNode {
   const formatter = useFormatter();
-  const { item, servingG } = draftItem;
+  const { item, food, servingG } = draftItem;
+  const isStacked = useHasLargeText() || item.name.length > MAX_INLINE_NAME_LENGTH;
   const { smallerG, largerG } = getAdjacentPortions(item, servingG);
   const createResizer = (portionG: number | null): (() => void) | null =>
     portionG === null ? null : () => onChange(resizeDraftItem(draftItem, portionG));
@@ -59,12 +64,12 @@ export function ItemRow({ draftItem, onChange, onEdit }: ItemRowProps): ReactNod
         <Touchable
           label={`Edit ${item.name}`}
           onPress={onEdit}
-          style={item.name.length > MAX_INLINE_NAME_LENGTH ? styles.longName : styles.name}
+          style={isStacked ? styles.stackedName : styles.name}
         >
           <Text variant="bodyStrong">{item.name}</Text>
           <Row gap="xs">
             <Text variant="caption" color="textMuted">
-              {describeItemPortion(item) ?? 'Edit'}
+              {(food && describePortion(food, item.portionG)) ?? 'Edit'}
             </Text>
             <Icon source={Pencil} color="textMuted" size={EDIT_ICON_SIZE} />
           </Row>
@@ -76,7 +81,9 @@ export function ItemRow({ draftItem, onChange, onEdit }: ItemRowProps): ReactNod
           onIncrease={createResizer(largerG)}
         />
       </Row>
-      {draftItem.isConfident && <Alternatives draftItem={draftItem} onChange={onChange} />}
+      {draftItem.isConfident && (
+        <Alternatives draftItem={draftItem} items={items} onChange={onChange} />
+      )}
     </Column>
   );
 }
@@ -84,7 +91,7 @@ export function ItemRow({ draftItem, onChange, onEdit }: ItemRowProps): ReactNod
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
   name: { flexGrow: 1, flexBasis: MIN_NAME_WIDTH },
-  longName: { width: '100%' },
+  stackedName: { width: '100%' },
   // Clips the scroller at the edges of the card.
   alternatives: {
     overflow: 'hidden',

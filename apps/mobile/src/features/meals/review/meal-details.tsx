@@ -5,6 +5,7 @@ import { EntryTimeChips } from '../../../ui/date-chips';
 import { Overline } from '../../../ui/headers';
 import { Column, Row } from '../../../ui/layout';
 import { TextField } from '../../../ui/text-field';
+import { LockedDateHint } from '../../logs';
 import type { MealDraft } from './use-meal-draft';
 
 export function MealDetails({ draft }: { draft: MealDraft }): ReactNode {
@@ -20,6 +21,7 @@ export function MealDetails({ draft }: { draft: MealDraft }): ReactNode {
           <Chip label="Add a note" icon={Pencil} onPress={() => setIsNoteRequested(true)} />
         )}
       </Row>
+      <LockedDateHint date={editedMeal.localDate} />
       {isNoteVisible && (
         <TextField
           label="Note"

@@ -10,6 +10,7 @@ import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { createStylesHook } from '../../../ui/theme';
 import { RADII, SIZES, SPACING } from '../../../ui/tokens';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { getFoodIllustration } from '../food-illustration';
 import { useMealPhoto } from '../use-meal-photo';
 import { TappablePhoto } from './tappable-photo';
@@ -25,19 +26,12 @@ const PHOTO_AREAS: { label: string; point: PhotoPoint }[] = [
   { label: 'Bottom right', point: { x: 0.7, y: 0.7 } },
 ];
 
-function Caption({ text }: { text: string }): ReactNode {
-  return (
-    <View style={useStyles().caption}>
-      <Text variant="captionStrong">{text}</Text>
-    </View>
-  );
-}
-
-function RegionHint(props: {
+interface RegionHintProps {
   isCropped: boolean;
   onSelect: (point: PhotoPoint) => void;
-}): ReactNode {
-  const { isCropped, onSelect } = props;
+}
+
+function RegionHint({ isCropped, onSelect }: RegionHintProps): ReactNode {
   return (
     <>
       <Text variant="caption" color="textMuted" isCentered>
@@ -85,6 +79,7 @@ export function MealPhoto({ draft, isAnalysing, isAnalysed, onSearch }: MealPhot
   const styles = useStyles();
   const { uri, isLoading, reload } = useMealPhoto(draft.editedMeal);
   const { isIdentifying, identifyPoint } = useIdentifyRegion(draft, onSearch);
+  const hasLargeText = useHasLargeText();
   const [isCropped, setIsCropped] = useState(true);
   if (uri === null) {
     const isPhotoMissing = draft.editedMeal.hasPhoto && !isLoading;
@@ -92,6 +87,11 @@ export function MealPhoto({ draft, isAnalysing, isAnalysed, onSearch }: MealPhot
   }
 
   const canIdentify = isAnalysed && !draft.isFull;
+  const caption = draft.items.length > 0 && (
+    <Text variant="captionStrong" isCentered>
+      Your photo · figures are estimates
+    </Text>
+  );
   return (
     <Column gap="sm">
       <View style={[styles.frame, styles.photoFrame]}>
@@ -102,7 +102,7 @@ export function MealPhoto({ draft, isAnalysing, isAnalysed, onSearch }: MealPhot
           onTap={canIdentify ? identifyPoint : null}
           onError={reload}
         />
-        {draft.items.length > 0 && <Caption text="Your photo · figures are estimates" />}
+        {caption && !hasLargeText && <View style={styles.caption}>{caption}</View>}
         <IconButton
           label={isCropped ? 'Show the whole photo and its areas' : 'Make the photo smaller'}
           icon={isCropped ? Maximize : Minimize}
@@ -111,6 +111,7 @@ export function MealPhoto({ draft, isAnalysing, isAnalysed, onSearch }: MealPhot
           style={styles.resizeButton}
         />
       </View>
+      {hasLargeText && caption}
       {canIdentify && <RegionHint isCropped={isCropped} onSelect={identifyPoint} />}
     </Column>
   );

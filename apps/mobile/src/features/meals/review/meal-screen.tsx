@@ -1,13 +1,14 @@
 import plate from '@lobehub/fluent-emoji-3d/assets/1f37d-fe0f.webp';
 import lock from '@lobehub/fluent-emoji-3d/assets/1f512.webp';
+import { FREE_HISTORY_DAY_COUNT } from '@pcos/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useEarliestVisibleDate } from '../../../account/entitlements';
 import { useEditableRecord, useRecord, useRejections } from '../../../account/use-records';
 import { EmptyState } from '../../../ui/empty-state';
 import { NavigationHeader } from '../../../ui/headers';
 import { navigateBack } from '../../../ui/navigate-back';
 import { Screen } from '../../../ui/screen';
+import { useHistoryLock } from '../../logs';
 import { openPaywall } from '../../paywall';
 import { MealReview } from './meal-review';
 
@@ -20,8 +21,8 @@ const MISSING_STATE = {
 
 const LOCKED_STATE = {
   illustration: lock,
-  title: 'This meal is more than 30 days old',
-  message: "It's safely stored. Premium opens your whole history.",
+  title: `This meal is over ${FREE_HISTORY_DAY_COUNT} days old`,
+  message: "It's kept safe, and Premium opens it.",
   action: { label: 'See plans', onPress: () => openPaywall('history_locked') },
 };
 
@@ -38,15 +39,13 @@ export function MealScreen(): ReactNode {
   const meal = useEditableRecord('meal', mealId);
   const analysis = useRecord('mealAnalysis', mealId);
   const isRejected = useRejections()?.some((rejection) => rejection.recordId === mealId);
-  const earliestDate = useEarliestVisibleDate();
+  const { isRecordLocked } = useHistoryLock();
   if (meal === undefined || analysis === undefined) return <Screen />;
   if (meal === null) return <UnavailableMeal state={MISSING_STATE} />;
 
-  const isOutsideHistory = earliestDate !== null && meal.localDate < earliestDate;
-  // A meal that still needs the user's attention opens at any age.
-  if (isOutsideHistory && meal.isConfirmed && !isRejected) {
-    return <UnavailableMeal state={LOCKED_STATE} />;
-  }
+  // A meal that the user has yet to check opens at any age.
+  if (meal.isConfirmed && isRecordLocked(meal)) return <UnavailableMeal state={LOCKED_STATE} />;
+
   const storedOrigin = isRejected ? 'rejected' : 'stored';
   return (
     <MealReview

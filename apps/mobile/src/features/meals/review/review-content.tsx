@@ -1,15 +1,18 @@
 import type { MealAnalysis, MealItem } from '@pcos/core';
 import { useState, type ReactNode } from 'react';
+import { useFoodCatalogue } from '../../../services/use-food-catalogue';
 import { FoodSheet, SEARCH_PAGE, type FoodSheetPage } from '../foods/food-sheet';
+import { getItemFood } from '../get-item-food';
 import { NutrientGrid } from '../nutrient-grid';
 import { ScoreCard } from '../score-card';
 import { AnalysisNotice, type AnalysisObstacle } from './analysis-notice';
 import { CandidateCard } from './candidate-card';
+import { CookingFatChips } from './cooking-fat-chips';
 import { replaceItem, type DraftItem } from './draft-item';
 import { ItemList } from './item-list';
-import { CookingFatChips, UnusedItemChips } from './item-suggestions';
 import { MealDetails } from './meal-details';
 import { MealPhoto } from './meal-photo';
+import { PlateCard } from './plate-card';
 import { SimilarMealCard } from './similar-meal-card';
 import type { MealDraft } from './use-meal-draft';
 
@@ -30,9 +33,15 @@ function isPhotoAnalysed(analysis: MealAnalysis | null): boolean {
 }
 
 export function ReviewContent({ draft, analysis, obstacle }: ReviewContentProps): ReactNode {
+  const catalogue = useFoodCatalogue();
   const [sheet, setSheet] = useState<SheetRequest | null>(null);
   const hasItems = draft.items.length > 0;
-  const uncertainItem = draft.draftItems.find((draftItem) => !draftItem.isConfident);
+  // The last one is the food that the user has just tapped in the photo.
+  const uncertainItem = draft.draftItems.findLast((draftItem) => !draftItem.isConfident);
+
+  function openSearch(): void {
+    setSheet({ page: SEARCH_PAGE });
+  }
 
   function editItem(target: DraftItem): void {
     const onRemove = (): void => {
@@ -43,7 +52,8 @@ export function ReviewContent({ draft, analysis, obstacle }: ReviewContentProps)
   }
 
   function submitItem(item: MealItem): void {
-    if (sheet?.target) draft.updateItem(replaceItem(sheet.target, item));
+    if (sheet?.target)
+      draft.updateItem(replaceItem(sheet.target, item, getItemFood(catalogue, item)));
     else draft.addItem(item);
     setSheet(null);
   }
@@ -54,10 +64,10 @@ export function ReviewContent({ draft, analysis, obstacle }: ReviewContentProps)
         draft={draft}
         isAnalysing={obstacle === 'analysing'}
         isAnalysed={isPhotoAnalysed(analysis)}
-        onSearch={() => setSheet({ page: SEARCH_PAGE })}
+        onSearch={openSearch}
       />
       {obstacle && !hasItems && <AnalysisNotice mealId={draft.editedMeal.id} obstacle={obstacle} />}
-      {analysis?.similarMealId && <SimilarMealCard mealId={analysis.similarMealId} draft={draft} />}
+      <SimilarMealCard draft={draft} />
       {uncertainItem && (
         <CandidateCard
           draft={draft}
@@ -65,6 +75,7 @@ export function ReviewContent({ draft, analysis, obstacle }: ReviewContentProps)
           onSearch={() => setSheet({ page: SEARCH_PAGE, target: uncertainItem })}
         />
       )}
+      <PlateCard draft={draft} onSearch={openSearch} />
       {hasItems && (
         <>
           <ScoreCard items={draft.items} />
@@ -72,7 +83,6 @@ export function ReviewContent({ draft, analysis, obstacle }: ReviewContentProps)
         </>
       )}
       <ItemList draft={draft} onAdd={(page) => setSheet({ page })} onEdit={editItem} />
-      <UnusedItemChips draft={draft} />
       {hasItems && <CookingFatChips draft={draft} />}
       <MealDetails draft={draft} />
       {sheet && (

@@ -1,6 +1,6 @@
+import { isEqual } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../../account/use-records';
-import { isEqual } from 'es-toolkit';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Overline } from '../../../ui/headers';
@@ -10,11 +10,11 @@ import { formatMealTitle } from '../describe-meal';
 import { MealThumbnail } from '../meal-thumbnail';
 import type { MealDraft } from './use-meal-draft';
 
-/** Offers the foods and portions of an earlier meal, until the user has edited this one's. */
-export function SimilarMealCard(props: { mealId: string; draft: MealDraft }): ReactNode {
-  const { mealId, draft } = props;
-  const meal = useRecord('meal', mealId);
-  if (!meal || draft.editedMeal.items.length > 0 || isEqual(meal.items, draft.items)) return null;
+/** Offers the foods and portions of an earlier meal, unless the analysis already equals it. */
+export function SimilarMealCard({ draft }: { draft: MealDraft }): ReactNode {
+  const meal = useRecord('meal', draft.similarMealId);
+  const detectedItems = draft.detectedItems.map(({ item }) => item);
+  if (!meal || isEqual(meal.items, detectedItems)) return null;
   const title = formatMealTitle(meal.items);
   return (
     <Card tone="primary" gap="none" style={{ paddingBottom: SPACING.xs }}>
@@ -28,7 +28,7 @@ export function SimilarMealCard(props: { mealId: string; draft: MealDraft }): Re
             label="Use"
             accessibilityLabel={`Use ${title}`}
             isCompact
-            onPress={() => draft.setItems(meal.items)}
+            onPress={() => draft.copyItems(meal.items)}
           />
         }
       />

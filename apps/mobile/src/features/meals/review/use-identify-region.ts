@@ -1,10 +1,12 @@
-import { getFoodKey, type DetectedItem, type PhotoPoint } from '@pcos/core';
+import type { DetectedItem, PhotoPoint } from '@pcos/core';
 import { useMutation } from '@tanstack/react-query';
 import { toast } from 'sonner-native';
 import { useAccount } from '../../../account/account-context';
 import { identifyRegion } from '../../../api/meal-api';
 import { useServices } from '../../../services/services-context';
-import { createDetectedDraftItem } from './draft-item';
+import { useFoodCatalogue } from '../../../services/use-food-catalogue';
+import { showUndoToast } from '../../../ui/undo-toast';
+import { createDetectedDraftItem, findSameFood } from './draft-item';
 import type { MealDraft } from './use-meal-draft';
 
 interface RegionIdentifier {
@@ -16,6 +18,7 @@ interface RegionIdentifier {
 export function useIdentifyRegion(draft: MealDraft, onSearch: () => void): RegionIdentifier {
   const { httpClient } = useAccount();
   const { createId, playHaptic } = useServices();
+  const catalogue = useFoodCatalogue();
 
   function offerSearch(message: string): void {
     const toastId = toast(message, {
@@ -32,12 +35,12 @@ export function useIdentifyRegion(draft: MealDraft, onSearch: () => void): Regio
   function addDetectedItem(item: DetectedItem | null): void {
     if (item === null) {
       offerSearch("We couldn't spot a food there");
-    } else if (draft.items.some((other) => getFoodKey(other) === getFoodKey(item))) {
+    } else if (findSameFood(draft.draftItems, item)) {
       offerSearch(`${item.name} is already in this meal`);
     } else {
-      draft.addDraftItem(createDetectedDraftItem(createId(), item));
+      const key = draft.addDraftItem(createDetectedDraftItem(catalogue, createId(), item));
       playHaptic();
-      toast.success(`Added ${item.name}`);
+      showUndoToast(`Added ${item.name}`, () => draft.removeItem(key));
     }
   }
 

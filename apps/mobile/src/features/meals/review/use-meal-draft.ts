@@ -7,17 +7,16 @@ import {
 } from '@pcos/core';
 import { useState } from 'react';
 import { useServices } from '../../../services/services-context';
-import {
-  createDetectedDraftItem,
-  createDraftItem,
-  listUnusedItems,
-  type DraftItem,
-} from './draft-item';
+import { useFoodCatalogue } from '../../../services/use-food-catalogue';
+import { getItemFood } from '../get-item-food';
+import { createDetectedDraftItems, createDraftItem, type DraftItem } from './draft-item';
 
 interface Edits {
   draftItems?: DraftItem[];
   entryTime?: EntryTime;
   note?: string;
+  /** Set once the items are a copy of an earlier meal's, which supersedes the analysis. */
+  isCopy?: boolean;
 }
 
 export interface MealDraft {
@@ -25,15 +24,18 @@ export interface MealDraft {
   editedMeal: Meal;
   draftItems: DraftItem[];
   items: MealItem[];
-  /** Foods in the photo that the user removed, or that arrived after they entered their own. */
-  unusedItems: DraftItem[];
+  /** The analysis as it arrived. Empty once the meal is confirmed or copies an earlier one. */
+  detectedItems: DraftItem[];
+  /** The earlier meal to offer, until its items are copied or the user has stored their own. */
+  similarMealId: string | undefined;
   hasEdits: boolean;
   isFull: boolean;
-  addDraftItem: (draftItem: DraftItem) => void;
+  /** Adds a copy of `draftItem`, and returns its key. */
+  addDraftItem: (draftItem: DraftItem) => string;
   addItem: (item: MealItem) => void;
   updateItem: (draftItem: DraftItem) => void;
   removeItem: (key: string) => void;
-  setItems: (items: MealItem[]) => void;
+  copyItems: (items: MealItem[]) => void;
   setEntryTime: (entryTime: EntryTime) => void;
   setNote: (note: string) => void;
 }
@@ -41,12 +43,15 @@ export interface MealDraft {
 /** Holds edits apart from `meal` and `analysis`, so that neither can overwrite one by syncing. */
 export function useMealDraft(meal: Meal, analysis: MealAnalysis | null): MealDraft {
   const { createId } = useServices();
+  const catalogue = useFoodCatalogue();
   const [edits, setEdits] = useState<Edits>({});
 
-  const storedItems = meal.items.map((item, index) => createDraftItem(`stored-${index}`, item));
-  const detectedItems = (analysis?.items ?? []).map((item, index) =>
-    createDetectedDraftItem(`detected-${index}`, item),
-  );
+  function wrapItem(item: MealItem, key = createId()): DraftItem {
+    return createDraftItem(key, item, getItemFood(catalogue, item));
+  }
+
+  const storedItems = meal.items.map((item, index) => wrapItem(item, `stored-${index}`));
+  const detectedItems = createDetectedDraftItems(catalogue, analysis?.items ?? []);
   const initialItems = storedItems.length > 0 ? storedItems : detectedItems;
   const draftItems = edits.draftItems ?? initialItems;
   const items = draftItems.map(({ item }) => item);
@@ -55,8 +60,10 @@ export function useMealDraft(meal: Meal, analysis: MealAnalysis | null): MealDra
     setEdits((current) => ({ ...current, draftItems: edit(current.draftItems ?? initialItems) }));
   }
 
-  function addDraftItem(draftItem: DraftItem): void {
-    editItems((current) => [...current, draftItem].slice(0, MAX_MEAL_ITEM_COUNT));
+  function addDraftItem(draftItem: DraftItem): string {
+    const key = createId();
+    editItems((current) => [...current, { ...draftItem, key }].slice(0, MAX_MEAL_ITEM_COUNT));
+    return key;
   }
 
   return {
@@ -68,17 +75,19 @@ export function useMealDraft(meal: Meal, analysis: MealAnalysis | null): MealDra
     },
     draftItems,
     items,
-    unusedItems: meal.isConfirmed ? [] : listUnusedItems(detectedItems, draftItems),
+    detectedItems: meal.isConfirmed || edits.isCopy ? [] : detectedItems,
+    similarMealId:
+      storedItems.length > 0 || edits.isCopy ? undefined : (analysis?.similarMealId ?? undefined),
     hasEdits: Object.keys(edits).length > 0,
     isFull: draftItems.length >= MAX_MEAL_ITEM_COUNT,
     addDraftItem,
-    addItem: (item) => addDraftItem(createDraftItem(createId(), item)),
+    addItem: (item) => addDraftItem(wrapItem(item)),
     updateItem: (updated) =>
       editItems((current) => current.map((other) => (other.key === updated.key ? updated : other))),
     removeItem: (key) => editItems((current) => current.filter((other) => other.key !== key)),
-    setItems(newItems) {
-      const newDraftItems = newItems.map((item) => createDraftItem(createId(), item));
-      editItems(() => newDraftItems);
+    copyItems(earlierItems) {
+      const copies = earlierItems.map((item) => wrapItem(item));
+      setEdits((current) => ({ ...current, draftItems: copies, isCopy: true }));
     },
     setEntryTime: (entryTime) => setEdits((current) => ({ ...current, entryTime })),
     setNote: (note) => setEdits((current) => ({ ...current, note })),

@@ -1,6 +1,7 @@
-import { createMealItem, getFood } from '@pcos/foods';
+import { createMealItem } from '@pcos/foods/without-data';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useFoodCatalogue } from '../../../services/use-food-catalogue';
 import { Chip } from '../../../ui/chip';
 import { Overline } from '../../../ui/headers';
 import { Column, Row } from '../../../ui/layout';
@@ -14,6 +15,7 @@ const COOKING_FATS = [
 
 /** Photos miss the fat that a meal was cooked in, so each chip adds or removes it as an item. */
 export function CookingFatChips({ draft }: { draft: MealDraft }): ReactNode {
+  const { getFood } = useFoodCatalogue();
   return (
     <Column gap="sm">
       <Overline>Cooked with oil or butter?</Overline>
@@ -36,26 +38,6 @@ export function CookingFatChips({ draft }: { draft: MealDraft }): ReactNode {
             />
           );
         })}
-      </Row>
-    </Column>
-  );
-}
-
-export function UnusedItemChips({ draft }: { draft: MealDraft }): ReactNode {
-  if (draft.unusedItems.length === 0 || draft.isFull) return null;
-  return (
-    <Column gap="sm">
-      <Overline>Spotted in your photo</Overline>
-      <Row isWrapping>
-        {draft.unusedItems.map((draftItem) => (
-          <Chip
-            key={draftItem.key}
-            label={draftItem.item.name}
-            accessibilityLabel={`Add ${draftItem.item.name}`}
-            icon={Plus}
-            onPress={() => draft.addDraftItem({ ...draftItem, isConfident: true })}
-          />
-        ))}
       </Row>
     </Column>
   );
