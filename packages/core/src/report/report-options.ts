@@ -5,7 +5,7 @@ import { countDaysBetween, type DateRange } from '../time/calendar-date';
 const MIN_REPORT_DAYS = 7;
 const MAX_REPORT_DAYS = 365;
 /** Leaves room for the summary beside the questions on the first page. */
-export const MAX_QUESTIONS_LENGTH = 1000;
+const MAX_QUESTIONS_LENGTH = 1000;
 
 export const reportSectionSchema = z.enum([
   'cycles',

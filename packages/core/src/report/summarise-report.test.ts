@@ -1,15 +1,18 @@
 import { expect, it } from 'vitest';
-import * as factories from '../../../../test/factories';
-import { validateReportRange } from './report-options';
-import { summariseReport, type ReportRecords } from './summarise-report';
-
-const {
+import {
+  buildMeal,
+  buildMealItem,
   buildNoSymptomsEntry,
+  buildPendingMeal,
   buildPeriod,
+  buildProfile,
   buildSupplement,
   buildSupplementEntry,
   buildSymptomEntry,
-} = factories;
+  buildWaterEntry,
+} from '../../../../test/factories';
+import { summariseReport, type ReportRecords } from './summarise-report';
+
 const RANGE = { startDate: '2026-03-18', endDate: '2026-06-15' };
 
 function summariseRecords(overrides: Partial<ReportRecords>) {
@@ -22,7 +25,7 @@ function summariseRecords(overrides: Partial<ReportRecords>) {
     supplements: [],
     labResults: [],
   };
-  const context = { profile: factories.buildProfile(), today: RANGE.endDate };
+  const context = { profile: buildProfile(), today: RANGE.endDate };
   return summariseReport({ ...emptyRecords, ...context, ...overrides }, RANGE);
 }
 
@@ -48,7 +51,7 @@ it('counts symptom days out of observed days only', () => {
   const logEntries = [
     buildSymptomEntry({ localDate: '2026-06-01' }),
     buildNoSymptomsEntry({ localDate: '2026-06-02' }),
-    factories.buildWaterEntry({ localDate: '2026-06-03' }),
+    buildWaterEntry({ localDate: '2026-06-03' }),
   ];
 
   expect(summariseRecords({ logEntries })).toMatchObject({
@@ -57,7 +60,7 @@ it('counts symptom days out of observed days only', () => {
   });
 });
 
-it('lists each dose of a medicine apart, however it was spelled', () => {
+it('lists each dose of a medicine apart, the current one first, however it was spelled', () => {
   const supplements = [
     buildSupplement({ name: 'Metformin', dose: '1000 mg', timesOfDay: ['evening'] }),
   ];
@@ -67,22 +70,33 @@ it('lists each dose of a medicine apart, however it was spelled', () => {
   ];
 
   expect(summariseRecords({ supplements, logEntries }).medicines).toEqual([
-    { name: 'Metformin', dose: '500 mg', timesOfDay: null, dates: ['2026-04-01'] },
     { name: 'Metformin', dose: '1000 mg', timesOfDay: ['evening'], dates: ['2026-05-01'] },
+    { name: 'Metformin', dose: '500 mg', timesOfDay: null, dates: ['2026-04-01'] },
   ]);
 });
 
 it('leaves out a meal that the user has not confirmed', () => {
-  const meals = [factories.buildMeal(), factories.buildPendingMeal()];
+  const meals = [buildMeal(), buildPendingMeal()];
 
   expect(summariseRecords({ meals }).mealCount).toBe(1);
 });
 
-it.each([
-  ['2026-06-10', false],
-  ['2026-06-09', true],
-  ['2025-06-16', true],
-  ['2025-06-15', false],
-])('accepts a range from %s to 15 June 2026: %s', (startDate, expected) => {
-  expect(validateReportRange({ startDate, endDate: '2026-06-15' }) === undefined).toBe(expected);
+it('averages a nutrient over meals, not over days', () => {
+  const meals = [
+    buildMeal({ localDate: '2026-06-01', items: [buildMealItem({ proteinG: 10 })] }),
+    buildMeal({ localDate: '2026-06-01', items: [buildMealItem({ proteinG: 10 })] }),
+    buildMeal({ localDate: '2026-06-02', items: [buildMealItem({ proteinG: 40 })] }),
+  ];
+
+  const { nutrientMeans } = summariseRecords({ meals });
+
+  expect(nutrientMeans).toContainEqual({ key: 'proteinG', meanAmount: 20, mealCount: 3 });
+});
+
+it("leaves a meal with an unknown nutrient out of that nutrient's mean", () => {
+  const meals = [6, null].map((fibreG) => buildMeal({ items: [buildMealItem({ fibreG })] }));
+
+  const { nutrientMeans } = summariseRecords({ meals });
+
+  expect(nutrientMeans).toContainEqual({ key: 'fibreG', meanAmount: 6, mealCount: 1 });
 });

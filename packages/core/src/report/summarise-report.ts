@@ -1,12 +1,13 @@
-import { groupBy, maxBy, orderBy, sortBy, uniq } from 'es-toolkit';
+import { groupBy, maxBy, mean, orderBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { listCycles, type Cycle, type CycleRecords, type Pause } from '../cycle';
 import type { LabResult } from '../labs';
 import { filterLogEntries, type LogEntry, type Supplement, type TimeOfDay } from '../logs';
+import { NUTRIENT_KEYS, sumNutrients, type Meal, type NutrientKey } from '../meals';
 import {
+  listMetricValues,
   listObservedDays,
   listSymptomFrequencies,
   summariseDays,
-  type DaySummary,
   type PatternRecords,
   type SymptomFrequency,
 } from '../patterns';
@@ -26,6 +27,13 @@ export interface MedicineUse {
   dates: CalendarDate[];
 }
 
+export interface NutrientMean {
+  key: NutrientKey;
+  meanAmount: number;
+  /** The meals in which the nutrient is known for every food. */
+  mealCount: number;
+}
+
 export interface ReportSummary {
   range: DateRange;
   /** Every cycle that overlaps the range, of any length, latest first. */
@@ -35,11 +43,16 @@ export interface ReportSummary {
   pauses: Pause[];
   observedDayCount: number;
   symptoms: SymptomFrequency[];
+  /** Those on the saved list first. */
   medicines: MedicineUse[];
   /** Latest first. */
   labResults: LabResult[];
-  days: DaySummary[];
+  /** The last reading of each day in kg, oldest first. */
+  weights: { date: CalendarDate; value: number }[];
   mealCount: number;
+  mealDayCount: number;
+  /** Omits a nutrient that is known for no meal. */
+  nutrientMeans: NutrientMean[];
 }
 
 function getMedicineKey({ name, dose }: Pick<Supplement, 'name' | 'dose'>): string {
@@ -47,22 +60,29 @@ function getMedicineKey({ name, dose }: Pick<Supplement, 'name' | 'dose'>): stri
 }
 
 function listMedicines(entries: LogEntry[], supplements: readonly Supplement[]): MedicineUse[] {
-  const uses = [
-    ...supplements.map(({ name, dose, timesOfDay }) => ({ name, dose, timesOfDay, dates: [] })),
-    ...filterLogEntries(entries, 'supplement').map(({ name, dose, localDate }) => ({
-      name,
-      dose,
-      timesOfDay: null,
-      dates: [localDate],
-    })),
-  ];
-  const medicines = Object.values(groupBy<MedicineUse, string>(uses, getMedicineKey)).flatMap(
-    (group) => {
-      const dates = uniq(group.flatMap((use) => use.dates)).sort();
-      return group.slice(0, 1).map((firstUse) => ({ ...firstUse, dates }));
-    },
-  );
-  return sortBy(medicines, [({ name }) => name.toLowerCase(), ({ dates }) => dates[0] ?? '']);
+  const loggedDoses = filterLogEntries(entries, 'supplement');
+  const loggedDosesByKey = groupBy(loggedDoses, getMedicineKey);
+  const savedUses = supplements.map(({ name, dose, timesOfDay }) => ({ name, dose, timesOfDay }));
+  const loggedUses = loggedDoses.map(({ name, dose }) => ({ name, dose, timesOfDay: null }));
+  const medicines = uniqBy([...savedUses, ...loggedUses], getMedicineKey).map((use) => {
+    const dates = (loggedDosesByKey[getMedicineKey(use)] ?? []).map(({ localDate }) => localDate);
+    return { ...use, dates: uniq(dates).sort() };
+  });
+  return sortBy(medicines, [
+    ({ timesOfDay }) => timesOfDay === null,
+    ({ name }) => name.toLowerCase(),
+    ({ dates }) => dates[0] ?? '',
+  ]);
+}
+
+function listNutrientMeans(meals: Meal[]): NutrientMean[] {
+  const totals = meals.map((meal) => sumNutrients(meal.items));
+  return NUTRIENT_KEYS.flatMap((key) => {
+    const amounts = totals
+      .filter(({ incompleteKeys }) => !incompleteKeys.includes(key))
+      .map((total) => total.amounts[key]);
+    return amounts.length > 0 ? { key, meanAmount: mean(amounts), mealCount: amounts.length } : [];
+  });
 }
 
 export function summariseReport(records: ReportRecords, range: DateRange): ReportSummary {
@@ -84,6 +104,7 @@ export function summariseReport(records: ReportRecords, range: DateRange): Repor
       startDate <= range.endDate && (endDate ?? range.endDate) >= range.startDate,
   );
   const observedDays = listObservedDays(logEntries);
+  const days = summariseDays({ logEntries, meals: [], healthSamples }, []);
 
   return {
     range,
@@ -98,7 +119,9 @@ export function summariseReport(records: ReportRecords, range: DateRange): Repor
       ['localDate', 'testName'],
       ['desc', 'asc'],
     ),
-    days: summariseDays({ logEntries, meals, healthSamples }, []),
+    weights: listMetricValues(days, 'weightKg'),
     mealCount: meals.length,
+    mealDayCount: uniq(meals.map(({ localDate }) => localDate)).length,
+    nutrientMeans: listNutrientMeans(meals),
   };
 }

@@ -1,57 +1,68 @@
-import { formatWeight, listMetricValues, type DaySummary, type Metric } from '@pcos/core';
-import { compact, groupBy, mean } from 'es-toolkit';
+import { formatWeight, type NutrientKey } from '@pcos/core';
+import { groupBy } from 'es-toolkit';
 import { formatCount } from '../../format/format-count';
 import type { SectionContent, SectionContext } from './report-document';
 
-function listValues(days: DaySummary[], metric: Metric): number[] {
-  return listMetricValues(days, metric).map(({ value }) => value);
-}
+const NUTRIENT_NAMES: Record<NutrientKey, string> = {
+  calories: 'Energy',
+  carbsG: 'Carbohydrate',
+  proteinG: 'Protein',
+  fatG: 'Fat',
+  fibreG: 'Fibre',
+  addedSugarG: 'Added sugar',
+};
 
-export function buildWeightSection({
-  summary,
-  formatter,
-  settings,
-}: SectionContext): SectionContent {
-  const describeWeight = (weightKg: number): string =>
-    formatWeight(weightKg, settings.weightUnit, formatter.formatNumber);
-  const readings = listMetricValues(summary.days, 'weightKg');
-  const readingsByMonth = groupBy(readings, ({ date }) => `${date.slice(0, 7)}-01`);
-  const [firstReading = 'None logged in this time', ...laterReadings] = readings.map(
-    ({ date, value }) =>
-      `${describeWeight(value)} on ${formatter.formatDate(date, 'shortWithYear')}`,
-  );
+export function buildWeightSection(context: SectionContext): SectionContent {
+  const { weights } = context.summary;
+  const { formatDate, formatNumber } = context.formatter;
+  const formatReading = (weightKg: number): string =>
+    formatWeight(weightKg, context.settings.weightUnit, formatNumber);
+  const describeReading = ({ date, value }: (typeof weights)[number]): string =>
+    `${formatReading(value)} on ${formatDate(date, 'shortWithYear')}`;
+  const [firstText = 'None logged in this time', ...laterTexts] = weights.map(describeReading);
+  const weightsByMonth = groupBy(weights, ({ date }) => `${date.slice(0, 7)}-01`);
   return {
-    highlight: `${[firstReading, ...laterReadings.slice(-1)].join(', and most recently ')}.`,
-    note: 'The last reading of each day, typed in or imported.',
-    columns: ['Month', 'Days', 'Lowest', 'Highest'],
-    rows: Object.entries(readingsByMonth)
-      .reverse()
-      .map(([month, monthReadings]) => {
-        const weightsKg = monthReadings.map(({ value }) => value);
-        const extremes = [Math.min(...weightsKg), Math.max(...weightsKg)].map(describeWeight);
-        return [formatter.formatDate(month, 'month'), String(weightsKg.length), ...extremes];
-      }),
+    overview: {
+      finding: `${[firstText, ...laterTexts.slice(-1)].join(', and most recently ')}.`,
+      facts: [],
+    },
+    table: {
+      note: 'The last reading of each day, typed in or imported.',
+      columns: ['Month', 'Days with a reading', 'Lowest', 'Highest'],
+      rows: Object.entries(weightsByMonth)
+        .reverse()
+        .map(([month, readings]) => {
+          const weightsKg = readings.map(({ value }) => value);
+          const extremes = [Math.min(...weightsKg), Math.max(...weightsKg)].map(formatReading);
+          return { cells: [formatDate(month, 'month'), String(readings.length), ...extremes] };
+        }),
+    },
   };
 }
 
 export function buildMealSection({ summary, formatter, settings }: SectionContext): SectionContent {
-  const measures = compact([
-    !settings.hideCalories && ({ metric: 'calories', name: 'Energy', unit: 'kcal' } as const),
-    { metric: 'carbsG', name: 'Carbohydrate', unit: 'g' } as const,
-    { metric: 'proteinG', name: 'Protein', unit: 'g' } as const,
-    { metric: 'fatG', name: 'Fat', unit: 'g' } as const,
-    { metric: 'fibreG', name: 'Fibre', unit: 'g' } as const,
-    { metric: 'addedSugarG', name: 'Added sugar', unit: 'g' } as const,
-  ]);
-  const mealDayCount = listValues(summary.days, 'mealScore').length;
+  const { mealCount, mealDayCount, nutrientMeans } = summary;
+  const visibleMeans = nutrientMeans.filter(
+    ({ key }) => key !== 'calories' || !settings.hideCalories,
+  );
   return {
-    highlight: `${formatCount(summary.mealCount, 'meal')} logged on ${formatCount(mealDayCount, 'day')}.`,
-    note: 'Estimates from photos and typical portions, for logged meals only. They are not a daily intake.',
-    columns: ['Nutrient', 'Average per meal', 'Days with a value'],
-    rows: measures.flatMap(({ metric, name, unit }) => {
-      const values = listValues(summary.days, metric);
-      if (values.length === 0) return [];
-      return [[name, `${formatter.formatNumber(mean(values))} ${unit}`, String(values.length)]];
-    }),
+    overview: {
+      finding:
+        mealCount === 0
+          ? 'None logged in this time.'
+          : `${formatCount(mealCount, 'meal')} logged on ${formatCount(mealDayCount, 'day')}.`,
+      facts: [],
+    },
+    table: {
+      note: 'Estimates from photos and typical portions, for logged meals only. They are not a daily intake.',
+      columns: ['Nutrient', 'Average per meal', 'Meals with a value'],
+      rows: visibleMeans.map(({ key, meanAmount, mealCount: knownCount }) => ({
+        cells: [
+          NUTRIENT_NAMES[key],
+          `${formatter.formatNumber(meanAmount)} ${key === 'calories' ? 'kcal' : 'g'}`,
+          `${knownCount} of ${mealCount}`,
+        ],
+      })),
+    },
   };
 }

@@ -9,7 +9,10 @@ import { compact } from 'es-toolkit';
 import { buildMealSection, buildWeightSection } from './body-sections';
 import { buildCycleSection } from './cycle-section';
 import { buildLabSection, buildMedicineSection, buildSymptomSection } from './log-sections';
-import type { ReportDocument, SectionContent, SectionContext } from './report-document';
+import type { ReportDocument, ReportFact, SectionContent, SectionContext } from './report-document';
+
+/** Two rows of the first page's grid. */
+const MAX_OVERVIEW_FACT_COUNT = 8;
 
 export const REPORT_SECTIONS: Record<
   ReportSection,
@@ -27,6 +30,16 @@ export function listAvailableSections({ hideWeight }: Settings): ReportSection[]
   return reportSectionSchema.options.filter((section) => section !== 'weight' || !hideWeight);
 }
 
+/** Replaces the facts that do not fit with their count. */
+function truncateFacts(facts: ReportFact[]): ReportFact[] {
+  if (facts.length <= MAX_OVERVIEW_FACT_COUNT) return facts;
+  const keptFacts = facts.slice(0, MAX_OVERVIEW_FACT_COUNT - 1);
+  return [
+    ...keptFacts,
+    { value: `${facts.length - keptFacts.length} more`, detail: 'in the table' },
+  ];
+}
+
 export function buildReportDocument(
   context: SectionContext,
   options: ReportOptions,
@@ -39,13 +52,22 @@ export function buildReportDocument(
       title: REPORT_SECTIONS[section].title,
       ...REPORT_SECTIONS[section].buildContent(context),
     }));
-  const dates = `${formatDate(range.startDate, 'longWithYear')} to ${formatDate(range.endDate, 'longWithYear')}`;
+  const rangeText = [range.startDate, range.endDate]
+    .map((date) => formatDate(date, 'longWithYear'))
+    .join(' to ');
   return {
     title: 'Health summary',
-    subtitle: `A personal record of living with PCOS (also called PMOS), for ${dates} (${countRangeDays(range)} days).`,
-    highlights: sections.map(({ title, highlight }) => ({ title, text: highlight })),
+    subtitle: `A personal record of living with PCOS (also called PMOS), for ${rangeText} (${countRangeDays(range)} days).`,
+    rangeText,
+    overviews: sections.map(({ title, overview: { finding, facts } }) => ({
+      title,
+      finding,
+      facts: truncateFacts(facts),
+    })),
     questions: compact(options.questions.split('\n').map((line) => line.trim())),
-    tables: sections.filter((section) => section.rows.length > 0),
-    footnote: `Self-recorded in PCOS Tracker and prepared on ${formatDate(context.today, 'longWithYear')}. It is not a diagnosis, and no clinician has checked it.`,
+    tables: sections
+      .map(({ title, table }) => ({ title, ...table }))
+      .filter(({ rows }) => rows.length > 0),
+    disclaimer: `Self-recorded in PCOS Tracker and prepared on ${formatDate(context.today, 'longWithYear')}. It is not a diagnosis, and no clinician has checked it.`,
   };
 }

@@ -5,18 +5,37 @@ import type { Formatter } from '../../format/formatter';
 export interface ReportDocument {
   title: string;
   subtitle: string;
-  /** One line per section, so that the first page works alone. */
-  highlights: { title: string; text: string }[];
+  /** The date range, for the foot of every page. */
+  rangeText: string;
+  /** One per section, so that the first page works alone. */
+  overviews: ({ title: string } & SectionOverview)[];
   questions: string[];
-  tables: ReportTable[];
-  footnote: string;
+  tables: ({ title: string } & SectionTable)[];
+  disclaimer: string;
 }
 
-export interface ReportTable {
-  title: string;
+export interface ReportFact {
+  label?: string;
+  value: string;
+  /** Qualifies `value`, as a date or a reference range does. */
+  detail?: string;
+}
+
+interface SectionOverview {
+  finding: string;
+  facts: ReportFact[];
+}
+
+interface SectionTable {
   note: string;
   columns: string[];
-  rows: string[][];
+  rows: TableRow[];
+}
+
+interface TableRow {
+  cells: string[];
+  /** The length of a bar after the cells, from 0 to 1. */
+  barFraction?: number;
 }
 
 export interface SectionContext {
@@ -26,16 +45,8 @@ export interface SectionContext {
   today: CalendarDate;
 }
 
-/** A table with no rows is left out. */
-export interface SectionContent extends Omit<ReportTable, 'title'> {
-  highlight: string;
-}
-
-const MAX_HIGHLIGHT_ITEM_COUNT = 6;
-
-/** Joins the first few of `items`, and counts the rest. */
-export function joinLeadingItems(items: string[]): string {
-  const remainingCount = items.length - MAX_HIGHLIGHT_ITEM_COUNT;
-  const text = items.slice(0, MAX_HIGHLIGHT_ITEM_COUNT).join('; ');
-  return remainingCount > 0 ? `${text}; and ${remainingCount} more below.` : `${text}.`;
+export interface SectionContent {
+  overview: SectionOverview;
+  /** Left out of the document when it has no rows. */
+  table: SectionTable;
 }

@@ -15,7 +15,7 @@ import { NavigationHeader, SectionHeader } from '../../ui/headers';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { TextField } from '../../ui/text-field';
+import { FieldError, TextField } from '../../ui/text-field';
 import { listAvailableSections, REPORT_SECTIONS } from './build-report-document';
 import { ReportRangeCard } from './report-range-card';
 
@@ -46,7 +46,12 @@ export function ReportForm({
   return (
     <Screen
       header={<NavigationHeader title="Doctor report" />}
-      footer={<Button label="Preview" isDisabled={!isValid} onPress={onPreview} />}
+      footer={
+        <>
+          <FieldError message={hasSection ? undefined : 'Tick at least one thing to include'} />
+          <Button label="Preview" isDisabled={!isValid} onPress={onPreview} />
+        </>
+      }
     >
       <SectionHeader title="Time covered" />
       <ReportRangeCard range={range} onChange={onRangeChange} />

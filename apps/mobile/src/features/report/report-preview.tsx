@@ -6,69 +6,14 @@ import { toast } from 'sonner-native';
 import { useSyncStatus } from '../../account/account-context';
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
-import { ListCard } from '../../ui/card';
-import { NavigationHeader, QuestionHeader, SectionHeader } from '../../ui/headers';
-import { Column } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
+import { NavigationHeader } from '../../ui/headers';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { useAndroidBack } from '../../ui/use-android-back';
 import { SyncBanners } from '../sync-status';
+import { DocumentPreview } from './document-preview';
 import { renderReportHtml } from './render-report-html';
-import type { ReportDocument, ReportTable } from './report-document';
+import type { ReportDocument } from './report-document';
 import { useReportDocument } from './use-report-document';
-
-// A phone is too narrow for the columns, so each row lists its values under its first cell.
-function TablePreview({
-  table: { title, note, columns, rows },
-}: {
-  table: ReportTable;
-}): ReactNode {
-  return (
-    <Column gap="md">
-      <SectionHeader title={title} />
-      <Text variant="caption" color="textMuted">
-        {note}
-      </Text>
-      <ListCard>
-        {rows.map(([firstCell = '', ...cells], rowIndex) => (
-          <ListRow
-            key={rowIndex}
-            title={firstCell}
-            subtitle={cells.map((cell, index) => `${columns[index + 1] ?? ''}: ${cell}`).join('\n')}
-          />
-        ))}
-      </ListCard>
-    </Column>
-  );
-}
-
-function DocumentPreview({ report }: { report: ReportDocument }): ReactNode {
-  return (
-    <>
-      <QuestionHeader title={report.title} hint={report.subtitle} />
-      <ListCard>
-        {report.highlights.map(({ title, text }) => (
-          <ListRow key={title} title={title} subtitle={text} />
-        ))}
-        {report.questions.length > 0 && (
-          <ListRow
-            title="My questions"
-            subtitle={report.questions
-              .map((question, index) => `${index + 1}. ${question}`)
-              .join('\n')}
-          />
-        )}
-      </ListCard>
-      {report.tables.map((table) => (
-        <TablePreview key={table.title} table={table} />
-      ))}
-      <Text variant="caption" color="textMuted">
-        {report.footnote}
-      </Text>
-    </>
-  );
-}
 
 interface ReportPreviewProps {
   range: DateRange;

@@ -7,12 +7,13 @@ import {
 } from '@pcos/core';
 import type { ReactNode } from 'react';
 import { useToday } from '../../services/use-today';
-import { Card } from '../../ui/card';
+import { Card, Divider } from '../../ui/card';
 import { DateChip } from '../../ui/date-chips';
 import { Row } from '../../ui/layout';
-import { SegmentedControl } from '../../ui/segmented-control';
+import { RadioChips } from '../../ui/radio-chips';
 import { Text } from '../../ui/text';
 import { FieldError } from '../../ui/text-field';
+import { SPACING } from '../../ui/tokens';
 
 const PRESETS = [
   { label: '1 week', value: 7 },
@@ -25,36 +26,41 @@ export function createRecentRange(today: CalendarDate, dayCount: number): DateRa
   return { startDate: addDays(today, 1 - dayCount), endDate: today };
 }
 
-export function ReportRangeCard({
-  range,
-  onChange,
-}: {
+interface ReportRangeCardProps {
   range: DateRange;
   onChange: (range: DateRange) => void;
-}): ReactNode {
+}
+
+export function ReportRangeCard({ range, onChange }: ReportRangeCardProps): ReactNode {
   const today = useToday();
   return (
-    <Card>
-      <SegmentedControl
+    <>
+      <RadioChips
         label="Time covered"
         options={PRESETS}
-        value={range.endDate === today ? countRangeDays(range) : 0}
+        value={range.endDate === today ? countRangeDays(range) : null}
         onChange={(dayCount) => onChange(createRecentRange(today, dayCount))}
       />
-      <Row isWrapping>
-        <DateChip
-          label="From"
-          value={range.startDate}
-          onChange={(startDate) => onChange({ ...range, startDate })}
-        />
-        <Text color="textMuted">to</Text>
-        <DateChip
-          label="To"
-          value={range.endDate}
-          onChange={(endDate) => onChange({ ...range, endDate })}
-        />
-      </Row>
+      <Card gap="sm" style={{ paddingVertical: SPACING.sm }}>
+        <Row justify="space-between" isWrapping>
+          <Text variant="bodyStrong">From</Text>
+          <DateChip
+            label="From"
+            value={range.startDate}
+            onChange={(startDate) => onChange({ ...range, startDate })}
+          />
+        </Row>
+        <Divider />
+        <Row justify="space-between" isWrapping>
+          <Text variant="bodyStrong">To</Text>
+          <DateChip
+            label="To"
+            value={range.endDate}
+            onChange={(endDate) => onChange({ ...range, endDate })}
+          />
+        </Row>
+      </Card>
       <FieldError message={validateReportRange(range)} />
-    </Card>
+    </>
   );
 }

@@ -38,8 +38,9 @@ function ReportEditor({ initialOptions }: { initialOptions: ReportOptions }): Re
     saveLocalValue(account, STORED_OPTIONS, changedOptions).catch(noop);
   }
 
-  if (isPreviewOpen)
+  if (isPreviewOpen) {
     return <ReportPreview range={range} options={options} onBack={() => setIsPreviewOpen(false)} />;
+  }
   return (
     <ReportForm
       range={range}

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { pickDateOrTime } from '../../../../../test/app/fake-date-time-picker';
 import {
   pressControl,
@@ -6,10 +7,22 @@ import {
   typeIntoField,
   type AppOptions,
 } from '../../../../../test/app/render-app';
-import * as factories from '../../../../../test/factories';
+import {
+  buildEntitlement,
+  buildMeal,
+  buildPause,
+  buildPeriod,
+  buildSymptomEntry,
+  buildWeightEntry,
+} from '../../../../../test/factories';
 import type { PdfRequest } from '../../services/share-pdf';
 
-const { buildEntitlement, buildMeal, buildPeriod, buildSymptomEntry, buildWeightEntry } = factories;
+const DEFAULT_SECTION_TITLES = [
+  'Periods and cycles',
+  'Symptoms',
+  'Medicines and supplements',
+  'Lab results',
+];
 
 async function renderReport(options: AppOptions = {}) {
   const sharePdf = jest.fn<Promise<void>, [PdfRequest]>().mockResolvedValue();
@@ -49,14 +62,39 @@ describe('the doctor report', () => {
     const period = ['2026-04-01', '2026-05-21'].map((startDate) => buildPeriod({ startDate }));
     const shareReport = await renderReport({ records: { period } });
 
-    expect(await shareReport()).toMatch(/50 days<\/td><td[^>]*>End not recorded/);
+    expect(await shareReport()).toMatch(/1 Apr 2026<\/td><td[^>]*>End not recorded/);
+  });
+
+  it('leaves a gap that spans a pause out of the range of cycle lengths', async () => {
+    const period = ['2025-06-01', '2026-03-01', '2026-04-05', '2026-05-15'].map((startDate) =>
+      buildPeriod({ startDate }),
+    );
+    const pause = [buildPause({ startDate: '2025-06-20', endDate: '2026-02-01' })];
+    const shareReport = await renderReport({ records: { period, pause } });
+
+    expect(await shareReport()).toContain('>35 to 40 days<');
+  });
+
+  it('counts the symptoms that do not fit on the first page', async () => {
+    const logEntry = range(10).map((index) => buildSymptomEntry({ symptomKey: `custom:${index}` }));
+    const shareReport = await renderReport({ records: { logEntry } });
+
+    expect(await shareReport()).toContain('>3 more<');
+  });
+
+  it('says why it cannot be previewed without a section', async () => {
+    await renderReport();
+
+    for (const title of DEFAULT_SECTION_TITLES) await pressControl(title, 'checkbox');
+
+    expect(await screen.findByText('Tick at least one thing to include')).toBeOnTheScreen();
   });
 
   it('names a custom symptom', async () => {
     const logEntry = [buildSymptomEntry({ symptomKey: 'custom:chin hair' })];
     const shareReport = await renderReport({ records: { logEntry } });
 
-    expect(await shareReport()).toContain('chin hair on 1 day');
+    expect(await shareReport()).toMatch(/chin hair<\/div><b[^>]*>1 day/);
   });
 
   it("keeps the user's text as text", async () => {
@@ -82,29 +120,5 @@ describe('the doctor report', () => {
     await pressControl('Meals', 'checkbox');
 
     expect(await shareReport()).not.toContain('kcal');
-  });
-});
-
-describe('lab results', () => {
-  it('stores a result exactly as it was typed', async () => {
-    await renderApp({ url: '/labs' });
-
-    await pressControl('Add a result');
-    await pressControl('Total testosterone', 'radio');
-    await typeIntoField('Result', '<0,5');
-    await pressControl('nmol/L', 'radio');
-    await pressControl('Save');
-
-    expect(
-      await screen.findByRole('button', { name: 'Total testosterone, <0,5 nmol/L' }),
-    ).toBeOnTheScreen();
-  });
-
-  it('asks for a missing result beside its field', async () => {
-    await renderApp({ url: '/lab-result' });
-
-    await pressControl('Save');
-
-    expect(await screen.findByText('Enter the result')).toBeOnTheScreen();
   });
 });
