@@ -2,6 +2,8 @@ import { test } from '@playwright/test';
 import { getButton, openTodayWithNewAccount } from '../../test/acceptance/support/app-actions';
 import { captureScreen, captureScreenAtSize } from './capture-screen';
 
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+
 test('Health data', async ({ page }) => {
   await openTodayWithNewAccount(page);
   await getButton(page, 'Apple Health, Not connected').click();
@@ -13,6 +15,7 @@ test('Health data', async ({ page }) => {
     .last()
     .waitFor({ timeout: 60_000 });
   await captureScreen(page, 'health-connected');
+  await captureScreenAtSize(page, 'health-connected-small', { width: 320, height: 568 });
 
   await getButton(page, 'Disconnect').click();
   await captureScreen(page, 'health-disconnect');
@@ -20,4 +23,15 @@ test('Health data', async ({ page }) => {
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Back').click();
   await captureScreenAtSize(page, 'health-today', { height: 1100 });
+});
+
+test('Health data when every read is empty', async ({ page }) => {
+  await openTodayWithNewAccount(page);
+  await getButton(page, 'Apple Health, Not connected').click();
+  // The preview's health data ends at launch.
+  await page.clock.setSystemTime(Date.now() + YEAR_MS);
+
+  await getButton(page, 'Connect').click();
+  await page.getByText(/^To allow access/).waitFor();
+  await captureScreen(page, 'health-no-data');
 });

@@ -56,27 +56,36 @@ interface ReminderInput {
   now: EntryTime;
 }
 
-function planCycleReminders({ cycleStatus, now }: ReminderInput): Reminder[] {
-  if (cycleStatus.kind !== 'expected') return [];
+/** Returns `null` without a predicted window, and once the morning before it has passed. */
+export function getCycleReminderDate(
+  cycleStatus: CycleStatus,
+  now: EntryTime,
+): CalendarDate | null {
+  if (cycleStatus.kind !== 'expected') return null;
   const date = addDays(cycleStatus.prediction.windowStartDate, -1);
-  const minuteOfDay = CYCLE_REMINDER_MINUTE_OF_DAY;
-  const isAhead = date === now.localDate ? minuteOfDay > getMinuteOfDay(now) : date > now.localDate;
-  return isAhead ? [{ kind: 'cycle', minuteOfDay, date }] : [];
+  if (date !== now.localDate) return date > now.localDate ? date : null;
+  return CYCLE_REMINDER_MINUTE_OF_DAY > getMinuteOfDay(now) ? date : null;
 }
 
 /** Returns every reminder that should be scheduled now: at most six. */
-export function planReminders(input: ReminderInput): Reminder[] {
-  const { enabledKinds, checkInMinuteOfDay, supplementMinutesOfDay } = input.settings;
-  const timesOfDay = input.supplements.flatMap((supplement) => supplement.timesOfDay);
+export function planReminders({
+  settings,
+  supplements,
+  cycleStatus,
+  now,
+}: ReminderInput): Reminder[] {
+  const { enabledKinds, checkInMinuteOfDay, supplementMinutesOfDay } = settings;
+  const timesOfDay = supplements.flatMap((supplement) => supplement.timesOfDay);
   const supplementMinutes = uniq(timesOfDay.map((timeOfDay) => supplementMinutesOfDay[timeOfDay]));
-  const reminders: Reminder[] = [
-    ...supplementMinutes.map((minuteOfDay): Reminder => ({
-      kind: 'supplements',
-      minuteOfDay,
-      date: null,
-    })),
-    { kind: 'check_in', minuteOfDay: checkInMinuteOfDay, date: null },
-    ...planCycleReminders(input),
-  ];
+  const reminders = supplementMinutes.map((minuteOfDay): Reminder => ({
+    kind: 'supplements',
+    minuteOfDay,
+    date: null,
+  }));
+  reminders.push({ kind: 'check_in', minuteOfDay: checkInMinuteOfDay, date: null });
+  const cycleDate = getCycleReminderDate(cycleStatus, now);
+  if (cycleDate !== null) {
+    reminders.push({ kind: 'cycle', minuteOfDay: CYCLE_REMINDER_MINUTE_OF_DAY, date: cycleDate });
+  }
   return reminders.filter((reminder) => enabledKinds.includes(reminder.kind));
 }

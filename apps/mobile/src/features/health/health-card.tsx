@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useSettings } from '../../account/settings-context';
 import { useRecords } from '../../account/use-records';
+import { formatDuration } from '../../format/format-duration';
 import { useFormatter } from '../../format/formatter';
 import { useToday } from '../../services/use-today';
 import { ListCard } from '../../ui/card';
@@ -13,25 +14,17 @@ import { SPACING } from '../../ui/tokens';
 import { HealthStatusRow } from './health-status-row';
 import { useHealthStatus } from './use-health-status';
 
-const MINUTES_PER_HOUR = 60;
-
-function formatSleep(minutes: number): string {
-  return `${Math.floor(minutes / MINUTES_PER_HOUR)} h ${minutes % MINUTES_PER_HOUR} min`;
-}
-
 function useFigures(samples: HealthSample[]): { name: string; text: string }[] {
   const { formatNumber } = useFormatter();
   const { hideCalories } = useSettings();
   const findValue = (kind: HealthSampleKind): number | undefined =>
     samples.find((sample) => sample.kind === kind)?.value;
-  const [steps, sleepMinutes, calories] = [
-    findValue('steps'),
-    findValue('sleep_minutes'),
-    findValue('active_energy'),
-  ];
+  const steps = findValue('steps');
+  const sleepMinutes = findValue('sleep_minutes');
+  const calories = findValue('active_energy');
   return compact([
     steps !== undefined && { name: 'Steps', text: formatNumber(steps) },
-    sleepMinutes !== undefined && { name: 'Sleep', text: formatSleep(sleepMinutes) },
+    sleepMinutes !== undefined && { name: 'Sleep', text: formatDuration(sleepMinutes) },
     calories !== undefined &&
       !hideCalories && { name: 'Active', text: `${formatNumber(calories)} kcal` },
   ]);

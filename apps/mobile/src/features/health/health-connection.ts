@@ -11,7 +11,7 @@ const connectionSchema = z.object({
   /** `null` until the first import has finished. */
   importedAt: z.int().nullable(),
   anchors: z.object({ weight: z.string().nullable(), workout: z.string().nullable() }),
-  /** Whether anything was read since the last full import began. A refused permission reads as empty on iOS. */
+  /** Whether any read since the last full import had data. On iOS a refusal reads as empty. */
   hasData: z.boolean(),
 });
 export type HealthConnection = z.infer<typeof connectionSchema>;

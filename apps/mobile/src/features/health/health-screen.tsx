@@ -12,6 +12,7 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
 import { HealthOverview } from './health-overview';
 import { HealthStatusRow } from './health-status-row';
+import { ImportedCounts } from './imported-counts';
 import { useConnectHealth, useDisconnectHealth, useImportHealthData } from './use-health-data';
 import { useHealthStatus } from './use-health-status';
 
@@ -85,7 +86,7 @@ export function HealthScreen(): ReactNode {
       {(kind === 'no_data' || kind === 'failed') && (
         <Banner icon={Info} tone="meal" message={ACCESS_HINTS[source]} />
       )}
-      <HealthOverview />
+      {kind === 'connected' || kind === 'importing' ? <ImportedCounts /> : <HealthOverview />}
     </Screen>
   );
 }

@@ -41,6 +41,23 @@ it('imports the last 90 days on first connection', async () => {
   expect(samples.filter((sample) => sample.kind === 'steps')).toHaveLength(90);
 });
 
+it('counts each imported kind, and names those with no data', async () => {
+  await connectHealth({ events: [WEIGHT_EVENT] });
+
+  expect(await screen.findByText('1 reading')).toBeOnTheScreen();
+  expect(screen.getAllByText('None found')).toHaveLength(4);
+});
+
+it('says so when the health store cannot be read', async () => {
+  const readSleepIntervals = () => Promise.reject(new Error('The store is locked'));
+  const healthStore = { ...createFakeHealthStore(), readSleepIntervals };
+  await renderApp({ url: '/health-data', services: { healthStore } });
+
+  await pressControl('Connect');
+
+  expect(await screen.findByText("Couldn't read your health data")).toBeOnTheScreen();
+});
+
 it('says how to allow access when every read is empty', async () => {
   await connectHealth({});
 

@@ -9,11 +9,12 @@ import {
   reconcileSamples,
   sumSleepByWakeDate,
   type CalendarDate,
+  type DailyTotal,
   type HealthSampleKind,
 } from '@pcos/core';
 import { compact } from 'es-toolkit';
 import type { Account } from '../../account/open-account';
-import type { HealthStore, ReadingChanges } from '../../services/health-store';
+import type { HealthStore, ReadingChanges, TotalKind } from '../../services/health-store';
 import { listRecords } from '../../storage/record-queries';
 import { createDeletion, createSave } from '../../sync/record-write';
 import type { HealthConnection } from './health-connection';
@@ -40,6 +41,22 @@ function getFirstRereadDate({ connection: { importedAt }, now }: ImportContext):
   return date > earliestDate ? date : earliestDate;
 }
 
+async function readDailyTotals(
+  { healthStore, now }: ImportContext,
+  kind: TotalKind | 'sleep_minutes',
+  startDate: CalendarDate,
+): Promise<DailyTotal[]> {
+  if (kind !== 'sleep_minutes') {
+    return healthStore.readDailyTotals(kind, {
+      startTime: getLocalMidnight(startDate),
+      endTime: now,
+    });
+  }
+  // The first night begins on the day before.
+  const startTime = getLocalMidnight(addDays(startDate, -1));
+  return sumSleepByWakeDate(await healthStore.readSleepIntervals({ startTime, endTime: now }));
+}
+
 async function readKind(context: ImportContext, kind: HealthSampleKind): Promise<ReadingChanges> {
   const { healthStore, connection, now } = context;
   if (kind === 'weight' || kind === 'workout') {
@@ -48,20 +65,7 @@ async function readKind(context: ImportContext, kind: HealthSampleKind): Promise
   }
 
   const startDate = getFirstRereadDate(context);
-  // The first night begins on the day before.
-  const totals =
-    kind === 'sleep_minutes'
-      ? sumSleepByWakeDate(
-          await healthStore.readSleepIntervals({
-            startTime: getLocalMidnight(addDays(startDate, -1)),
-            endTime: now,
-          }),
-        )
-      : await healthStore.readDailyTotals(kind, {
-          startTime: getLocalMidnight(startDate),
-          endTime: now,
-        });
-  const readings = totals
+  const readings = (await readDailyTotals(context, kind, startDate))
     .filter(({ date }) => date >= startDate)
     .map((total) => createDailyReading(kind, total));
   return { readings, deletedExternalIds: null, anchor: null };

@@ -56,10 +56,13 @@ export function useConnectHealth(): () => Promise<void> {
   const name = HEALTH_SOURCE_NAMES[healthStore.source];
   return async () => {
     try {
-      if (!(await healthStore.isAvailable())) toast.error(`${name} isn't available on this phone`);
-      else if (!(await healthStore.requestAccess()))
+      if (!(await healthStore.isAvailable())) {
+        toast.error(`${name} isn't available on this phone`);
+      } else if (await healthStore.requestAccess()) {
+        await saveLocalValue(account, HEALTH_CONNECTION, NEW_CONNECTION);
+      } else {
         toast(`Not connected. You can allow access in ${name}.`);
-      else await saveLocalValue(account, HEALTH_CONNECTION, NEW_CONNECTION);
+      }
     } catch {
       toast.error(`Couldn't connect to ${name}`);
     }

@@ -23,8 +23,9 @@ export function useHealthStatus(): HealthStatus | undefined {
 
   if (connection === undefined) return undefined;
   if (connection === null) return { kind: 'not_connected', text: 'Not connected', progress };
-  if (importState === 'failed')
+  if (importState === 'failed') {
     return { kind: 'failed', text: "Couldn't read your health data", progress };
+  }
   if (importState !== 'idle' || connection.importedAt === null) {
     return { kind: 'importing', text: `Importing your last ${IMPORT_DAY_COUNT} days…`, progress };
   }

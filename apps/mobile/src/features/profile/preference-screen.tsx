@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useProfile } from '../../account/profile-context';
 import { NavigationHeader } from '../../ui/headers';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { PREFERENCE_SECTIONS } from './preference-sections';
 import { useUpdateProfile } from './use-update-profile';
 
@@ -15,6 +16,7 @@ export function PreferenceScreen(): ReactNode {
   if (section === undefined) return <Redirect href="/profile" />;
   return (
     <Screen header={<NavigationHeader title={section.title} />}>
+      <Text color="textMuted">{section.hint}</Text>
       {section.fieldGroups.map((FieldGroup, index) => (
         <FieldGroup key={index} values={profile} onChange={updateProfile} />
       ))}

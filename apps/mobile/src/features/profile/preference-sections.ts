@@ -1,4 +1,5 @@
 import type { Profile } from '@pcos/core';
+import { compact } from 'es-toolkit';
 import Droplet from 'lucide-react-native/icons/droplet';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -27,6 +28,8 @@ interface PreferenceSection {
   /** The last segment of the section's route. */
   id: string;
   title: string;
+  /** Says what the section's settings affect. */
+  hint: string;
   icon: IconSource;
   tone: Tone;
   describeValues: (profile: Profile) => string;
@@ -41,14 +44,19 @@ function describeCycle(profile: Profile): string {
 }
 
 function describeHiddenNumbers({ hideCalories, hideMealScore, hideWeight }: Profile): string {
-  const hiddenCount = [hideCalories, hideMealScore, hideWeight].filter(Boolean).length;
-  return hiddenCount === 0 ? 'Nothing hidden' : `${hiddenCount} of 3 hidden`;
+  const names = compact([
+    hideCalories && 'calories',
+    hideMealScore && 'meal scores',
+    hideWeight && 'weight',
+  ]);
+  return names.length === 0 ? 'Nothing hidden' : `Hiding ${names.join(', ')}`;
 }
 
 export const PREFERENCE_SECTIONS: PreferenceSection[] = [
   {
     id: 'goals',
     title: 'Goals',
+    hint: 'Pick any. They shape the lessons of your next Path.',
     icon: Target,
     tone: 'primary',
     describeValues: ({ goals }) =>
@@ -58,6 +66,7 @@ export const PREFERENCE_SECTIONS: PreferenceSection[] = [
   {
     id: 'diet',
     title: 'Diet',
+    hint: 'Pick any. The Library and new meal plans follow them.',
     icon: Salad,
     tone: 'meal',
     describeValues: ({ dietPreferences }) =>
@@ -67,6 +76,7 @@ export const PREFERENCE_SECTIONS: PreferenceSection[] = [
   {
     id: 'activity',
     title: 'Activity',
+    hint: 'New workout plans start from here, and build up gently.',
     icon: Footprints,
     tone: 'primary',
     describeValues: ({ activityLevel }) => ACTIVITY_LEVELS[activityLevel].title,
@@ -75,6 +85,7 @@ export const PREFERENCE_SECTIONS: PreferenceSection[] = [
   {
     id: 'cycle',
     title: 'Cycle settings',
+    hint: 'Predictions start from these, and lean on your own cycles as you log them.',
     icon: Droplet,
     tone: 'menstrual',
     describeValues: describeCycle,
@@ -83,6 +94,7 @@ export const PREFERENCE_SECTIONS: PreferenceSection[] = [
   {
     id: 'numbers',
     title: 'Hide numbers',
+    hint: "If a number doesn't help you, hide it. Everything else still works.",
     icon: EyeOff,
     tone: 'luteal',
     describeValues: describeHiddenNumbers,
@@ -91,6 +103,7 @@ export const PREFERENCE_SECTIONS: PreferenceSection[] = [
   {
     id: 'display',
     title: 'Units and appearance',
+    hint: 'These apply on every phone you sign in to.',
     icon: SlidersHorizontal,
     tone: 'water',
     describeValues: ({ weightUnit, volumeUnit }) =>

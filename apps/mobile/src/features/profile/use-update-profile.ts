@@ -11,8 +11,11 @@ export function useUpdateProfile(): (changes: Partial<Profile>) => Promise<void>
   const writeRecords = useWriteRecords();
   const queryKey = createRecordQueryKey('profile', profile.id);
   return async (changes) => {
-    const changedProfile = { ...profile, ...changes };
-    // Shown before it is stored, so that a second change builds on this one.
+    // The cache holds a change before it is stored or rendered, so that a second builds on it.
+    const changedProfile = {
+      ...(queryClient.getQueryData<Profile>(queryKey) ?? profile),
+      ...changes,
+    };
     void queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, changedProfile);
     const isSaved = await writeRecords([createSave('profile', changedProfile)]);

@@ -32,7 +32,7 @@ it('schedules the cycle reminder again when a period is logged', async () => {
   const period = ['2026-03-20', '2026-04-19', '2026-05-19'].map((startDate) =>
     buildPeriod({ startDate }),
   );
-  const scheduleReminders = await renderReminders({ url: '/profile', records: { period } });
+  const scheduleReminders = await renderReminders({ records: { period } });
   await pressControl('Period window', 'switch');
   await pressControl('Back');
   await pressControl('Back');
@@ -41,6 +41,29 @@ it('schedules the cycle reminder again when a period is logged', async () => {
   await pressControl('Save');
 
   await waitFor(() => expect(scheduleReminders.mock.lastCall?.[0][0]?.date).toMatch(/^2026-07/));
+});
+
+it.each([
+  [['2026-04-02', '2026-05-02', '2026-06-01'], /^Saturday,? 27 June$/],
+  [[], 'Once there is a predicted window ahead'],
+])('after periods on %j, dates the next cycle reminder as %s', async (startDates, expectedText) => {
+  const period = startDates.map((startDate) => buildPeriod({ startDate }));
+  await renderReminders({ records: { period } });
+
+  await pressControl('Period window', 'switch');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('turns a reminder off again when the permission request fails', async () => {
+  const requestPermission = () => Promise.reject(new Error('No activity is attached'));
+  const notifications = createFakeNotifications({ requestPermission });
+  await renderApp({ url: '/reminders', services: { notifications } });
+
+  await pressControl('Daily check-in', 'switch');
+
+  await screen.findByText(/^Couldn't change that reminder/);
+  expect(screen.getByRole('switch', { name: 'Daily check-in' })).not.toBeChecked();
 });
 
 it('cancels every reminder at sign-out', async () => {
