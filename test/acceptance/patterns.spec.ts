@@ -71,7 +71,9 @@ test('a tapped bar of a custom symptom shows its counts offline', async ({ page 
   await disconnectNetwork(page);
   await getTab(page, 'Patterns').click();
 
-  await page.getByRole('figure', { name: 'chin hair by cycle phase' }).click();
+  await page
+    .getByRole('figure', { name: 'chin hair by cycle phase' })
+    .click({ position: { x: 40, y: 100 } });
 
   await expect(page.getByRole('tooltip')).toHaveText(/Period\s*5 of 5 days/);
 });

@@ -1,5 +1,5 @@
 import { test, type Page } from '@playwright/test';
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 import { getPastDate } from '../../test/acceptance/support/accounts';
 import {
   disconnectNetwork,
@@ -12,6 +12,7 @@ import { buildNoSymptomsEntry, buildPeriod, buildSymptomEntry } from '../../test
 import { captureScreen, captureScreenAtSize } from './capture-screen';
 
 const WHOLE_SCREEN = { height: 2100 };
+const PREMIUM = { entitlement: { kind: 'premium', source: 'subscription' } } as const;
 const DISCOVERIES_URL = '**/v1/discoveries';
 
 async function openPatterns(page: Page, accountName: string): Promise<void> {
@@ -35,7 +36,10 @@ test('Patterns of a member', async ({ page }) => {
   await getButton(page, 'Done').click();
 
   await getButton(page, /more discoveries/).click();
-  await captureScreenAtSize(page, 'patterns-discoveries', { height: 3400 });
+  await captureScreenAtSize(page, 'patterns-discoveries', { height: 3000 });
+  await getButton(page, /^You averaged .* of sleep/).click();
+  await captureScreen(page, 'patterns-average');
+  await getButton(page, 'Done').click();
   await getButton(page, /most logged symptom/).click();
   await captureScreen(page, 'patterns-fact');
   await getButton(page, 'Done').click();
@@ -52,20 +56,58 @@ test('Patterns of a free user', async ({ page }) => {
   await captureScreenAtSize(page, 'patterns-free', WHOLE_SCREEN);
   await getButton(page, /^Time range/).click();
   await captureScreen(page, 'patterns-range');
+  await page.goto('/insights');
+  await page.getByText('Body insights come with Premium').waitFor();
+  await captureScreen(page, 'patterns-insights-locked');
 });
 
 test('Patterns without enough data', async ({ page }) => {
-  const logEntry = [1, 2].map((age) => buildNoSymptomsEntry({ localDate: getPastDate(age) }));
+  const logEntry = [0, 1].map((age) => buildNoSymptomsEntry({ localDate: getPastDate(age) }));
   await openTodayWithNewAccount(page, { records: { logEntry } });
   await page.route(DISCOVERIES_URL, (route) => route.fulfill({ status: 503 }));
   await getTab(page, 'Patterns').click();
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'patterns-error');
 
-  await page.unroute(DISCOVERIES_URL);
+  await page.route(DISCOVERIES_URL, noop);
   await getButton(page, 'Retry').click();
+  await captureScreen(page, 'patterns-loading');
+
+  await page.unroute(DISCOVERIES_URL);
+  await page.reload();
   await page.getByText(/^Discoveries start/).waitFor();
   await captureScreenAtSize(page, 'patterns-empty', { height: 1250 });
+});
+
+test('Discoveries and Body insights without data', async ({ page }) => {
+  await openTodayWithNewAccount(page, PREMIUM);
+  await page.route(DISCOVERIES_URL, (route) => route.fulfill({ status: 503 }));
+  await page.goto('/discoveries');
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'patterns-discoveries-error');
+
+  await page.unroute(DISCOVERIES_URL);
+  await getButton(page, 'Retry').click();
+  await page.getByText('No discoveries yet').waitFor();
+  await captureScreen(page, 'patterns-discoveries-empty');
+
+  await page.goto('/insights');
+  await page.getByText('Cycle to cycle').waitFor();
+  await captureScreenAtSize(page, 'patterns-insights-empty', { height: 1000 });
+});
+
+test('Patterns of a new member with no cycle phase', async ({ page }) => {
+  const logEntry = range(17).map((age) => {
+    const localDate = getPastDate(age);
+    return age % 3 === 0 ? buildNoSymptomsEntry({ localDate }) : buildSymptomEntry({ localDate });
+  });
+  await openTodayWithNewAccount(page, { ...PREMIUM, records: { logEntry } });
+  await getTab(page, 'Patterns').click();
+  await getButton(page, /more discover/).waitFor();
+  await captureScreen(page, 'patterns-weeks');
+
+  await getButton(page, /more discover/).click();
+  await captureScreen(page, 'patterns-discoveries-no-links');
 });
 
 test('Patterns offline, in a long cycle, with a long symptom name', async ({ page }) => {

@@ -7,7 +7,7 @@ import {
   type SymptomRate,
 } from '../patterns';
 import { addDays, countDaysBetween, type CalendarDate } from '../time/calendar-date';
-import { computePValue, computeZScore, type SeriesPair } from './association-test';
+import { computePValue, computeZScore, type SeriesPair } from './mantel-haenszel';
 import { createDailySeries, type DailySeries } from './daily-series';
 import type { Association, Contrast, Factor } from './discovery';
 import { listFactors, readFactor } from './factors';
@@ -87,7 +87,7 @@ export function getShareDifference({ withFactor, withoutFactor }: Contrast): num
   return getSymptomShare(withFactor) - getSymptomShare(withoutFactor);
 }
 
-/** Comparisons with one key tell the same story, so only the strongest is kept. */
+/** Comparisons that differ only in lag or phase share a key, and the strongest is kept. */
 function getAssociationKey(association: Pick<Association, 'factor' | 'symptomKey'>): string {
   const { factor, symptomKey } = association;
   return JSON.stringify([symptomKey, factor.kind === 'phase' ? factor.kind : factor]);

@@ -28,3 +28,12 @@ it('states facts about the last 30 days', () => {
     { startDate: '2026-01-11', endDate: '2026-02-09' },
   ]);
 });
+
+it("leaves the last day's unfinished steps out of their average", () => {
+  const days = buildDays(4, (index) => ({
+    severities: null,
+    metrics: { steps: index < 3 ? 8000 : 200 },
+  }));
+
+  expect(computeDiscoveries(days)).toMatchObject([{ metric: 'steps', mean: 8000, dayCount: 3 }]);
+});

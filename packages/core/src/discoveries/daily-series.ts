@@ -1,5 +1,3 @@
-import { chunk, mean, sum } from 'es-toolkit';
-
 /** Days are compared only within a block of this length, so a slow drift is not an association. */
 export const BLOCK_DAY_COUNT = 30;
 
@@ -14,23 +12,38 @@ export interface DailySeries {
   autocorrelations: number[];
 }
 
-/** Returns each value's difference from the mean of its block. */
-function listResiduals(values: DailyValues): (number | null)[] {
-  return chunk(values, BLOCK_DAY_COUNT).flatMap((block) => {
-    const blockMean = mean(block.filter((value) => value !== null).map(Number));
-    return block.map((value) => (value === null ? null : Number(value) - blockMean));
-  });
+// These two run for every factor and symptom of every day, so they loop without temporary arrays.
+
+/** Returns each value's difference from the mean of its block, and NaN for a missing day. */
+function listResiduals(values: DailyValues): Float64Array {
+  const residuals = new Float64Array(values.length);
+  for (let startIndex = 0; startIndex < values.length; startIndex += BLOCK_DAY_COUNT) {
+    const endIndex = Math.min(startIndex + BLOCK_DAY_COUNT, values.length);
+    let knownCount = 0;
+    let presentCount = 0;
+    for (let index = startIndex; index < endIndex; index += 1) {
+      if (values[index] !== null) knownCount += 1;
+      if (values[index] === true) presentCount += 1;
+    }
+    const blockMean = presentCount / knownCount;
+    for (let index = startIndex; index < endIndex; index += 1) {
+      residuals[index] = values[index] === null ? NaN : (values[index] ? 1 : 0) - blockMean;
+    }
+  }
+  return residuals;
 }
 
 /** Returns NaN when no two known days are `lagDays` apart. */
-function getAutocovariance(residuals: readonly (number | null)[], lagDays: number): number {
-  const products: number[] = [];
+function getAutocovariance(residuals: Float64Array, lagDays: number): number {
+  let productSum = 0;
+  let pairCount = 0;
   for (let index = lagDays; index < residuals.length; index += 1) {
-    const earlier = residuals[index - lagDays] ?? null;
-    const later = residuals[index] ?? null;
-    if (earlier !== null && later !== null) products.push(earlier * later);
+    const product = (residuals[index - lagDays] ?? NaN) * (residuals[index] ?? NaN);
+    if (Number.isNaN(product)) continue;
+    productSum += product;
+    pairCount += 1;
   }
-  return sum(products) / products.length;
+  return productSum / pairCount;
 }
 
 export function createDailySeries(values: DailyValues): DailySeries {

@@ -54,7 +54,7 @@ const factSchema = z.discriminatedUnion('kind', [
 ]);
 export type Fact = z.infer<typeof factSchema>;
 
-/** Holds counts and no wording: the phone words it in the user's units and locale. */
+/** Holds counts and no text: the phone formats it in the user's units and locale. */
 export const discoverySchema = z.union([associationSchema, factSchema]);
 export type Discovery = z.infer<typeof discoverySchema>;
 

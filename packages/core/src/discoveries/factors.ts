@@ -1,6 +1,5 @@
 import { groupBy, median, minBy, sortBy } from 'es-toolkit';
-import { cyclePhaseSchema } from '../cycle';
-import { listMetricValues, type DaySummary, type Metric } from '../patterns';
+import { KNOWN_PHASES, listMetricValues, type DaySummary, type Metric } from '../patterns';
 import type { Factor } from './discovery';
 
 const MAX_SUPPLEMENT_COUNT = 8;
@@ -43,7 +42,7 @@ function listMetricFactors(days: readonly DaySummary[]): Factor[] {
 
 function listSupplementFactors(days: readonly DaySummary[]): Factor[] {
   const names = days.flatMap((day) => day.supplementNames);
-  // The prefix keeps a name such as "constructor" from meeting Object.prototype.
+  // The prefix keeps a name such as "constructor" from colliding with Object.prototype.
   const spellingGroups = Object.values(groupBy(names, (name) => `name:${name.toLowerCase()}`));
   return sortBy(spellingGroups, [(spellings) => -spellings.length])
     .slice(0, MAX_SUPPLEMENT_COUNT)
@@ -52,7 +51,7 @@ function listSupplementFactors(days: readonly DaySummary[]): Factor[] {
 }
 
 export function listFactors(days: readonly DaySummary[]): Factor[] {
-  const phases = cyclePhaseSchema.exclude(['unknown']).options;
+  const phases = KNOWN_PHASES.filter((phase) => days.some((day) => day.phase === phase));
   return [
     ...listMetricFactors(days),
     ...listSupplementFactors(days),

@@ -2,6 +2,7 @@ import { mean } from 'es-toolkit';
 import {
   countSymptomDays,
   filterObservedDays,
+  isRunningTotal,
   listMetricValues,
   listSymptomFrequencies,
   type DaySummary,
@@ -10,8 +11,7 @@ import {
 import { addDays, type CalendarDate, type DateRange } from '../time/calendar-date';
 import type { Fact } from './discovery';
 
-export const MIN_FACT_DAY_COUNT = 3;
-
+const MIN_FACT_DAY_COUNT = 3;
 const RECENT_DAY_COUNT = 30;
 const MAX_RUNNER_UP_COUNT = 4;
 const AVERAGED_METRICS: Metric[] = [
@@ -50,9 +50,10 @@ function listSymptomFacts(days: readonly DaySummary[]): Fact[] {
   return facts;
 }
 
+/** The last day may be unfinished, so it is left out of a running total. */
 function listAverageFacts(days: readonly DaySummary[]): Fact[] {
   return AVERAGED_METRICS.flatMap((metric): Fact[] => {
-    const points = listMetricValues(days, metric);
+    const points = listMetricValues(isRunningTotal(metric) ? days.slice(0, -1) : days, metric);
     const range = getFactRange(points);
     if (range === null) return [];
     const values = points.map(({ value }) => value);

@@ -32,3 +32,8 @@ export function isMetricHidden(metric: Metric, settings: HiddenNumbers): boolean
   const setting = HIDING_SETTINGS[metric];
   return setting !== undefined && settings[setting];
 }
+
+/** Returns whether the metric grows through the day, so that an unfinished day reads as a low one. */
+export function isRunningTotal(metric: Metric): boolean {
+  return metric === 'steps' || metric === 'activeCalories' || metric === 'waterMl';
+}

@@ -1,4 +1,4 @@
-import { mean, sortBy } from 'es-toolkit';
+import { mean, sortBy, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { LogEntry } from '../logs/log-entry';
 import type { CalendarDate } from '../time/calendar-date';
@@ -65,4 +65,11 @@ export function countSymptomDays(days: readonly ObservedDay[], symptomKey?: stri
 /** Returns the rate from 0 to 1, and 0 without an observed day. */
 export function getSymptomShare({ symptomDayCount, observedDayCount }: SymptomRate): number {
   return observedDayCount === 0 ? 0 : symptomDayCount / observedDayCount;
+}
+
+export function sumSymptomRates(rates: readonly SymptomRate[]): SymptomRate {
+  return {
+    symptomDayCount: sumBy(rates, (rate) => rate.symptomDayCount),
+    observedDayCount: sumBy(rates, (rate) => rate.observedDayCount),
+  };
 }

@@ -11,10 +11,9 @@ export interface DatedValue {
 }
 
 export function listMetricValues(days: readonly DaySummary[], metric: Metric): DatedValue[] {
-  return days.flatMap(({ date, metrics }) => {
-    const value = metrics[metric];
-    return value === undefined ? [] : { date, value };
-  });
+  return days
+    .map(({ date, metrics }) => ({ date, value: metrics[metric] }))
+    .filter((point): point is DatedValue => point.value !== undefined);
 }
 
 /** Returns `null` when no day has the metric. */

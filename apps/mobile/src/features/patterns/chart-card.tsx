@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/card';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
+import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
 
 interface ChartCardProps {
@@ -18,8 +19,8 @@ export function ChartCard(props: ChartCardProps): ReactNode {
   const { title, subtitle, finding, trailing, footnote, children } = props;
   return (
     <Card>
-      <Row justify="space-between">
-        <Column isFlexible gap="xxs">
+      <SplitRow trailing={trailing}>
+        <Column gap="xxs">
           <Text variant="headline" role="heading">
             {title}
           </Text>
@@ -29,8 +30,7 @@ export function ChartCard(props: ChartCardProps): ReactNode {
             </Text>
           )}
         </Column>
-        {trailing}
-      </Row>
+      </SplitRow>
       {finding !== undefined && <Text>{finding}</Text>}
       {children}
       {footnote !== undefined && (

@@ -1,19 +1,18 @@
 import calendar from '@lobehub/fluent-emoji-3d/assets/1f5d3-fe0f.webp';
-import { FREE_PERIOD_COUNT, getCycleStatus, listCycles, type CycleRecords } from '@pcos/core';
+import { FREE_PERIOD_COUNT, type CycleStatus } from '@pcos/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { TextButton } from '../../ui/button';
 import { EmptyCard } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
-import { CycleBar, useCycleRecords } from '../cycle';
+import { CycleBar, useCycleOverview } from '../cycle';
 import { openLogSheet } from '../logs';
 import { ChartCard } from './chart-card';
 
-function describeLengths(records: CycleRecords): string | undefined {
-  const status = getCycleStatus(records);
-  if (!('ownRange' in status) || status.ownRange === null) return undefined;
+function describeLengths(status: CycleStatus): string {
+  if (!('ownRange' in status) || status.ownRange === null) return 'From one period to the next';
   const { minDays, maxDays } = status.ownRange;
-  return minDays === maxDays ? `Lately ${minDays} days` : `Lately ${minDays} to ${maxDays} days`;
+  return `Recently ${minDays === maxDays ? minDays : `${minDays} to ${maxDays}`} days long`;
 }
 
 function openCycleScreen(): void {
@@ -22,9 +21,9 @@ function openCycleScreen(): void {
 
 /** Ignores the range of the charts, because one cycle is often longer than it. */
 export function CycleHistoryCard(): ReactNode {
-  const records = useCycleRecords();
-  if (records === undefined) return null;
-  const cycles = listCycles(records).slice(-FREE_PERIOD_COUNT).reverse();
+  const overview = useCycleOverview();
+  if (overview === undefined) return null;
+  const cycles = overview.cycles.slice(-FREE_PERIOD_COUNT).reverse();
   if (cycles.length === 0) {
     return (
       <EmptyCard
@@ -37,11 +36,11 @@ export function CycleHistoryCard(): ReactNode {
   }
 
   const dayCounts = cycles.map((cycle) => cycle.elapsedDayCount);
-  const maxDayCount = Math.max(records.profile.cycleLengthDays, ...dayCounts);
+  const maxDayCount = Math.max(overview.records.profile.cycleLengthDays, ...dayCounts);
   return (
     <ChartCard
       title="Your cycles"
-      subtitle={describeLengths(records)}
+      subtitle={describeLengths(overview.status)}
       trailing={
         <TextButton label="See all" accessibilityLabel="See all cycles" onPress={openCycleScreen} />
       }

@@ -1,8 +1,9 @@
 import barChart from '@lobehub/fluent-emoji-3d/assets/1f4ca.webp';
-import { MIN_COMPARED_DAY_COUNT } from '@pcos/core';
+import { MIN_COMPARED_DAY_COUNT, type CalendarDate } from '@pcos/core';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { formatCount } from '../../format/format-count';
+import { useToday } from '../../services/use-today';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { CheckMark } from '../../ui/check-mark';
@@ -12,7 +13,9 @@ import { Text } from '../../ui/text';
 import { openLogSheet } from '../logs';
 
 /** Shows how many more observed days the symptom charts need. */
-export function FirstChartCard({ observedDayCount }: { observedDayCount: number }): ReactNode {
+export function FirstChartCard({ observedDates }: { observedDates: CalendarDate[] }): ReactNode {
+  const hasCheckedInToday = observedDates.includes(useToday());
+  const observedDayCount = observedDates.length;
   const remainingCount = MIN_COMPARED_DAY_COUNT - observedDayCount;
   const progress = `${observedDayCount} of ${MIN_COMPARED_DAY_COUNT} days logged`;
   return (
@@ -37,7 +40,13 @@ export function FirstChartCard({ observedDayCount }: { observedDayCount: number 
           {progress}
         </Text>
       </Column>
-      <Button label="Log how you feel" onPress={() => openLogSheet({ tab: 'symptom' })} />
+      {hasCheckedInToday ? (
+        <Text variant="bodyStrong" color="primary" isCentered>
+          Today is done. See you tomorrow.
+        </Text>
+      ) : (
+        <Button label="Log how you feel" onPress={() => openLogSheet({ tab: 'symptom' })} />
+      )}
     </Card>
   );
 }

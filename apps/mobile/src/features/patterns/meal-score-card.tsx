@@ -11,7 +11,7 @@ import type { ChartBar } from '../../ui/chart/chart-data';
 import { ProgressBar } from '../../ui/progress-bar';
 import { BarChart } from './bar-chart';
 import { ChartCard } from './chart-card';
-import { formatSymptomInSentence } from './wording';
+import { formatSymptomInSentence } from './pattern-text';
 
 const MIN_SCORE_DIFFERENCE = 5;
 
@@ -82,6 +82,7 @@ export function MealScoreCard(props: { days: DaySummary[]; symptomKey: string })
       title={title}
       subtitle="Average score, by the day's severity"
       finding={describeScores(present, absent, symptom)}
+      footnote="Mild is a severity of 1 or 2, and Strong is 4 or 5."
     >
       <BarChart title={title} bars={bars} />
     </ChartCard>

@@ -1,23 +1,17 @@
 import { formatTotalVolume, formatWeight, type Metric } from '@pcos/core';
 import { round } from 'es-toolkit';
+import { formatDuration } from '../../format/format-duration';
 import type { Tone } from '../../ui/tokens';
-import type { Wording } from './wording';
+import type { UnitFormatter } from './pattern-text';
 
 export const MINUTES_PER_HOUR = 60;
 
 interface MetricLabels {
   name: string;
   tone: Tone;
-  formatValue: (value: number, wording: Wording) => string;
+  formatValue: (value: number, formatter: UnitFormatter) => string;
   /** Follows a formatted value: "7 h" and "of sleep a night". */
   suffix: string;
-}
-
-function formatDuration(minutes: number): string {
-  const hours = Math.floor(Math.round(minutes) / MINUTES_PER_HOUR);
-  const remainder = Math.round(minutes) % MINUTES_PER_HOUR;
-  if (hours === 0) return `${remainder} min`;
-  return remainder === 0 ? `${hours} h` : `${hours} h ${remainder} min`;
 }
 
 const formatWhole: MetricLabels['formatValue'] = (value, { formatNumber }) => formatNumber(value);
@@ -56,14 +50,15 @@ export const METRIC_LABELS: Record<Metric, MetricLabels> = {
   waterMl: {
     name: 'Water',
     tone: 'water',
-    formatValue: (value, wording) =>
-      formatTotalVolume(round(value / 10) * 10, wording.volumeUnit, wording.formatNumber),
+    formatValue: (value, formatter) =>
+      formatTotalVolume(round(value / 10) * 10, formatter.volumeUnit, formatter.formatNumber),
     suffix: 'of water a day',
   },
   weightKg: {
     name: 'Weight',
     tone: 'primary',
-    formatValue: (value, wording) => formatWeight(value, wording.weightUnit, wording.formatNumber),
+    formatValue: (value, formatter) =>
+      formatWeight(value, formatter.weightUnit, formatter.formatNumber),
     suffix: 'in weight',
   },
   mealScore: {
@@ -81,9 +76,9 @@ export const METRIC_LABELS: Record<Metric, MetricLabels> = {
 };
 
 /** Returns a sentence without its full stop, such as "You averaged 7 h of sleep a night". */
-export function describeAverage(metric: Metric, mean: number, wording: Wording): string {
+export function describeAverage(metric: Metric, mean: number, formatter: UnitFormatter): string {
   const { formatValue, suffix } = METRIC_LABELS[metric];
-  const valueText = formatValue(mean, wording);
+  const valueText = formatValue(mean, formatter);
   return metric === 'mealScore'
     ? `Your average meal score was ${valueText}`
     : `You averaged ${valueText} ${suffix}`;

@@ -1,39 +1,34 @@
 import {
   comparePhaseRates,
   getSymptomName,
-  getSymptomShare,
+  KNOWN_PHASES,
   listPhaseRates,
-  MIN_COMPARED_DAY_COUNT,
+  sumSymptomRates,
   type DaySummary,
   type PhaseRate,
 } from '@pcos/core';
-import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { formatCount } from '../../format/format-count';
-import type { ChartBar } from '../../ui/chart/chart-data';
 import { PHASES } from '../cycle';
 import { BarChart } from './bar-chart';
 import { ChartCard } from './chart-card';
-import { formatPercent, formatRate, formatSymptomInSentence, PHASE_PHRASES } from './wording';
+import { createRateBars } from './create-rate-bars';
+import { formatRate, formatSymptomInSentence, PHASE_PHRASES } from './pattern-text';
 
-/** A fifth label does not fit a small phone. The fifth rate is always the unknown phase. */
-const MAX_BAR_COUNT = 4;
-const MIN_STEADY_DAY_COUNT = 15;
+const MIN_STABLE_DAY_COUNT = 15;
 
-function createBar(rate: PhaseRate): ChartBar {
-  const { name, color } = PHASES[rate.phase];
-  const { symptomDayCount, observedDayCount } = rate;
-  // A percentage of a few days would look more certain than it is.
-  const hasFewDays = observedDayCount < MIN_COMPARED_DAY_COUNT;
-  return {
-    label: name,
-    caption: formatCount(observedDayCount, 'day'),
-    value: getSymptomShare(rate),
-    valueLabel: hasFewDays ? `${symptomDayCount} of ${observedDayCount}` : formatPercent(rate),
-    color: rate.phase === 'unknown' ? 'textMuted' : color,
-    isFaded: hasFewDays,
-    tooltip: { title: name, text: formatRate(rate) },
-  };
+/** A fifth label does not fit a small phone, so the unknown phase takes only a spare position. */
+function selectChartedRates(rates: PhaseRate[]): PhaseRate[] {
+  const hasUnknownPhase = rates.some(({ phase }) => phase === 'unknown');
+  if (hasUnknownPhase) return rates.slice(0, KNOWN_PHASES.length);
+  return KNOWN_PHASES.map(
+    (phase) =>
+      rates.find((rate) => rate.phase === phase) ?? {
+        phase,
+        symptomDayCount: 0,
+        observedDayCount: 0,
+      },
+  );
 }
 
 function describeRates(rates: PhaseRate[], symptom: string): string {
@@ -41,38 +36,41 @@ function describeRates(rates: PhaseRate[], symptom: string): string {
   if (comparison.kind === 'highest') {
     const { rate } = comparison;
     const caveat =
-      rate.observedDayCount < MIN_STEADY_DAY_COUNT ? ' With so few days, this may change.' : '';
+      rate.observedDayCount < MIN_STABLE_DAY_COUNT ? ' With so few days, this may change.' : '';
     return `You logged ${symptom} most often ${PHASE_PHRASES[rate.phase]}: ${formatRate(rate)}.${caveat}`;
   }
-  const total = formatRate({
-    symptomDayCount: sumBy(rates, (rate) => rate.symptomDayCount),
-    observedDayCount: sumBy(rates, (rate) => rate.observedDayCount),
-  });
+  const total = formatRate(sumSymptomRates(rates));
   return comparison.kind === 'similar'
-    ? `You logged ${symptom} on ${total}, with no phase standing out.`
+    ? `You logged ${symptom} on ${total}, with no phase clearly standing out.`
     : `You logged ${symptom} on ${total}. It takes more days in each phase to compare them.`;
+}
+
+function describeUnknownPhase(rates: PhaseRate[]): string | undefined {
+  const unknownRate = rates.find(({ phase }) => phase === 'unknown');
+  if (unknownRate === undefined) return undefined;
+  return rates.length > KNOWN_PHASES.length
+    ? `Leaves out ${formatCount(unknownRate.observedDayCount, 'day')} with no clear phase.`
+    : 'A phase is unclear before your first logged period, in a pause, and when a cycle is very long or hard to predict.';
 }
 
 export function PhaseCard(props: { days: DaySummary[]; symptomKey: string }): ReactNode {
   const rates = listPhaseRates(props.days, props.symptomKey);
-  const chartedRates = rates.slice(0, MAX_BAR_COUNT);
-  const omittedRate = rates[MAX_BAR_COUNT];
+  const chartedRates = selectChartedRates(rates);
+  const bars = createRateBars(
+    chartedRates.map((rate) => {
+      const { name, color } = PHASES[rate.phase];
+      return { ...rate, label: name, color };
+    }),
+  );
   const title = `${getSymptomName(props.symptomKey)} by cycle phase`;
-  const footnote = rates.some((rate) => rate.phase === 'unknown')
-    ? 'A phase is unclear before your first logged period, in a pause, and when a cycle is very long or hard to predict.'
-    : undefined;
   return (
     <ChartCard
       title={title}
       subtitle="Share of logged days"
       finding={describeRates(chartedRates, formatSymptomInSentence(props.symptomKey))}
-      footnote={
-        omittedRate
-          ? `Leaves out ${formatCount(omittedRate.observedDayCount, 'day')} with no clear phase.`
-          : footnote
-      }
+      footnote={describeUnknownPhase(rates)}
     >
-      <BarChart title={title} bars={chartedRates.map(createBar)} />
+      <BarChart title={title} bars={bars} />
     </ChartCard>
   );
 }

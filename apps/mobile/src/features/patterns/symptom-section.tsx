@@ -8,11 +8,12 @@ import {
 } from '@pcos/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useSettings } from '../../account/settings-context';
-import { Chip, ChipScroller } from '../../ui/chip';
 import { EmptyCard } from '../../ui/empty-state';
+import { RadioChips } from '../../ui/radio-chips';
 import { FirstChartCard } from './first-chart-card';
 import { MealScoreCard } from './meal-score-card';
 import { PhaseCard } from './phase-card';
+import { WeekCard } from './week-card';
 
 /** The two charts of one symptom, by default the most frequent. */
 export function SymptomSection({ days }: { days: DaySummary[] }): ReactNode {
@@ -24,7 +25,7 @@ export function SymptomSection({ days }: { days: DaySummary[] }): ReactNode {
     [observedDays],
   );
   if (observedDays.length < MIN_COMPARED_DAY_COUNT) {
-    return <FirstChartCard observedDayCount={observedDays.length} />;
+    return <FirstChartCard observedDates={observedDays.map(({ date }) => date)} />;
   }
 
   const symptomKey = symptomKeys.find((key) => key === chosenKey) ?? symptomKeys[0];
@@ -40,19 +41,19 @@ export function SymptomSection({ days }: { days: DaySummary[] }): ReactNode {
   return (
     <>
       {symptomKeys.length > 1 && (
-        <ChipScroller>
-          {symptomKeys.map((key) => (
-            <Chip
-              key={key}
-              role="radio"
-              label={getSymptomName(key)}
-              isSelected={key === symptomKey}
-              onPress={() => setChosenKey(key)}
-            />
-          ))}
-        </ChipScroller>
+        <RadioChips
+          label="Symptom"
+          isScrolling
+          options={symptomKeys.map((key) => ({ value: key, label: getSymptomName(key) }))}
+          value={symptomKey}
+          onChange={setChosenKey}
+        />
       )}
-      <PhaseCard days={days} symptomKey={symptomKey} />
+      {observedDays.some(({ phase }) => phase !== 'unknown') ? (
+        <PhaseCard days={days} symptomKey={symptomKey} />
+      ) : (
+        <WeekCard days={days} symptomKey={symptomKey} />
+      )}
       {!hideMealScore && <MealScoreCard days={days} symptomKey={symptomKey} />}
     </>
   );

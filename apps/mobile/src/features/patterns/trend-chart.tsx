@@ -10,13 +10,13 @@ import type { ReactNode } from 'react';
 import { Chart } from '../../ui/chart/chart';
 import type { TimePoint, TimeSeries } from '../../ui/chart/chart-data';
 import { METRIC_LABELS, MINUTES_PER_HOUR } from './metric-labels';
-import { formatDateRange, useWording, type Wording } from './wording';
+import { formatDateRange, useUnitFormatter, type UnitFormatter } from './pattern-text';
 
 export const MIN_TREND_POINT_COUNT = 2;
 
 const MAX_DAILY_POINT_COUNT = 400;
 const MIN_DECAY_DAYS = 4;
-/** A longer range is smoothed more, so that the line is equally calm at any range. */
+/** A longer range is smoothed more, so that the line has similar detail at any range. */
 const DECAY_SHARE_OF_RANGE = 1 / 16;
 const MAX_BRIDGED_GAP_DAYS = 60;
 /** Keeps a change of a few hundred grams from filling the chart. */
@@ -36,7 +36,7 @@ export function smoothTrend(points: DatedValue[]): DatedValue[] {
   return smoothValues(points, Math.min(decayDays, MAX_BRIDGED_GAP_DAYS));
 }
 
-function convertToAxisUnit(metric: Metric, value: number, { weightUnit }: Wording): number {
+function convertToAxisUnit(metric: Metric, value: number, { weightUnit }: UnitFormatter): number {
   if (metric === 'weightKg') return value / convertWeightToKg(1, weightUnit);
   return metric === 'sleepMinutes' ? value / MINUTES_PER_HOUR : value;
 }
@@ -52,7 +52,7 @@ function breakAtGaps(points: DatedValue[]): TimePoint[] {
 
 /** Each day as a dot, or each week in a long range, under a smoothed line. */
 export function TrendChart({ metric, points }: TrendChartProps): ReactNode {
-  const wording = useWording();
+  const formatter = useUnitFormatter();
   const { name, tone, formatValue } = METRIC_LABELS[metric];
   const isWeekly = points.length > MAX_DAILY_POINT_COUNT;
   const dots = isWeekly ? averageByWeek(points) : points;
@@ -61,15 +61,15 @@ export function TrendChart({ metric, points }: TrendChartProps): ReactNode {
 
   const convertPoint = ({ date, value }: DatedValue): DatedValue => ({
     date,
-    value: convertToAxisUnit(metric, value, wording),
+    value: convertToAxisUnit(metric, value, formatter),
   });
   const range = { startDate: first.date, endDate: last.date };
   const dateStyle = first.date.slice(0, 4) === last.date.slice(0, 4) ? 'long' : 'shortWithYear';
   const dotPoints = dots.map((dot) => ({
     ...convertPoint(dot),
     tooltip: {
-      title: `${isWeekly ? 'Week from ' : ''}${wording.formatDate(dot.date, dateStyle)}`,
-      text: formatValue(dot.value, wording),
+      title: `${isWeekly ? 'Week from ' : ''}${formatter.formatDate(dot.date, dateStyle)}`,
+      text: formatValue(dot.value, formatter),
     },
   }));
   const series: TimeSeries[] = [
@@ -79,9 +79,9 @@ export function TrendChart({ metric, points }: TrendChartProps): ReactNode {
   const minValueInterval = metric === 'weightKg' ? MIN_WEIGHT_INTERVAL : 1;
   const values = points.map(({ value }) => value);
   const description = [
-    `${name}, ${formatDateRange(range, wording)}`,
-    `Lowest ${formatValue(Math.min(...values), wording)}`,
-    `Highest ${formatValue(Math.max(...values), wording)}`,
+    `${name}, ${formatDateRange(range, formatter)}`,
+    `Lowest ${formatValue(Math.min(...values), formatter)}`,
+    `Highest ${formatValue(Math.max(...values), formatter)}`,
   ].join('. ');
   return (
     <Chart data={{ kind: 'time', range, series, minValueInterval }} description={description} />

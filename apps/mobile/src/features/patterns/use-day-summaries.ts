@@ -1,6 +1,5 @@
 import {
   isDateInRange,
-  listCycles,
   summariseDays,
   type DateRange,
   type DaySummary,
@@ -14,7 +13,7 @@ import { useMemo } from 'react';
 import { useAccount } from '../../account/account-context';
 import { createRecordQueryKey } from '../../account/query-keys';
 import { listRecords, type RecordFilter } from '../../storage/record-queries';
-import { useCycleRecords } from '../cycle';
+import { useCycleOverview } from '../cycle';
 
 /** Water and supplements are most of the entries, and no chart shows them. */
 const CHARTED_LOG_TYPES: LogType[] = ['symptom', 'no_symptoms', 'weight', 'movement'];
@@ -51,18 +50,18 @@ export function useDaySummaries({ startDate, endDate }: DateRange): DaySummaries
   const entryQuery = useFocusedRecords('logEntry', logFilters);
   const mealQuery = useFocusedRecords('meal', [{ dateRange }]);
   const sampleQuery = useFocusedRecords('healthSample', [{ dateRange }]);
-  const cycleRecords = useCycleRecords();
+  const cycles = useCycleOverview()?.cycles;
 
   const logEntries = entryQuery.data;
   const meals = mealQuery.data;
   const healthSamples = sampleQuery.data;
   const days = useMemo(() => {
-    if (!logEntries || !meals || !healthSamples || !cycleRecords) return undefined;
+    if (!logEntries || !meals || !healthSamples || !cycles) return undefined;
     // The records of a previous, longer range may be outside the user's entitlement.
-    return summariseDays({ logEntries, meals, healthSamples }, listCycles(cycleRecords)).filter(
-      (day) => isDateInRange(day.date, { startDate, endDate }),
+    return summariseDays({ logEntries, meals, healthSamples }, cycles).filter((day) =>
+      isDateInRange(day.date, { startDate, endDate }),
     );
-  }, [logEntries, meals, healthSamples, cycleRecords, startDate, endDate]);
+  }, [logEntries, meals, healthSamples, cycles, startDate, endDate]);
   const queries = [entryQuery, mealQuery, sampleQuery];
   return { days, isChangingRange: queries.some((query) => query.isPlaceholderData) };
 }

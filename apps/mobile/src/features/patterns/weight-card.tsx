@@ -7,18 +7,19 @@ import {
   type DaySummary,
 } from '@pcos/core';
 import type { ReactNode } from 'react';
+import { useToday } from '../../services/use-today';
 import { EmptyCard } from '../../ui/empty-state';
 import { openLogSheet } from '../logs';
 import { ChartCard } from './chart-card';
 import { MIN_TREND_POINT_COUNT, smoothTrend, TrendChart } from './trend-chart';
-import { useWording, type Wording } from './wording';
+import { useUnitFormatter, type UnitFormatter } from './pattern-text';
 
 const MIN_FINDING_POINT_COUNT = 4;
 const MIN_FINDING_DAY_COUNT = 14;
 /** Less than the usual change from one day to the next. */
 const STEADY_CHANGE_KG = 0.5;
 
-function describeTrend(points: DatedValue[], { weightUnit, formatNumber }: Wording): string {
+function describeTrend(points: DatedValue[], { weightUnit, formatNumber }: UnitFormatter): string {
   const trend = smoothTrend(points);
   const [first, last] = [trend[0], trend.at(-1)];
   const isLongEnough =
@@ -34,9 +35,11 @@ function describeTrend(points: DatedValue[], { weightUnit, formatNumber }: Wordi
 }
 
 export function WeightCard({ days }: { days: DaySummary[] }): ReactNode {
-  const wording = useWording();
+  const formatter = useUnitFormatter();
+  const today = useToday();
   const points = listMetricValues(days, 'weightKg');
   if (points.length < MIN_TREND_POINT_COUNT) {
+    const logAction = { label: 'Log weight', onPress: () => openLogSheet({ tab: 'weight' }) };
     return (
       <EmptyCard
         illustration={memo}
@@ -44,17 +47,17 @@ export function WeightCard({ days }: { days: DaySummary[] }): ReactNode {
         message={
           points.length === 0
             ? 'If you want to follow your weight, two weigh-ins start a chart.'
-            : 'One weigh-in so far. Another day starts your chart.'
+            : 'One weigh-in so far. One on another day starts your chart.'
         }
-        action={{ label: 'Log weight', onPress: () => openLogSheet({ tab: 'weight' }) }}
+        action={points[0]?.date === today ? undefined : logAction}
       />
     );
   }
   return (
     <ChartCard
       title="Weight trend"
-      subtitle={`Weigh-ins in ${wording.weightUnit}, with a smoothed line`}
-      finding={describeTrend(points, wording)}
+      subtitle={`Weigh-ins in ${formatter.weightUnit}, with a smoothed line`}
+      finding={describeTrend(points, formatter)}
     >
       <TrendChart metric="weightKg" points={points} />
     </ChartCard>

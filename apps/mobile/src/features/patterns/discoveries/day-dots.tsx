@@ -6,7 +6,7 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { createStylesHook } from '../../../ui/theme';
 import { RADII } from '../../../ui/tokens';
-import { formatPercent, formatRate } from '../wording';
+import { formatPercent, formatRate } from '../pattern-text';
 import type { LabelledRate } from './describe-discovery';
 
 const MAX_DOT_COUNT = 140;

@@ -15,8 +15,8 @@ import {
   formatRate,
   formatSymptomInSentence,
   PHASE_PHRASES,
-  type Wording,
-} from '../wording';
+  type UnitFormatter,
+} from '../pattern-text';
 
 export interface LabelledRate extends SymptomRate {
   label: string;
@@ -29,13 +29,13 @@ export interface DiscoveryText {
   note: string;
 }
 
-function describeThreshold(factor: Factor & { kind: 'metric' }, wording: Wording): string {
+function describeThreshold(factor: Factor & { kind: 'metric' }, formatter: UnitFormatter): string {
   const { metric, threshold } = factor;
   const { name, formatValue } = METRIC_LABELS[metric];
-  const valueText = formatValue(threshold, wording);
+  const valueText = formatValue(threshold, formatter);
   switch (metric) {
     case 'sleepMinutes':
-      return `${wording.formatNumber(threshold / MINUTES_PER_HOUR, 1)} or more hours of sleep`;
+      return `${formatter.formatNumber(threshold / MINUTES_PER_HOUR, 1)} or more hours of sleep`;
     case 'steps':
       return `${valueText} or more steps`;
     case 'mealScore':
@@ -48,9 +48,9 @@ function describeThreshold(factor: Factor & { kind: 'metric' }, wording: Wording
   }
 }
 
-function describeCondition({ factor, lagDays }: Association, wording: Wording): string {
+function describeCondition({ factor, lagDays }: Association, formatter: UnitFormatter): string {
   if (factor.kind === 'phase') return PHASE_PHRASES[factor.phase];
-  const subject = factor.kind === 'supplement' ? factor.name : describeThreshold(factor, wording);
+  const subject = factor.kind === 'supplement' ? factor.name : describeThreshold(factor, formatter);
   // Sleep belongs to the day of waking, which already follows it.
   if (factor.kind === 'metric' && factor.metric === 'sleepMinutes') {
     return lagDays === 0 ? `after ${subject}` : `on the second day after ${subject}`;
@@ -58,14 +58,14 @@ function describeCondition({ factor, lagDays }: Association, wording: Wording): 
   return lagDays === 0 ? `on days with ${subject}` : `the day after ${subject}`;
 }
 
-function getGroupLabels(factor: Factor, wording: Wording): [string, string] {
+function getGroupLabels(factor: Factor, formatter: UnitFormatter): [string, string] {
   switch (factor.kind) {
     case 'phase':
       return [PHASES[factor.phase].name, 'Other phases'];
     case 'supplement':
       return [`With ${factor.name}`, 'Without it'];
     case 'metric': {
-      const valueText = METRIC_LABELS[factor.metric].formatValue(factor.threshold, wording);
+      const valueText = METRIC_LABELS[factor.metric].formatValue(factor.threshold, formatter);
       return [`${valueText} or more`, `Under ${valueText}`];
     }
   }
@@ -74,32 +74,32 @@ function getGroupLabels(factor: Factor, wording: Wording): [string, string] {
 export function labelContrast(
   contrast: Contrast,
   factor: Factor,
-  wording: Wording,
+  formatter: UnitFormatter,
 ): LabelledRate[] {
-  const [withLabel, withoutLabel] = getGroupLabels(factor, wording);
+  const [withLabel, withoutLabel] = getGroupLabels(factor, formatter);
   return [
     { label: withLabel, ...contrast.withFactor },
     { label: withoutLabel, ...contrast.withoutFactor },
   ];
 }
 
-function describeAssociation(association: Association, wording: Wording): DiscoveryText {
+function describeAssociation(association: Association, formatter: UnitFormatter): DiscoveryText {
   const { factor, symptomKey } = association;
   const frequency = getShareDifference(association) > 0 ? 'more often' : 'less often';
-  const condition = describeCondition(association, wording);
+  const condition = describeCondition(association, formatter);
   const advice = factor.kind === 'supplement' ? ' Ask your doctor before changing a medicine.' : '';
   return {
     title: `You logged ${formatSymptomInSentence(symptomKey)} ${frequency} ${condition}`,
-    rates: labelContrast(association, factor, wording),
+    rates: labelContrast(association, factor, formatter),
     note: `A pattern in your logs, not proof of a cause.${advice}`,
   };
 }
 
-export function describeDiscovery(discovery: Discovery, wording: Wording): DiscoveryText {
-  const dates = formatDateRange(discovery, wording);
+export function describeDiscovery(discovery: Discovery, formatter: UnitFormatter): DiscoveryText {
+  const dates = formatDateRange(discovery, formatter);
   switch (discovery.kind) {
     case 'association':
-      return describeAssociation(discovery, wording);
+      return describeAssociation(discovery, formatter);
     case 'top_symptom': {
       const { symptomKey, rate, runnersUp } = discovery;
       const isTied = runnersUp[0]?.symptomDayCount === rate.symptomDayCount;
@@ -107,7 +107,7 @@ export function describeDiscovery(discovery: Discovery, wording: Wording): Disco
       return {
         title: `${getSymptomName(symptomKey)} was ${rank}`,
         rates: [{ label: getSymptomName(symptomKey), ...rate }],
-        note: `Days you checked in, ${dates}.`,
+        note: `From your check-ins, ${dates}.`,
       };
     }
     case 'symptom_free_days': {
@@ -116,12 +116,12 @@ export function describeDiscovery(discovery: Discovery, wording: Wording): Disco
       return {
         title: `You had no symptoms on ${formatRate(rate)}`,
         rates: [{ label: 'No symptoms', ...rate }],
-        note: `Days you checked in, ${dates}.`,
+        note: `From your check-ins, ${dates}.`,
       };
     }
     case 'average':
       return {
-        title: describeAverage(discovery.metric, discovery.mean, wording),
+        title: describeAverage(discovery.metric, discovery.mean, formatter),
         rates: [],
         note: `From ${formatCount(discovery.dayCount, 'logged day')}, ${dates}.`,
       };

@@ -1,9 +1,10 @@
+import magnifier from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
 import type { DiscoveriesResponse } from '@pcos/core';
 import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { EmptyCard } from '../../../ui/empty-state';
 import { NavigationHeader, SectionHeader } from '../../../ui/headers';
 import { Screen } from '../../../ui/screen';
-import { Text } from '../../../ui/text';
 import { DiscoveryCard } from './discovery-card';
 import { DiscoveryPlaceholder } from './discovery-placeholder';
 import { MoreDiscoveriesRow } from './more-discoveries-row';
@@ -15,10 +16,11 @@ function DiscoveryList({ discoveries, lockedCount }: DiscoveriesResponse): React
     <>
       <SectionHeader title="What goes together" />
       {associations.length === 0 && (
-        <Text color="textMuted">
-          No link stands out from chance so far. Most take a few months of logging to show, and
-          finding none is an answer too.
-        </Text>
+        <EmptyCard
+          illustration={magnifier}
+          title="No clear link so far"
+          message="We compare your symptoms with your sleep, meals, movement and cycle. Most links take a few months of logging to stand out from chance, and finding none is an answer too."
+        />
       )}
       {associations.map((discovery, index) => (
         <DiscoveryCard key={index} discovery={discovery} isFeatured={index === 0} />
@@ -39,7 +41,7 @@ export function DiscoveriesScreen(): ReactNode {
       {state.status === 'ready' && state.discoveries.length > 0 ? (
         <DiscoveryList discoveries={state.discoveries} lockedCount={state.lockedCount} />
       ) : (
-        <DiscoveryPlaceholder state={state} />
+        <DiscoveryPlaceholder state={state} isFullScreen />
       )}
     </Screen>
   );

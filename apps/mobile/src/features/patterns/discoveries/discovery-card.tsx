@@ -7,7 +7,8 @@ import { Icon } from '../../../ui/icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
-import { formatRate, useWording } from '../wording';
+import { formatRate, useUnitFormatter } from '../pattern-text';
+import { AverageRange } from './average-range';
 import { describeDiscovery } from './describe-discovery';
 import { EvidenceSheet } from './evidence-sheet';
 import { RateBars } from './rate-bars';
@@ -22,7 +23,7 @@ interface DiscoveryCardProps {
 
 export function DiscoveryCard({ discovery, isFeatured = false }: DiscoveryCardProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const { title, rates, note } = describeDiscovery(discovery, useWording());
+  const { title, rates, note } = describeDiscovery(discovery, useUnitFormatter());
   const counts = rates.map((rate) => `${rate.label}: ${formatRate(rate)}`);
   return (
     <>
@@ -42,6 +43,7 @@ export function DiscoveryCard({ discovery, isFeatured = false }: DiscoveryCardPr
           )}
           <Text variant="section">{title}</Text>
           <RateBars rates={rates} trackColor={isFeatured ? 'surface' : 'surfaceMuted'} />
+          {discovery.kind === 'average' && <AverageRange fact={discovery} />}
           <Row>
             <Column isFlexible>
               <Text variant="caption" color="textMuted">

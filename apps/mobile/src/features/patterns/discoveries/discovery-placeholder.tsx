@@ -1,36 +1,65 @@
-import { MIN_FACT_DAY_COUNT } from '@pcos/core';
+import sparkles from '@lobehub/fluent-emoji-3d/assets/2728.webp';
+import bandage from '@lobehub/fluent-emoji-3d/assets/1fa79.webp';
+import cloud from '@lobehub/fluent-emoji-3d/assets/2601-fe0f.webp';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../ui/banner';
+import { EmptyState } from '../../../ui/empty-state';
+import { Column } from '../../../ui/layout';
 import { Skeleton } from '../../../ui/skeleton';
 import type { DiscoveryState } from './use-discoveries';
 
 const CARD_HEIGHT = 220;
 
+const PLACEHOLDERS = {
+  offline: {
+    icon: CloudOff,
+    tone: undefined,
+    illustration: cloud,
+    title: "You're offline",
+    message: "Discoveries will appear when you're back online.",
+  },
+  failed: {
+    icon: CircleAlert,
+    tone: undefined,
+    illustration: bandage,
+    title: 'Something went wrong',
+    message: "We couldn't load your discoveries.",
+  },
+  ready: {
+    icon: Sparkles,
+    tone: 'luteal',
+    illustration: sparkles,
+    title: 'No discoveries yet',
+    message: 'Discoveries start in your first week of logging.',
+  },
+} as const;
+
+interface DiscoveryPlaceholderProps {
+  state: DiscoveryState;
+  /** Fills a screen, instead of taking one line. */
+  isFullScreen?: boolean;
+}
+
 /** Says why there is no discovery to show. */
-export function DiscoveryPlaceholder({ state }: { state: DiscoveryState }): ReactNode {
-  switch (state.status) {
-    case 'loading':
-      return <Skeleton height={CARD_HEIGHT} />;
-    case 'offline':
-      return <Banner icon={CloudOff} message="Discoveries will appear when you're back online." />;
-    case 'failed':
-      return (
-        <Banner
-          icon={CircleAlert}
-          message="We couldn't load your discoveries."
-          action={{ label: 'Retry', onPress: state.retry }}
-        />
-      );
-    case 'ready':
-      return (
-        <Banner
-          icon={Sparkles}
-          tone="luteal"
-          message={`Discoveries start after about ${MIN_FACT_DAY_COUNT} days of logging.`}
-        />
-      );
+export function DiscoveryPlaceholder({
+  state,
+  isFullScreen,
+}: DiscoveryPlaceholderProps): ReactNode {
+  if (state.status === 'loading') {
+    return (
+      <Column accessible role="progressbar" aria-label="Loading discoveries">
+        <Skeleton height={CARD_HEIGHT} />
+      </Column>
+    );
   }
+  const { icon, tone, illustration, title, message } = PLACEHOLDERS[state.status];
+  const action = state.status === 'failed' ? { label: 'Retry', onPress: state.retry } : undefined;
+  return isFullScreen ? (
+    <EmptyState illustration={illustration} title={title} message={message} action={action} />
+  ) : (
+    <Banner icon={icon} tone={tone} message={message} action={action} />
+  );
 }

@@ -7,15 +7,11 @@ import { useDiscoveries } from './use-discoveries';
 /** The first discovery, and the way to the others. */
 export function DiscoverySection(): ReactNode {
   const state = useDiscoveries();
-  if (state.status !== 'ready') return <DiscoveryPlaceholder state={state} />;
-  const [first, ...others] = state.discoveries;
+  const [first, ...others] = state.status === 'ready' ? state.discoveries : [];
+  if (state.status !== 'ready' || !first) return <DiscoveryPlaceholder state={state} />;
   return (
     <>
-      {first ? (
-        <DiscoveryCard discovery={first} isFeatured />
-      ) : (
-        <DiscoveryPlaceholder state={state} />
-      )}
+      <DiscoveryCard discovery={first} isFeatured />
       <MoreDiscoveriesRow
         count={others.length + state.lockedCount}
         isLocked={state.lockedCount > 0}

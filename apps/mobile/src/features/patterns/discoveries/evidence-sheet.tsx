@@ -9,27 +9,27 @@ import { Sheet, SheetBody } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { ChartCard } from '../chart-card';
 import { METRIC_LABELS } from '../metric-labels';
-import { formatDateRange, formatSymptomInSentence, useWording } from '../wording';
+import { formatDateRange, formatSymptomInSentence, useUnitFormatter } from '../pattern-text';
 import { DayDots } from './day-dots';
 import { describeDiscovery, labelContrast } from './describe-discovery';
 import { RateBars } from './rate-bars';
 
 function AssociationEvidence({ association }: { association: Association }): ReactNode {
-  const wording = useWording();
+  const formatter = useUnitFormatter();
   const { factor, halves, symptomKey, comparisonCount } = association;
   return (
     <>
       <Card>
         <DayDots
-          rates={labelContrast(association, factor, wording)}
+          rates={labelContrast(association, factor, formatter)}
           legend={`Filled dots had ${formatSymptomInSentence(symptomKey)}.`}
         />
       </Card>
       <ChartCard title="Earlier and later" subtitle="The same days, split in half">
         {halves.map((half) => (
           <Column key={half.startDate} gap="sm">
-            <Overline>{formatDateRange(half, wording)}</Overline>
-            <RateBars rates={labelContrast(half, factor, wording)} />
+            <Overline>{formatDateRange(half, formatter)}</Overline>
+            <RateBars rates={labelContrast(half, factor, formatter)} />
           </Column>
         ))}
       </ChartCard>
@@ -43,7 +43,7 @@ function AssociationEvidence({ association }: { association: Association }): Rea
 }
 
 function FactEvidence({ fact }: { fact: Fact }): ReactNode {
-  const wording = useWording();
+  const formatter = useUnitFormatter();
   if (fact.kind === 'average') {
     const { formatValue } = METRIC_LABELS[fact.metric];
     const rows = { 'Lowest day': fact.min, Average: fact.mean, 'Highest day': fact.max };
@@ -53,7 +53,7 @@ function FactEvidence({ fact }: { fact: Fact }): ReactNode {
           <ListRow
             key={title}
             title={title}
-            trailing={<Text>{formatValue(value, wording)}</Text>}
+            trailing={<Text>{formatValue(value, formatter)}</Text>}
           />
         ))}
       </ListCard>
@@ -62,7 +62,7 @@ function FactEvidence({ fact }: { fact: Fact }): ReactNode {
 
   const isTopSymptom = fact.kind === 'top_symptom';
   const subject = isTopSymptom ? formatSymptomInSentence(fact.symptomKey) : 'no symptoms';
-  const { rates } = describeDiscovery(fact, wording);
+  const { rates } = describeDiscovery(fact, formatter);
   return (
     <>
       <Card>
@@ -84,7 +84,7 @@ function FactEvidence({ fact }: { fact: Fact }): ReactNode {
 
 export function EvidenceSheet(props: { discovery: Discovery; onClose: () => void }): ReactNode {
   const { discovery, onClose } = props;
-  const { title, note } = describeDiscovery(discovery, useWording());
+  const { title, note } = describeDiscovery(discovery, useUnitFormatter());
   return (
     <Sheet title="The evidence" closeLabel="Done" onClose={onClose}>
       <SheetBody>

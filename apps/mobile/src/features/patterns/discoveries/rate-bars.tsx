@@ -5,7 +5,7 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
 import { RADII, type ColorName } from '../../../ui/tokens';
-import { formatRate } from '../wording';
+import { formatRate } from '../pattern-text';
 import type { LabelledRate } from './describe-discovery';
 
 const BAR_HEIGHT = 8;
@@ -19,11 +19,9 @@ export function RateBars({ rates, trackColor = 'surfaceMuted' }: RateBarsProps):
   const colors = useColors();
   return rates.map((rate) => (
     <Column key={rate.label} gap="xs">
-      <Row justify="space-between" align="flex-end">
+      <Row justify="space-between" isWrapping style={styles.labels}>
         <Text variant="caption">{rate.label}</Text>
-        <Text variant="captionStrong" style={styles.count}>
-          {formatRate(rate)}
-        </Text>
+        <Text variant="captionStrong">{formatRate(rate)}</Text>
       </Row>
       <View style={[styles.bar, { backgroundColor: colors[trackColor] }]}>
         <View
@@ -38,6 +36,6 @@ export function RateBars({ rates, trackColor = 'surfaceMuted' }: RateBarsProps):
 }
 
 const styles = StyleSheet.create({
-  count: { flexShrink: 0 },
+  labels: { rowGap: 0 },
   bar: { height: BAR_HEIGHT, borderRadius: RADII.pill },
 });

@@ -16,6 +16,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { formatCount } from '../../../format/format-count';
 import { useFormatter } from '../../../format/formatter';
 import { useToday } from '../../../services/use-today';
 import { IconButton } from '../../../ui/button';
@@ -24,7 +25,7 @@ import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
 import { ChartCard } from '../chart-card';
 import { useDaySummaries } from '../use-day-summaries';
-import { formatDateRange, formatRate } from '../wording';
+import { formatDateRange } from '../pattern-text';
 import { HeatCell, HeatMapGrid } from './heat-map-grid';
 
 const PAGE_DAY_COUNT = 28;
@@ -46,8 +47,10 @@ function describeDay(day: DaySummary | undefined): string {
 
 function describePage(days: DaySummary[]): string {
   const rate = countSymptomDays(filterObservedDays(days));
-  if (rate.observedDayCount === 0) return "You didn't check in during these four weeks.";
-  return `You had a symptom on ${formatRate(rate)} that you checked in.`;
+  if (rate.observedDayCount === 0) return 'No check-ins in these four weeks.';
+  const checkIns = `You checked in on ${formatCount(rate.observedDayCount, 'day')}`;
+  if (rate.symptomDayCount === 0) return `${checkIns}, with no symptoms.`;
+  return `${checkIns}, and had a symptom on ${rate.symptomDayCount}.`;
 }
 
 function Legend(): ReactNode {
@@ -68,7 +71,7 @@ function Legend(): ReactNode {
 }
 
 /** Shows four weeks at a time, whatever the range of the trends. */
-export function HeatMapCard({ cycles }: { cycles: Cycle[] }): ReactNode {
+export function HeatMapCard({ cycles }: { cycles: readonly Cycle[] }): ReactNode {
   const formatter = useFormatter();
   const [pageIndex, setPageIndex] = useState(0);
   const [selectedDate, setSelectedDate] = useState<CalendarDate>();
@@ -81,7 +84,7 @@ export function HeatMapCard({ cycles }: { cycles: Cycle[] }): ReactNode {
   const symptomKeys = listSymptomFrequencies(filterObservedDays(days)).map(
     (frequency) => frequency.symptomKey,
   );
-  const turnPage = (offset: number): void => {
+  const changePage = (offset: number): void => {
     setPageIndex(pageIndex + offset);
     setSelectedDate(undefined);
   };
@@ -90,14 +93,15 @@ export function HeatMapCard({ cycles }: { cycles: Cycle[] }): ReactNode {
       title="Day by day"
       subtitle={formatDateRange({ startDate, endDate }, formatter)}
       finding={isChangingRange ? '' : describePage(days)}
+      footnote={symptomKeys.length > 0 && !selectedDate ? 'Tap a day to read it.' : undefined}
       trailing={
         <Row gap="none" style={{ marginRight: -SPACING.sm }}>
-          <IconButton label="Earlier weeks" icon={ChevronLeft} onPress={() => turnPage(1)} />
+          <IconButton label="Earlier weeks" icon={ChevronLeft} onPress={() => changePage(1)} />
           <IconButton
             label="Later weeks"
             icon={ChevronRight}
             isDisabled={pageIndex === 0}
-            onPress={() => turnPage(-1)}
+            onPress={() => changePage(-1)}
           />
         </Row>
       }
@@ -112,6 +116,13 @@ export function HeatMapCard({ cycles }: { cycles: Cycle[] }): ReactNode {
             selectedDate={selectedDate}
             onSelectDate={setSelectedDate}
           />
+          <Row justify="space-between" aria-hidden>
+            {[startDate, endDate].map((date) => (
+              <Text key={date} variant="caption" color="textMuted">
+                {formatter.formatDate(date, 'short')}
+              </Text>
+            ))}
+          </Row>
           {selectedDate === undefined ? (
             <Legend />
           ) : (

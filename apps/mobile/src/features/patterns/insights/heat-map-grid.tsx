@@ -14,7 +14,7 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { createStylesHook } from '../../../ui/theme';
 import { SIZES, SPACING } from '../../../ui/tokens';
-import { formatRate } from '../wording';
+import { formatRate } from '../pattern-text';
 
 const CELL_HEIGHT = 20;
 const CELL_RADIUS = 3;
@@ -31,9 +31,9 @@ export function HeatCell({ severity }: { severity: number | null }): ReactNode {
 
 function RowLabel({ name, count }: { name: string; count: string }): ReactNode {
   return (
-    <Row justify="space-between">
+    <Row justify="space-between" isWrapping style={useStyles().labels}>
       <Text variant="captionStrong">{name}</Text>
-      <Text variant="caption" color="textMuted" style={useStyles().count}>
+      <Text variant="caption" color="textMuted">
         {count}
       </Text>
     </Row>
@@ -121,5 +121,5 @@ const useStyles = createStylesHook((colors) => ({
   present: { backgroundColor: colors.luteal },
   strip: { height: SPACING.sm, borderRadius: CELL_RADIUS, backgroundColor: colors.surfaceMuted },
   period: { backgroundColor: colors.menstrual },
-  count: { flexShrink: 0 },
+  labels: { rowGap: 0 },
 }));

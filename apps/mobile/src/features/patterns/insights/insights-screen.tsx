@@ -1,19 +1,20 @@
 import crescentMoon from '@lobehub/fluent-emoji-3d/assets/1f319.webp';
 import salad from '@lobehub/fluent-emoji-3d/assets/1f957.webp';
-import { listCycles } from '@pcos/core';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useHasAccess } from '../../../account/entitlements';
+import { EmptyState } from '../../../ui/empty-state';
 import { NavigationHeader, SectionHeader } from '../../../ui/headers';
 import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
-import { useCycleRecords } from '../../cycle';
+import { useCycleOverview } from '../../cycle';
+import { openPaywall } from '../../paywall';
 import { RangePicker } from '../range-picker';
 import { useDaySummaries } from '../use-day-summaries';
 import { usePatternRange } from '../use-pattern-range';
 import { CycleComparisonCard } from './cycle-comparison-card';
 import { HeatMapCard } from './heat-map-card';
-import { InsightsLink } from './insights-link';
 import { MetricTrends, type MetricGroup } from './metric-trends';
 
 const METRIC_GROUPS: MetricGroup[] = [
@@ -26,7 +27,8 @@ const METRIC_GROUPS: MetricGroup[] = [
       { metric: 'activeCalories', unit: 'Kcal a day' },
     ],
     illustration: crescentMoon,
-    emptyMessage: 'Connect your health data in Profile, or log some movement, to see trends.',
+    emptyMessage: 'Connect your health data, or log movement on two days, to see trends.',
+    emptyAction: { label: 'Connect health data', onPress: () => router.push('/health-data') },
   },
   {
     title: 'Nutrients',
@@ -41,15 +43,15 @@ const METRIC_GROUPS: MetricGroup[] = [
     ],
     illustration: salad,
     emptyMessage: 'Log meals on two days to see how fibre, protein and more change.',
+    emptyAction: { label: 'Log a meal', onPress: () => router.push('/meal/capture') },
   },
 ];
 
 function Insights(): ReactNode {
   const patternRange = usePatternRange();
   const { days, isChangingRange } = useDaySummaries(patternRange.range);
-  const cycleRecords = useCycleRecords();
-  if (days === undefined || cycleRecords === undefined) return null;
-  const cycles = listCycles(cycleRecords);
+  const cycles = useCycleOverview()?.cycles;
+  if (days === undefined || cycles === undefined) return null;
   return (
     <>
       <SectionHeader title="Symptoms and cycles" />
@@ -72,7 +74,16 @@ export function InsightsScreen(): ReactNode {
   const hasInsights = useHasAccess('body_insights');
   return (
     <Screen header={<NavigationHeader title="Body insights" />}>
-      {hasInsights ? <Insights /> : <InsightsLink />}
+      {hasInsights ? (
+        <Insights />
+      ) : (
+        <EmptyState
+          illustration={crescentMoon}
+          title="Body insights come with Premium"
+          message="See your symptoms day by day, compare your cycles, and follow sleep, activity and nutrients."
+          action={{ label: 'See plans', onPress: () => openPaywall('body_insights') }}
+        />
+      )}
     </Screen>
   );
 }

@@ -23,10 +23,11 @@ interface ContingencyTable {
 }
 
 function countDays(pair: SeriesPair, startIndex: number, endIndex: number): ContingencyTable {
+  const { factor, symptom, lagDays } = pair;
   const table = { dayCount: 0, factorCount: 0, symptomCount: 0, jointCount: 0 };
   for (let index = startIndex; index < endIndex; index += 1) {
-    const hasFactor = pair.factor.values[index - pair.lagDays] ?? null;
-    const hasSymptom = pair.symptom.values[index] ?? null;
+    const hasFactor = factor.values[index - lagDays] ?? null;
+    const hasSymptom = symptom.values[index] ?? null;
     if (hasFactor === null || hasSymptom === null) continue;
     table.dayCount += 1;
     if (hasFactor) table.factorCount += 1;
@@ -38,8 +39,11 @@ function countDays(pair: SeriesPair, startIndex: number, endIndex: number): Cont
 
 function listBlockTables(pair: SeriesPair): ContingencyTable[] {
   const tables: ContingencyTable[] = [];
-  for (let index = 0; index < pair.symptom.values.length; index += BLOCK_DAY_COUNT) {
-    const table = countDays(pair, index, index + BLOCK_DAY_COUNT);
+  const dayCount = pair.symptom.values.length;
+  for (let index = 0; index < dayCount; index += BLOCK_DAY_COUNT) {
+    // A read outside an array is far slower than one inside it.
+    const startIndex = Math.max(index, pair.lagDays);
+    const table = countDays(pair, startIndex, Math.min(index + BLOCK_DAY_COUNT, dayCount));
     if (table.dayCount > 1) tables.push(table);
   }
   return tables;

@@ -1,5 +1,4 @@
 import {
-  countDaysBetween,
   getSymptomName,
   getSymptomShare,
   type CyclePhase,
@@ -11,10 +10,8 @@ import { useSettings } from '../../account/settings-context';
 import { formatCount } from '../../format/format-count';
 import { useFormatter, type Formatter } from '../../format/formatter';
 
-/** What turns a value into the user's words: their locale and their units. */
-export type Wording = Formatter & Pick<Settings, 'weightUnit' | 'volumeUnit'>;
-
-const MAX_DAY_COUNT_WITHOUT_YEAR = 183;
+/** The formatter of the user's locale, with their units. */
+export type UnitFormatter = Formatter & Pick<Settings, 'weightUnit' | 'volumeUnit'>;
 
 export const PHASE_PHRASES: Record<CyclePhase, string> = {
   menstrual: 'during your period',
@@ -24,7 +21,7 @@ export const PHASE_PHRASES: Record<CyclePhase, string> = {
   unknown: 'on days with no clear phase',
 };
 
-export function useWording(): Wording {
+export function useUnitFormatter(): UnitFormatter {
   const { weightUnit, volumeUnit } = useSettings();
   return { ...useFormatter(), weightUnit, volumeUnit };
 }
@@ -43,7 +40,7 @@ export function formatPercent(rate: SymptomRate): string {
 }
 
 export function formatDateRange({ startDate, endDate }: DateRange, formatter: Formatter): string {
-  const isShort = countDaysBetween(startDate, endDate) <= MAX_DAY_COUNT_WITHOUT_YEAR;
-  const startText = formatter.formatDate(startDate, isShort ? 'short' : 'shortWithYear');
+  const isOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  const startText = formatter.formatDate(startDate, isOneYear ? 'short' : 'shortWithYear');
   return `${startText} to ${formatter.formatDate(endDate, 'shortWithYear')}`;
 }
