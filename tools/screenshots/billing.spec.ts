@@ -2,9 +2,10 @@ import { test, type Page, type Route } from '@playwright/test';
 import { noop } from 'es-toolkit';
 import { queryDatabase, type AccountOptions } from '../../test/acceptance/support/accounts';
 import { getButton, openTodayWithNewAccount } from '../../test/acceptance/support/app-actions';
-import { captureScreen, captureScreenAtSize } from './capture-screen';
+import { captureScreen, captureScreenAtSize, SMALL_PHONE } from './capture-screen';
 
 const STORE_URL_PATTERN = '**/fake-store/**';
+const AUTHORIZATION_URL_PATTERN = '**/v1/purchases/authorizations';
 const UPLOAD_URL_PATTERN = '**/v1/purchases/transactions';
 const OTHER_PLACEMENTS = [
   'history_locked',
@@ -34,9 +35,12 @@ async function captureWithText(page: Page, text: string | RegExp, name: string):
 test('Paywall', async ({ page }) => {
   await openPaywall(page);
   await captureWithText(page, '14 days free', 'paywall');
-  await captureScreenAtSize(page, 'paywall-small', { width: 320, height: 568 });
+  await captureScreenAtSize(page, 'paywall-small', SMALL_PHONE);
   await captureScreenAtSize(page, 'paywall-narrow', { width: 320, height: 900 });
 
+  await page.route(AUTHORIZATION_URL_PATTERN, (route) => route.abort(), { times: 1 });
+  await getButton(page, /^Continue with/).click();
+  await captureWithText(page, /^Can't connect/, 'paywall-offline');
   await getButton(page, 'Restore').click();
   await captureWithText(page, /^Nothing to restore/, 'paywall-nothing-to-restore');
   await getButton(page, /^Continue with/).click();
@@ -62,7 +66,7 @@ test('Paywall without a connection', async ({ page }) => {
   await captureWithText(page, "Can't reach the App Store", 'paywall-unreachable');
 
   await page.unroute(STORE_URL_PATTERN);
-  await getButton(page, 'Try again').click();
+  await getButton(page, 'Retry').click();
   const uploads: Route[] = [];
   await page.route(UPLOAD_URL_PATTERN, (route) => uploads.push(route));
   await answerStoreSheet(page, /^Subscribe/);
@@ -77,6 +81,8 @@ test('Paywall placements', async ({ page }) => {
     await page.goto(`/paywall?placement=${placement}`);
     await captureWithText(page, '14 days free', `paywall-${placement.replace('_', '-')}`);
   }
+  await getButton(page, 'Only want Partner Pass?').click();
+  await captureWithText(page, /for sharing only/, 'paywall-partner-pass');
   await page.goto('/paywall?placement=open_path&store=none');
   await captureWithText(page, 'Premium is sold on iPhone only', 'paywall-android');
 });
@@ -93,6 +99,27 @@ test('Subscription status', async ({ page }) => {
   );
   await page.reload();
   await captureWithText(page, /^Your payment/, 'subscription-grace');
+});
+
+test('Subscription notices on Today', async ({ page }) => {
+  const entitlement = { kind: 'premium', source: 'subscription' } as const;
+  const { session } = await openTodayWithNewAccount(page, { entitlement });
+  for (const { status, remainingDayCount, text } of [
+    { status: 'trial', remainingDayCount: 2, text: /^Your free trial ends/ },
+    { status: 'grace', remainingDayCount: 5, text: /^Your payment/ },
+    { status: 'expired', remainingDayCount: -1, text: /^Premium ended/ },
+  ]) {
+    await queryDatabase(
+      `update entitlements set status = $2, expires_at = now() + make_interval(days => $3)
+       where user_id = $1`,
+      [session.userId, status, remainingDayCount],
+    );
+    await page.reload();
+    await captureWithText(page, text, `subscription-notice-${status}`);
+  }
+
+  await getButton(page, 'Profile').click();
+  await captureWithText(page, /^Ended on/, 'subscription-expired');
 });
 
 test('Privacy notice', async ({ page }) => {

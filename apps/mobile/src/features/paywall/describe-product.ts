@@ -20,7 +20,8 @@ export function describePrice(product: StoreProduct): string {
 }
 
 export function describeBilling(product: StoreProduct): string {
-  return `Billed ${product.period.count === 1 ? 'once ' : ''}${describePeriod(product)}`;
+  const frequency = `${product.period.count === 1 ? 'once ' : ''}${describePeriod(product)}`;
+  return `${product.id === 'partner_pass' ? 'Sharing only, billed' : 'Billed'} ${frequency}`;
 }
 
 export function describeRenewalTerms(

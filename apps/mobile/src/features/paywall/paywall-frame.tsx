@@ -14,6 +14,8 @@ import { PLACEMENTS } from './placements';
 const ILLUSTRATION_SIZE = 56;
 /** In a shorter window the benefits would push the prices out of view, so they come second. */
 const MIN_TALL_WINDOW_HEIGHT = 800;
+/** In a shorter window the illustration would push the first benefit out of view. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 640;
 
 interface PaywallFrameProps {
   placement: PaywallPlacement;
@@ -34,7 +36,7 @@ export function PaywallFrame(props: PaywallFrameProps): ReactNode {
   const footer = (
     <>
       {props.footer}
-      <View style={styles.links}>
+      <View style={fontScale <= 1 && styles.links}>
         <LegalLinks />
       </View>
     </>
@@ -45,7 +47,9 @@ export function PaywallFrame(props: PaywallFrameProps): ReactNode {
       footer={footer}
     >
       <Column align="center" gap="xs">
-        <Illustration source={illustration} size={ILLUSTRATION_SIZE} />
+        {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && (
+          <Illustration source={illustration} size={ILLUSTRATION_SIZE} />
+        )}
         <Text variant="title" role="heading" isCentered>
           {fontScale > 1 ? title.replace('\n', ' ') : title}
         </Text>
@@ -59,6 +63,6 @@ export function PaywallFrame(props: PaywallFrameProps): ReactNode {
 
 const styles = StyleSheet.create({
   benefits: { paddingVertical: SPACING.xs },
-  // The links' touch targets already provide the space around their text.
+  // At the default text size, the links' touch targets already provide the space around their text.
   links: { marginVertical: -SPACING.md },
 });

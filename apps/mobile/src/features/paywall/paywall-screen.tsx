@@ -25,7 +25,7 @@ function AlreadySubscribed(): ReactNode {
       <EmptyState
         illustration={partyPopper}
         title="You already have this"
-        message="It's part of your plan, so there's nothing to buy."
+        message="It's part of your membership, so there's nothing to buy."
       />
       <SubscriptionCard isUpgradeOffered={false} />
     </Screen>

@@ -18,11 +18,11 @@ const NOTICES: Partial<Record<PurchaseStatus, ComponentProps<typeof Banner>>> = 
   // A restore that unlocks the placement closes the Paywall before this is shown.
   restored: {
     icon: Info,
-    message: 'Your purchases are up to date, but no current one includes this.',
+    message: "We found your earlier purchases, but they have ended or don't include this.",
   },
   pending: {
     ...WAITING,
-    message: 'Waiting for approval. It unlocks by itself.',
+    message: 'Waiting for approval. You can close this screen, and it will unlock once approved.',
   },
   unverified: {
     ...WAITING,

@@ -80,7 +80,7 @@ export function StoreOffer(props: { placement: PaywallPlacement; billing: Billin
         title="Can't reach the App Store"
         message="Check your connection to see plans and prices."
       />,
-      <Button label="Try again" onPress={reloadProducts} />,
+      <Button label="Retry" onPress={reloadProducts} />,
     );
   }
   return renderFrame(

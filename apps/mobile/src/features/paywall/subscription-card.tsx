@@ -74,7 +74,7 @@ export function SubscriptionSection(): ReactNode {
   const { entitlements } = useEntitlements();
   return (
     <>
-      <SectionHeader title="Your plan" />
+      <SectionHeader title="Membership" />
       <SubscriptionCard isUpgradeOffered={!isPlacementUnlocked('profile', entitlements)} />
     </>
   );

@@ -1,7 +1,7 @@
 import { useEntitlements } from '../../account/entitlements';
 import { openLink } from '../../ui/open-link';
 
-/** An iPhone opens this address in the App Store, and an Android phone in the browser. */
+/** An iPhone opens this URL in the App Store, and an Android phone in the browser. */
 const SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
 
 interface SubscriptionManagement {
