@@ -38,6 +38,7 @@ export function buildPathCatalogue(): Catalogue {
         phase: 'foundation',
         mentionsWeight: false,
         topic: 'mind',
+        destination: 'patterns',
       },
     ],
     phases: planPhaseSchema.options.map((id) => ({

@@ -44,6 +44,18 @@ test('a member sets up a plan and reads its first lesson', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Sources' })).toBeVisible();
 });
 
+test('a planned meal is logged in one tap and appears on Today', async ({ page }) => {
+  const plan = await generateServerPlan({ startDate: getPastDate(0) });
+  await openTodayWithNewAccount(page, { entitlement, records: { pathPlan: [plan] } });
+  await getTab(page, 'Path').click();
+
+  await getButton(page, 'Log dinner').click();
+  await page.getByText('Logged', { exact: true }).waitFor();
+  await getTab(page, 'Today').click();
+
+  await expect(getButton(page, /, \d\d?:\d\d.* g protein/)).toBeVisible();
+});
+
 test('a task ticked offline and on another phone is stored once', async ({ page }) => {
   const plan = await generateServerPlan({ startDate: getPastDate(0) });
   const account = await openTodayWithNewAccount(page, {

@@ -20,12 +20,12 @@ const DIETS: DietPreference[][] = [
 ];
 
 const USERS = {
-  tired: buildPlanInput({
+  lowActivity: buildPlanInput({
     goal: 'energy',
     profile: { goals: [], dietPreferences: ['vegan', 'gluten_free'], activityLevel: 'low' },
     preferences: buildPlanPreferences({ dailyMinutes: 15, cookingMinutes: 20 }),
   }),
-  active: buildPlanInput({
+  highActivity: buildPlanInput({
     goal: 'weight',
     profile: { goals: ['skin'], dietPreferences: [], activityLevel: 'high' },
     preferences: buildPlanPreferences({
@@ -34,7 +34,7 @@ const USERS = {
       equipment: ['dumbbells'],
     }),
   }),
-  conceiving: buildPlanInput({
+  lightActivity: buildPlanInput({
     goal: 'fertility',
     profile: { goals: [], dietPreferences: ['halal', 'dairy_free'], activityLevel: 'light' },
     preferences: buildPlanPreferences({ equipment: ['resistance_band'], avoidedFoods: ['fish'] }),
@@ -76,6 +76,27 @@ describe('generatePlanWeeks', () => {
     },
   );
 
+  it.each(DIETS.map((diets) => ({ diets })))(
+    'starts no week of $diets with a breakfast made the night before',
+    ({ diets }) => {
+      const profile = buildProfile({ dietPreferences: diets });
+
+      const weeks = generateSchedule(buildPlanInput({ profile }));
+
+      const firstBreakfasts = weeks.map((week) => listRecipes([week], 'breakfast')[0]);
+      expect(firstBreakfasts.filter((recipe) => recipe?.isMadeAhead)).toEqual([]);
+    },
+  );
+
+  it('serves apples at most once on the first day of a vegetarian plan', () => {
+    const profile = buildProfile({ dietPreferences: ['vegetarian'] });
+
+    const [week] = generateSchedule(buildPlanInput({ profile }));
+
+    const meals = week?.days[0]?.meals ?? [];
+    expect(meals.filter(({ recipe }) => recipe?.illustration === 'apple').length).toBeLessThan(2);
+  });
+
   it('reports the dinners that a strict combination lacks', () => {
     const profile = buildProfile({ dietPreferences: ['vegan'] });
     const preferences = buildPlanPreferences({
@@ -98,7 +119,7 @@ describe('generatePlanWeeks', () => {
   });
 
   it('schedules each lesson once', () => {
-    const lessons = listActivities(generateSchedule(USERS.active), 'lesson').map(
+    const lessons = listActivities(generateSchedule(USERS.highActivity), 'lesson').map(
       ({ item }) => item.id,
     );
 
@@ -121,9 +142,9 @@ describe('generatePlanWeeks', () => {
   });
 
   it.each([
-    ['tired', 'active'],
-    ['tired', 'conceiving'],
-    ['active', 'conceiving'],
+    ['lowActivity', 'highActivity'],
+    ['lowActivity', 'lightActivity'],
+    ['highActivity', 'lightActivity'],
   ] as const)('shares under half of the first week between the %s and %s users', (...names) => {
     const [firstIds = [], secondIds = []] = names.map((name) => {
       const weeks = generateSchedule(USERS[name]).slice(0, 1);

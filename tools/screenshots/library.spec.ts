@@ -5,10 +5,9 @@ import {
   getTab,
   openTodayWithNewAccount,
 } from '../../test/acceptance/support/app-actions';
-import { captureScreen, captureScreenAtSize } from './capture-screen';
+import { captureScreen, captureScreenAtSize, SMALL_PHONE } from './capture-screen';
 
 const CONTENT_URL_PATTERN = '**/v1/content?*';
-const SMALL_PHONE = { width: 320, height: 568 };
 const PREMIUM = { entitlement: { kind: 'premium', source: 'subscription' } } as const;
 
 async function openItem(page: Page, section: string, title: string): Promise<void> {
@@ -43,6 +42,16 @@ test('Library', async ({ page }) => {
 
   await getButton(page, /^Miso salmon/).click();
   await captureScreen(page, 'library-recipe-locked');
+
+  for (const { url, text, name } of [
+    { url: '/routine/strong_ten', text: 'This routine comes with Premium', name: 'routine-locked' },
+    { url: '/lesson/inositol', text: 'Lessons come with Path', name: 'lesson-locked' },
+    { url: '/recipe/removed', text: "This isn't available", name: 'item-removed' },
+  ]) {
+    await page.goto(url);
+    await page.getByText(text).waitFor();
+    await captureScreen(page, `library-${name}`);
+  }
 });
 
 test('Library before the first download', async ({ page }) => {
@@ -58,6 +67,10 @@ test('Library before the first download', async ({ page }) => {
   await page.route(CONTENT_URL_PATTERN, noop);
   await getButton(page, 'Retry').click();
   await captureScreen(page, 'library-loading');
+
+  await page.goto('/recipe/berry_chia_pot');
+  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
+  await captureScreen(page, 'library-item-loading');
 });
 
 test('Recipe and lesson', async ({ page }) => {
@@ -66,7 +79,10 @@ test('Recipe and lesson', async ({ page }) => {
   await openItem(page, 'Recipes', 'White bean shakshuka');
   await page.getByRole('checkbox', { name: /^Olive oil/ }).click();
   await captureScreen(page, 'library-recipe');
-  await captureScreenAtSize(page, 'library-recipe-whole', { width: 320, height: 2900 });
+  await captureScreenAtSize(page, 'library-recipe-whole', { width: 320, height: 2600 });
+
+  await getButton(page, 'Log this meal').click();
+  await captureScreen(page, 'library-recipe-logged');
 
   await getButton(page, 'Back').click();
   await openItem(page, 'Lessons', 'Why fibre helps');
@@ -80,6 +96,7 @@ test('Routine', async ({ page }) => {
   await getTab(page, 'Library').click();
   await openItem(page, 'Routines', 'Steady ten');
   await captureScreen(page, 'library-routine');
+  await captureScreenAtSize(page, 'library-routine-small', SMALL_PHONE);
 
   await getButton(page, 'Start routine').click();
   await getButton(page, 'Pause').waitFor();
@@ -89,6 +106,9 @@ test('Routine', async ({ page }) => {
 
   await page.clock.fastForward('00:34');
   await captureScreen(page, 'library-timer-rest');
+
+  await getButton(page, 'Pause').click();
+  await captureScreen(page, 'library-timer-paused');
 
   await getButton(page, 'Close').click();
   await captureScreen(page, 'library-timer-leave');

@@ -1,6 +1,13 @@
 import { addDays, type PathPlan } from '@pcos/core';
 import { test, type Page } from '@playwright/test';
-import { getPastDate, type AccountOptions } from '../../test/acceptance/support/accounts';
+import { noop } from 'es-toolkit';
+import {
+  getPastDate,
+  pushRecords,
+  queryDatabase,
+  type AccountOptions,
+  type TestAccount,
+} from '../../test/acceptance/support/accounts';
 import {
   getButton,
   getTab,
@@ -13,17 +20,18 @@ import {
 } from '../../test/acceptance/support/plans';
 import { buildPause, buildPeriod, buildWeightEntry } from '../../test/factories';
 import { buildPathTask, buildPlanPreferences } from '../../test/path-factories';
-import { captureScreen, captureScreenAtSize } from './capture-screen';
+import { captureScreen, captureScreenAtSize, SMALL_PHONE } from './capture-screen';
 
-const SMALL_PHONE = { width: 320, height: 568 };
+const CONTENT_URL_PATTERN = '**/v1/content?*';
 
 function generatePlanByAge(ageDays: number, overrides: Partial<PathPlan> = {}): Promise<PathPlan> {
   return generateServerPlan({ startDate: getPastDate(ageDays), ...overrides });
 }
 
-async function openPath(page: Page, options: AccountOptions): Promise<void> {
-  await openTodayWithNewAccount(page, options);
+async function openPath(page: Page, options: AccountOptions): Promise<TestAccount> {
+  const account = await openTodayWithNewAccount(page, options);
   await getTab(page, 'Path').click();
+  return account;
 }
 
 test('Path of the demo account', async ({ page }) => {
@@ -34,8 +42,9 @@ test('Path of the demo account', async ({ page }) => {
   await getTab(page, 'Path').click();
   await page.getByRole('figure').waitFor();
   await captureScreen(page, 'path');
-  await captureScreenAtSize(page, 'path-whole', { height: 2050 });
-  await captureScreenAtSize(page, 'path-small', { width: 320, height: 2050 });
+  await getButton(page, 'Log breakfast').click();
+  await captureScreenAtSize(page, 'path-whole', { height: 2150 });
+  await captureScreenAtSize(page, 'path-small', { width: 320, height: 2150 });
 
   await getButton(page, /, Action/)
     .last()
@@ -48,11 +57,15 @@ test('Path of the demo account', async ({ page }) => {
   await getButton(page, 'Shopping list').click();
   await page.getByRole('checkbox', { name: /^Garlic/ }).click();
   await captureScreenAtSize(page, 'path-shopping', { height: 2050 });
+  await captureScreenAtSize(page, 'path-shopping-small', SMALL_PHONE);
   await getButton(page, 'Back').click();
   await getButton(page, 'Your plan').click();
   await captureScreen(page, 'path-plan');
   await getButton(page, /^Change time/).click();
   await captureScreen(page, 'path-adjust');
+  await page.getByRole('radio', { name: /^15 minutes/ }).click();
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'path-adjust-discard');
 });
 
 test('Path set-up', async ({ page }) => {
@@ -64,6 +77,11 @@ test('Path set-up', async ({ page }) => {
   await captureScreen(page, 'path-setup-food-concern');
   await page.getByRole('radio', { name: 'No', exact: true }).click();
   await getButton(page, 'Continue').click();
+  await page.getByRole('radio', { name: 'Energy' }).click();
+  await getButton(page, 'Continue').click();
+  await page.getByRole('radio', { name: /^3/ }).click();
+  await captureScreen(page, 'path-setup-rating');
+  await getButton(page, 'Back').click();
   await page.getByRole('radio', { name: 'Weight' }).click();
   await captureScreen(page, 'path-setup-goal');
   await getButton(page, 'Continue').click();
@@ -92,10 +110,68 @@ test('Path without access', async ({ page }) => {
 });
 
 test('Path before its content is downloaded', async ({ page }) => {
-  await page.route('**/v1/content*', (route) => route.abort('internetdisconnected'));
+  await page.route(CONTENT_URL_PATTERN, (route) => route.abort('internetdisconnected'));
   await openPath(page, { entitlement });
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'path-offline');
+
+  await page.route(CONTENT_URL_PATTERN, (route) => route.fulfill({ status: 503 }));
+  await getButton(page, 'Retry').click();
+  await page.getByText("Couldn't download this").waitFor();
+  await captureScreen(page, 'path-error');
+
+  await page.route(CONTENT_URL_PATTERN, noop);
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'path-loading');
+});
+
+test('Path on its first day, and after expiry', async ({ page }) => {
+  const generatedPlan = await generatePlanByAge(0);
+  const weeks = generatedPlan.weeks.map((week) => ({
+    ...week,
+    days: week.days.map((day) => ({ ...day, actionId: 'evening_check_in' })),
+  }));
+  const records = { pathPlan: [{ ...generatedPlan, weeks }] };
+  const { session } = await openPath(page, { entitlement, records });
+  await getButton(page, 'Swap workout').last().click();
+  await captureScreen(page, 'path-swap-workout');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, /, Action/)
+    .last()
+    .click();
+  await captureScreen(page, 'path-action-link');
+  await getButton(page, 'Close').click();
+  await page
+    .getByRole('checkbox', { name: /^Workout/ })
+    .last()
+    .click();
+  await captureScreen(page, 'path-first-day');
+
+  const sql = "update entitlements set status = 'expired' where user_id = $1";
+  await queryDatabase(sql, [session.userId]);
+  await page.reload();
+  await page.getByText('Your plan is saved').waitFor();
+  await captureScreen(page, 'path-expired');
+});
+
+test('Path with few recipes, and with none', async ({ page }) => {
+  const preferences = buildPlanPreferences({ avoidedFoods: ['onion_and_garlic'] });
+  const plan = await generatePlanByAge(0, { preferences });
+  // With empty menus, the few suitable dinners fill the first days.
+  const weeks = plan.weeks.map((week) => ({ ...week, menu: { ...week.menu, dinner: [] } }));
+  const records = { pathPlan: [{ ...plan, weeks }] };
+  const profile = { dietPreferences: ['vegan' as const, 'gluten_free' as const] };
+  const account = await openPath(page, { entitlement, profile, records });
+  await getButton(page, 'Swap dinner').click();
+  await captureScreen(page, 'path-swap-empty');
+
+  const emptyPlan = { ...plan, preferences: { ...preferences, cookingMinutes: 1 } };
+  await pushRecords(account, { pathPlan: [emptyPlan] });
+  await page.reload();
+  await page.getByText(/No dinner recipe fits/).waitFor();
+  await captureScreenAtSize(page, 'path-no-recipes', { height: 1400 });
+  await getButton(page, 'Shopping list').click();
+  await captureScreen(page, 'path-shopping-empty');
 });
 
 test('Path with a cycle goal', async ({ page }) => {

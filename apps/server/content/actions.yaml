@@ -6,6 +6,7 @@
   goals: []
   phase: foundation
   topic: tracking
+  destination: symptom_log
 
 - id: water_with_breakfast
   title: Have water with your first meal
@@ -69,6 +70,7 @@
   goals: [cycle_regularity, fertility]
   phase: foundation
   topic: tracking
+  destination: cycles
 
 - id: gentle_cleanse
   title: Wash your face gently
@@ -96,6 +98,7 @@
   goals: []
   phase: foundation
   topic: care
+  destination: supplements
 
 - id: protein_at_breakfast
   title: Include protein at breakfast
@@ -195,6 +198,7 @@
   goals: [cycle_regularity, fertility]
   phase: build
   topic: tracking
+  destination: cycles
 
 - id: message_someone
   title: Message someone who gets it
@@ -276,6 +280,7 @@
   goals: []
   phase: sustain
   topic: tracking
+  destination: patterns
 
 - id: appointment_question
   title: Write a question for your next appointment
@@ -285,6 +290,7 @@
   goals: []
   phase: sustain
   topic: care
+  destination: doctor_report
 
 - id: stock_a_fallback_meal
   title: Stock a fallback meal
@@ -366,6 +372,7 @@
   goals: [cycle_regularity, fertility]
   phase: sustain
   topic: tracking
+  destination: lab_results
 
 - id: keep_three_things
   title: Choose three things to keep

@@ -9,7 +9,8 @@ export const PATH_ENTITLEMENT = { kind: 'premium', source: 'subscription' } as c
 export async function generateServerPlan(overrides: Partial<PathPlan>): Promise<PathPlan> {
   const member = await createAccount({ entitlement: PATH_ENTITLEMENT });
   const { catalogue } = await fetchContent(member.httpClient, '');
-  if (catalogue === null)
+  if (catalogue === null) {
     throw new Error('GET /v1/content without a version returned no catalogue');
+  }
   return buildGeneratedPlan(catalogue, overrides);
 }

@@ -207,7 +207,7 @@
     - heading: You are not imagining it
       paragraphs:
         - In a survey of nearly 1,400 women with PCOS, the most common concern was difficulty losing weight. More than half named it. Many have been told to lose weight as though the thought had never crossed their minds, and sent away with nothing else.
-        - You chose weight as a goal, and you can change that choice whenever you like. It is one of several reasonable things to work on, and it isn't the price of being taken seriously.
+        - If you chose weight as a goal, you can change that choice whenever you like. It is one of several reasonable things to work on, and it isn't the price of being taken seriously.
     - heading: What the research suggests
       paragraphs:
         - For people at a higher weight who want to lose some, reviews report that a loss of 5 to 10 per cent can help ovulation to return. That is usually described as happening over about six months. It is a smaller and slower change than most diets advertise, and it doesn't depend on reaching any ideal figure.
@@ -215,7 +215,7 @@
         - Summaries of the guideline add an important point. Healthy habits bring benefits even when weight doesn't change. A stronger body and regular meals are not wasted because a number stayed where it was.
     - heading: How your plan handles it
       paragraphs:
-        - Your plan never aims for more than half a kilogram a week, or more than a tenth of your starting weight. Those limits are our own cautious choices. The meals are not designed as a calorie deficit, and the portions are a starting point. If you are hungry, eat more.
+        - A plan with a weight goal never aims for more than half a kilogram a week, or more than a tenth of your starting weight. Those limits are our own cautious choices. The meals are not designed as a calorie deficit, and the portions are a starting point. If you are hungry, eat more.
         - The milestones on your graph are aims and not forecasts. Single readings jump about, so look at the direction over a month or more. There is no need to weigh yourself daily.
         - If you notice that the number is setting your mood, or that you are skipping meals to move it, that is a reason to step back. You can hide weight in your profile and choose another goal, and it is worth telling your GP how you feel.
   evidence: The studies are small and the Cochrane reviewers rated them as low in quality. The 5 to 10 per cent figure and the guideline's advice come from summaries of those papers.

@@ -353,7 +353,7 @@
     - heading: If you are thinking about it
       paragraphs:
         - This app doesn't recommend a product or a dose. A pharmacist or your clinician can talk it through, and should know about it if you take other medicines, are having fertility treatment, or could be pregnant. Don't swap it for something prescribed without asking.
-        - Before you buy, decide what you are hoping will change, how you would know, and how long you are prepared to pay to find out. With long cycles, it can take many months to tell a real change from your usual ups and downs. Saving it to your list in the app will record when you started.
+        - Before you buy, decide what you are hoping will change, how you would know, and how long you are prepared to pay to find out. With long cycles, it can take many months to tell a real change from your usual ups and downs. Ticking it off in the app each day will show when you started.
         - If you already take it and feel that it helps, nothing here says that you are wrong. If you can't afford it, you aren't missing a proven treatment.
   evidence: The evidence is limited and mixed. The two reviews reached different conclusions about how much inositol helps.
   suggestion: Add up what you spend on supplements in a month, and write beside each one what you take it for.

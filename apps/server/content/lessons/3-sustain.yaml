@@ -120,7 +120,7 @@
     - heading: What good practice looks like
       paragraphs:
         - Guidance for clinicians says that they should ask permission before raising weight. That makes it a conversation that you can agree to, postpone or decline. Summaries of the PCOS guideline also recognise that healthy habits help even without weight loss, so there is always more to discuss than the scales.
-        - Sometimes weight is relevant to a decision, and a good clinician will explain why. Having chosen it as a goal here doesn't oblige you to discuss it on every visit.
+        - Sometimes weight is relevant to a decision, and a good clinician will explain why. Choosing it as a goal here doesn't oblige you to discuss it on every visit.
     - heading: Some words to borrow
       paragraphs:
         - To return to your reason for coming, try, "I'm happy to talk about that another time. Today I need help with my periods."

@@ -36,10 +36,23 @@ export const lessonSchema = planItemSchema.extend({
 });
 export type Lesson = z.infer<typeof lessonSchema>;
 
+/** The screens that a daily action can open. */
+const actionDestinationSchema = z.enum([
+  'symptom_log',
+  'cycles',
+  'supplements',
+  'patterns',
+  'lab_results',
+  'doctor_report',
+]);
+export type ActionDestination = z.infer<typeof actionDestinationSchema>;
+
 /** `summary` says what to do. An action can be repeated, and assumes no diet or equipment. */
 export const dailyActionSchema = planItemSchema.extend({
   kind: z.literal('action'),
   topic: z.enum(['food', 'movement', 'sleep', 'mind', 'tracking', 'care']),
+  /** Set when the action is done inside the app. */
+  destination: actionDestinationSchema.optional(),
 });
 export type DailyAction = z.infer<typeof dailyActionSchema>;
 

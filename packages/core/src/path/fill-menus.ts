@@ -20,7 +20,10 @@ const COST_WEIGHTS = {
   useInEarlierWeek: 3,
   sameProteinSource: 1.5,
   sameCuisine: 1,
-  sameIllustration: 1,
+  /** A shared illustration usually means a shared main ingredient, in any meal of the week. */
+  sameIllustration: 2,
+  /** The night before a week's first day, nothing has been bought yet. */
+  madeAheadForFirstDay: 20,
   newIngredient: 0.3,
   /** A recipe lists the meal that it suits best first. */
   secondaryMealType: 3,
@@ -29,6 +32,7 @@ const COST_WEIGHTS = {
 
 interface Selection {
   mealType: MealType;
+  isForFirstDay: boolean;
   /** Every recipe of the week so far. */
   weekRecipes: readonly Recipe[];
   /** Those of `weekRecipes` that fill `mealType`. */
@@ -43,18 +47,22 @@ function getProteinSource({ diets }: Recipe): 'plants' | 'eggs_or_dairy' | 'fish
 }
 
 function chooseRecipe(candidates: Recipe[], selection: Selection): Recipe | undefined {
-  const { mealType, weekRecipes, mealRecipes, useCounts } = selection;
+  const { mealType, isForFirstDay, weekRecipes, mealRecipes, useCounts } = selection;
   const ingredientIds = new Set(weekRecipes.flatMap((recipe) => recipe.ingredientIds));
   return minBy(candidates, (recipe) => {
     const countMatches = (getKey: (other: Recipe) => string): number =>
       mealRecipes.filter((other) => getKey(other) === getKey(recipe)).length;
+    const similarRecipes = weekRecipes.filter(
+      (other) => other.illustration === recipe.illustration,
+    );
     const newIngredientIds = recipe.ingredientIds.filter((id) => !ingredientIds.has(id));
     return (
       COST_WEIGHTS.repeatInWeek * weekRecipes.filter((other) => other === recipe).length +
       COST_WEIGHTS.useInEarlierWeek * (useCounts.get(recipe.id) ?? 0) +
       COST_WEIGHTS.sameProteinSource * countMatches(getProteinSource) +
       COST_WEIGHTS.sameCuisine * countMatches((other) => other.cuisine) +
-      COST_WEIGHTS.sameIllustration * countMatches((other) => other.illustration) +
+      COST_WEIGHTS.sameIllustration * similarRecipes.length +
+      COST_WEIGHTS.madeAheadForFirstDay * Number(recipe.isMadeAhead && isForFirstDay) +
       COST_WEIGHTS.newIngredient * newIngredientIds.length +
       COST_WEIGHTS.secondaryMealType * Number(recipe.mealTypes[0] !== mealType) +
       COST_WEIGHTS.minuteOutsideDinner * (mealType === 'dinner' ? 0 : recipe.minutes)
@@ -76,7 +84,8 @@ function fillMenu(menu: Menu, recipes: readonly Recipe[], useCounts: Map<string,
       const candidates = filterRecipesByMeal(recipes, mealType).filter(
         (recipe) => mealType !== 'dinner' || !mealRecipes.includes(recipe),
       );
-      const recipe = chooseRecipe(candidates, { mealType, weekRecipes, mealRecipes, useCounts });
+      const selection = { mealType, weekRecipes, mealRecipes, useCounts };
+      const recipe = chooseRecipe(candidates, { ...selection, isForFirstDay: index === 0 });
       if (recipe === undefined) return null;
       weekRecipes.push(recipe);
       mealRecipes.push(recipe);

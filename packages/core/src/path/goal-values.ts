@@ -7,12 +7,17 @@ import type { Goal } from '../profile/profile';
 import { isDateInRange, type CalendarDate } from '../time/calendar-date';
 import { GOAL_METRICS } from './goal-aim';
 import type { PathPlan } from './plan';
-import { getPlanDateRange, getPlanPosition } from './plan-calendar';
+import { getPlanDate, getPlanDateRange, getPlanPosition } from './plan-calendar';
 
 /** How many days before a plan its start value is read from. */
 export const BASELINE_DAY_COUNT = 28;
 
+/** The observed days that the current week needs before its mean is shown. */
+export const MIN_CURRENT_WEEK_DAY_COUNT = 3;
+
 const MIN_BASELINE_OBSERVED_DAY_COUNT = 5;
+/** A lower mean suggests that the user does not log these symptoms, and leaves no aim to draw. */
+const MIN_BASELINE_SCORE = 0.5;
 const RECENT_CYCLE_COUNT = 3;
 
 export const GOAL_SYMPTOM_KEYS: Partial<Record<Goal, readonly string[]>> = {
@@ -29,10 +34,11 @@ function listSymptomScores(days: readonly DaySummary[], goal: Goal): DatedValue[
   });
 }
 
-/** Returns the mean score of `days`, or `null` when too few of them are observed. */
+/** Returns the mean score of `days`, or `null` when they cannot give a start value. */
 export function getBaselineSymptomScore(days: readonly DaySummary[], goal: Goal): number | null {
   const scores = listSymptomScores(days, goal).map(({ value }) => value);
-  return scores.length < MIN_BASELINE_OBSERVED_DAY_COUNT ? null : round(mean(scores), 1);
+  if (scores.length < MIN_BASELINE_OBSERVED_DAY_COUNT) return null;
+  return mean(scores) < MIN_BASELINE_SCORE ? null : round(mean(scores), 1);
 }
 
 /** Returns the mean of the latest cycles that had ended by `date`; `null` when none had. */
@@ -45,20 +51,29 @@ export function getRecentCycleLengthDays(
   return lengths.length === 0 ? null : Math.round(mean(lengths.slice(-RECENT_CYCLE_COUNT)));
 }
 
-/** Dates each plan week's mean with its last observed day. */
-function averageByPlanWeek(plan: PathPlan, scores: DatedValue[]): DatedValue[] {
+/**
+ * Dates a finished week's mean with the week's last day, which spaces the points evenly. The current
+ * week is left out until it has enough days for one of them not to decide its mean.
+ */
+function averageByPlanWeek(
+  plan: PathPlan,
+  scores: DatedValue[],
+  today: CalendarDate,
+): DatedValue[] {
   const scoresByWeek = groupBy(scores, ({ date }) => getPlanPosition(plan, date).weekIndex);
-  return Object.values(scoresByWeek).map((weekScores) => ({
-    date: weekScores.at(-1)?.date ?? plan.startDate,
-    value: meanBy(weekScores, ({ value }) => value),
-  }));
+  return Object.entries(scoresByWeek).flatMap(([weekIndex, weekScores]) => {
+    const endDate = getPlanDate(plan, Number(weekIndex) + 1, -1);
+    const value = meanBy(weekScores, (score) => score.value);
+    if (endDate < today) return { date: endDate, value };
+    return weekScores.length < MIN_CURRENT_WEEK_DAY_COUNT ? [] : { date: today, value };
+  });
 }
 
 /** Returns the measured values of the goal's metric during `plan`, oldest first. */
 export function listActualValues(
   plan: PathPlan,
   days: readonly DaySummary[],
-  cycleRecords: Pick<CycleRecords, 'periods' | 'pauses'>,
+  cycleRecords: Pick<CycleRecords, 'periods' | 'pauses' | 'today'>,
 ): DatedValue[] {
   const dateRange = getPlanDateRange(plan);
   const planDays = days.filter((day) => isDateInRange(day.date, dateRange));
@@ -66,7 +81,7 @@ export function listActualValues(
     case 'weight':
       return listMetricValues(planDays, 'weightKg');
     case 'symptom_score':
-      return averageByPlanWeek(plan, listSymptomScores(planDays, plan.goal));
+      return averageByPlanWeek(plan, listSymptomScores(planDays, plan.goal), cycleRecords.today);
     case 'cycle_regularity':
       return cycleRecords.periods
         .map((period) => period.startDate)

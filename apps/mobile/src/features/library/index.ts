@@ -8,3 +8,4 @@ export { RecipeScreen } from './recipe/recipe-screen';
 export { RoutineScreen } from './routine/routine-screen';
 export { RoutineTimerScreen } from './routine/routine-timer-screen';
 export { useContent } from './use-content';
+export { useFavouriteIds } from './use-favourite-ids';

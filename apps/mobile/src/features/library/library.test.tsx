@@ -155,6 +155,19 @@ describe('a recipe', () => {
     );
   });
 
+  it('keeps the screen awake until it is closed', async () => {
+    const allowScreenSleep = jest.fn();
+    await renderCachedLibrary({ services: { keepScreenAwake: () => allowScreenSleep } });
+    await pressControl(/^Porridge/);
+    await screen.findByText('Method');
+    const releaseCountWhileOpen = allowScreenSleep.mock.calls.length;
+
+    await pressControl('Back');
+
+    await waitFor(() => expect(allowScreenSleep).toHaveBeenCalledTimes(1));
+    expect(releaseCountWhileOpen).toBe(0);
+  });
+
   it("says when it does not suit the profile's diet", async () => {
     await renderCachedLibrary({
       url: '/recipe/lentil_salad',

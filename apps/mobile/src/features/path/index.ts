@@ -1,5 +1,5 @@
 export { PlanLessonScreen, PlanRoutineTimerScreen } from './activities/content-screens';
-export { PathChecklist } from './activities/day-activities';
+export { PathChecklist } from './activities/path-checklist';
 export { ShoppingListScreen } from './meals/shopping-list-screen';
 export { PathScreen } from './path-screen';
 export { PlanScreen } from './plan-screen';

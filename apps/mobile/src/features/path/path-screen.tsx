@@ -2,15 +2,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { TabHeader } from '../../ui/headers';
 import { Screen } from '../../ui/screen';
-import { Skeleton } from '../../ui/skeleton';
-import { DownloadStatus } from '../library';
 import { openPaywall } from '../paywall';
 import { CompletedPlan } from './completed-plan';
 import { PathIntro } from './path-intro';
+import { PlanDownload } from './plan-download';
 import { RunningPlan } from './running-plan';
 import { usePath } from './use-path';
-
-const SKELETON_HEIGHTS = [260, 210, 120];
 
 const LOCKED_TEXT = {
   title: 'A plan that fits your life',
@@ -38,11 +35,7 @@ export function PathScreen(): ReactNode {
       return (
         <Screen>
           <TabHeader title="Your Path" />
-          <DownloadStatus
-            skeleton={SKELETON_HEIGHTS.map((height) => (
-              <Skeleton key={height} height={height} />
-            ))}
-          />
+          <PlanDownload />
         </Screen>
       );
     case 'ready':

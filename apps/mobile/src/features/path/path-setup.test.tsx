@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { pressControl, typeIntoField, type AppOptions } from '../../../../../test/app/render-app';
 import { renderAppWithContent } from '../../../../../test/app/render-app-with-content';
-import { buildEntitlement, buildPause } from '../../../../../test/factories';
+import { buildEntitlement, buildPause, buildWeightEntry } from '../../../../../test/factories';
 import { buildPathCatalogue } from '../../../../../test/path-catalogue';
 import { buildGeneratedPlan } from '../../../../../test/path-factories';
 
@@ -38,6 +38,23 @@ describe('a weight goal', () => {
       expect(await listStoredRecords('pathPlan')).toMatchObject([
         { goal: 'weight', startDate: '2026-06-15', startValue: 80.5, targetValue: 77.5 },
       ]),
+    );
+  });
+
+  it.each([
+    { weight: '78', expectedWeightsKg: [78, 80] },
+    { weight: '80', expectedWeightsKg: [80] },
+  ])('from $weight kg, after 80 kg, leaves $expectedWeightsKg logged', async (example) => {
+    const logEntry = [buildWeightEntry({ localDate: '2026-06-01', weightKg: 80 })];
+    const { listStoredRecords } = await renderSetup({ records: { logEntry } });
+    await enterBody('30', example.weight);
+    await advanceSteps(3);
+
+    await pressControl('Start my Path');
+
+    await screen.findByText(/^Week 1 of 12/);
+    expect(await listStoredRecords('logEntry')).toMatchObject(
+      example.expectedWeightsKg.map((weightKg) => ({ weightKg })),
     );
   });
 
@@ -98,6 +115,24 @@ it('says when the foods to avoid leave too few recipes', async () => {
   await pressControl('Milk', 'checkbox');
 
   expect(await screen.findByText(/No dinner recipe fits/)).toBeOnTheScreen();
+});
+
+it('does not ask a vegetarian about meats', async () => {
+  await renderSetup({ profile: { dietPreferences: ['vegetarian'] } });
+
+  await advanceSteps(3);
+
+  await screen.findByRole('checkbox', { name: 'Mushrooms' });
+  expect(screen.queryByRole('checkbox', { name: 'Pork' })).toBeNull();
+});
+
+it('warns before it replaces a running plan', async () => {
+  const plan = buildGeneratedPlan(CATALOGUE, { goal: 'fertility', startDate: '2026-05-01' });
+  await renderSetup({ records: { pathPlan: [plan] } });
+
+  await advanceSteps(4);
+
+  expect(await screen.findByText(/^This replaces your current plan/)).toBeOnTheScreen();
 });
 
 it('replaces a running plan with one in its first week', async () => {

@@ -2,11 +2,8 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { NavigationHeader } from '../../ui/headers';
 import { Screen } from '../../ui/screen';
-import { Skeleton } from '../../ui/skeleton';
-import { DownloadStatus } from '../library';
+import { PlanDownload } from './plan-download';
 import { usePath, type ActivePath, type PathState } from './use-path';
-
-const SKELETON_HEIGHT = 210;
 
 /** Unlike a redirect, this returns to the open tabs instead of stacking a second copy. */
 function ReturnToPathTab(): ReactNode {
@@ -19,9 +16,7 @@ export function PendingPlanScreen({ state }: { state: PathState }): ReactNode {
   if (state.status === 'locked') return <ReturnToPathTab />;
   return (
     <Screen header={<NavigationHeader title="" />}>
-      {state.status === 'downloading' && (
-        <DownloadStatus skeleton={<Skeleton height={SKELETON_HEIGHT} />} />
-      )}
+      {state.status === 'downloading' && <PlanDownload />}
     </Screen>
   );
 }

@@ -44,13 +44,15 @@ function PlanActions({ path: { plan, position } }: { path: ActivePath }): ReactN
         leading={<Tile tone="water" icon={RotateCcw} />}
         onPress={() => router.push('/plan/setup')}
       />
-      <ListRow
-        title="Stop this plan"
-        subtitle="Your logs stay as they are"
-        leading={<Tile tone="menstrual" icon={CircleStop} />}
-        trailing={null}
-        onPress={stopPlan}
-      />
+      {!position.isComplete && (
+        <ListRow
+          title="Stop this plan"
+          subtitle="Your logs stay as they are"
+          leading={<Tile tone="menstrual" icon={CircleStop} />}
+          trailing={null}
+          onPress={stopPlan}
+        />
+      )}
     </ListCard>
   );
 }

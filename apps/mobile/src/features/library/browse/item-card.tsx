@@ -8,7 +8,7 @@ import { Illustration } from '../../../ui/illustration';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { createStylesHook, useColors } from '../../../ui/theme';
-import { RADII, SIZES, SPACING } from '../../../ui/tokens';
+import { RADII, REDUCED_FONT_SCALE, SIZES, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { CONTENT_ARTWORK } from '../content-artwork';
 import { describeItem, LEVEL_LABELS } from '../describe-content';
@@ -59,7 +59,11 @@ export const ItemCard = memo(function ItemCard({ item, isLocked }: ItemCardProps
           {badge && (
             <Row gap="xs" style={styles.badge}>
               {isLocked && <Icon source={Lock} color="primary" size={LOCK_SIZE} />}
-              <Text variant="captionStrong" color="primary">
+              <Text
+                variant="captionStrong"
+                color="primary"
+                maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+              >
                 {badge.text}
               </Text>
             </Row>

@@ -1,39 +1,34 @@
-import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { Chip, ChipScroller } from '../../../ui/chip';
+import { ChipScroller } from '../../../ui/chip';
 import { Column } from '../../../ui/layout';
-import { TextField } from '../../../ui/text-field';
+import { RadioChips } from '../../../ui/radio-chips';
+import { SearchField } from '../../../ui/search-field';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { FilterChip } from './filter-chip';
 import { SECTIONS, type LibraryBrowser } from './use-library-browser';
 
 export function LibraryControls({ browser }: { browser: LibraryBrowser }): ReactNode {
   const { query, sectionId, filters } = browser;
-  const isSearching = query.trim() !== '';
+  const hasLargeText = useHasLargeText();
+  const sectionOptions = SECTIONS.map(({ id, label }) => {
+    const matchCount = query.trim() === '' ? 0 : browser.listResults(id).length;
+    return { value: id, label: matchCount > 0 ? `${label} · ${matchCount}` : label };
+  });
   return (
     <Column gap="sm">
-      <TextField
+      <SearchField
         label="Search the Library"
-        isLabelHidden
-        icon={Search}
-        placeholder="Search the Library"
+        placeholder={hasLargeText ? 'Search' : 'Search recipes and routines'}
         value={query}
         onChangeText={browser.setQuery}
-        autoCorrect={false}
-        autoCapitalize="none"
-        returnKeyType="search"
-        clearButtonMode="while-editing"
       />
-      <ChipScroller>
-        {SECTIONS.map(({ id, label }) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={isSearching ? `${label} · ${browser.listResults(id).length}` : label}
-            isSelected={id === sectionId}
-            onPress={() => browser.setSectionId(id)}
-          />
-        ))}
-      </ChipScroller>
+      <RadioChips
+        label="Section"
+        isScrolling
+        options={sectionOptions}
+        value={sectionId}
+        onChange={browser.setSectionId}
+      />
       {filters.length > 0 && (
         <ChipScroller key={sectionId}>
           {filters.map(({ label, isSelected }) => (

@@ -36,7 +36,7 @@ function splitWords(text: string): string[] {
 }
 
 /** Drops a plural ending, so that the result is a prefix of both forms. */
-function toSearchPrefix(word: string): string {
+function getSearchPrefix(word: string): string {
   const stem = word.replace(/(?<=.{3})(ies|es|s)$/, '');
   return SYNONYMS.get(stem) ?? stem;
 }
@@ -60,7 +60,7 @@ function listKeywords(item: LibraryItem, ingredients: readonly Ingredient[]): st
   }
 }
 
-function suitsDiet(item: LibraryItem, dietName: string): boolean {
+function hasDietTag(item: LibraryItem, dietName: string): boolean {
   return item.kind === 'recipe' && item.diets.some((diet) => diet.replace('_', ' ') === dietName);
 }
 
@@ -76,7 +76,7 @@ export function searchItems(
   const normalisedQuery = splitWords(query).join(' ');
   if (normalisedQuery === '') return items;
   const dietNames: string[] = normalisedQuery.match(DIET_PATTERN) ?? [];
-  const prefixes = splitWords(normalisedQuery.replace(DIET_PATTERN, '')).map(toSearchPrefix);
+  const prefixes = splitWords(normalisedQuery.replace(DIET_PATTERN, '')).map(getSearchPrefix);
 
   function hasEveryPrefix(texts: string[]): boolean {
     const words = splitWords(texts.join(' '));
@@ -85,7 +85,7 @@ export function searchItems(
 
   const matches = items.filter(
     (item) =>
-      dietNames.every((dietName) => suitsDiet(item, dietName)) &&
+      dietNames.every((dietName) => hasDietTag(item, dietName)) &&
       hasEveryPrefix([item.kind, item.title, item.summary, ...listKeywords(item, ingredients)]),
   );
   return partition(matches, (item) => hasEveryPrefix([item.title])).flat();

@@ -1,9 +1,9 @@
 import type { Catalogue } from '@pcos/core';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useProfile } from '../../../account/profile-context';
-import { useRecords } from '../../../account/use-records';
 import { DIETS } from '../../preferences';
 import type { LibraryItem } from '../open-content';
+import { useFavouriteIds } from '../use-favourite-ids';
 import { searchItems } from './search-items';
 import { applyTagFilters, listTagFilters, type TagFilter } from './tag-filters';
 import { useLibraryItems } from './use-library-items';
@@ -30,7 +30,7 @@ export interface LibraryBrowser {
 
 export function useLibraryBrowser(catalogue: Catalogue): LibraryBrowser {
   const { dietPreferences } = useProfile();
-  const favouriteIds = (useRecords('favourite') ?? []).map(({ contentId }) => contentId);
+  const favouriteIds = useFavouriteIds();
   const items = useLibraryItems(catalogue);
   const [query, setQuery] = useState('');
   const [sectionId, setSectionId] = useState<SectionId>('recipe');

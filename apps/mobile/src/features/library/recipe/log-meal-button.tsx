@@ -21,15 +21,15 @@ export function LogMealButton({ recipe }: { recipe: Recipe }): ReactNode {
 
   return (
     <>
+      <Text variant="caption" color="textMuted" isCentered>
+        Adds one serving to today
+      </Text>
       <Button
         label={isLogged ? 'Logged' : 'Log this meal'}
         icon={isLogged ? Check : undefined}
         isDisabled={isPending || isLogged}
         onPress={() => logMeal([createRecipeMealItem(recipe)])}
       />
-      <Text variant="caption" color="textMuted" isCentered>
-        Adds one serving to today
-      </Text>
     </>
   );
 }

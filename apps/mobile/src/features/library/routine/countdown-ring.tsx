@@ -9,7 +9,7 @@ import { REDUCED_FONT_SCALE, type Tone } from '../../../ui/tokens';
 import { formatSeconds } from './format-seconds';
 
 const MAX_DIAMETER = 240;
-const MAX_SHARE_OF_SCREEN_HEIGHT = 0.29;
+const MAX_SHARE_OF_SCREEN_HEIGHT = 0.26;
 const STROKE_WIDTH = 12;
 // The ring does not grow with the text size, and the countdown is already the largest text.
 const MAX_COUNTDOWN_FONT_SCALE = 1.1;

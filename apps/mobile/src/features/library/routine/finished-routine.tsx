@@ -1,4 +1,5 @@
 import bandage from '@lobehub/fluent-emoji-3d/assets/1fa79.webp';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { formatCount } from '../../../format/format-count';
 import { Button } from '../../../ui/button';
@@ -8,11 +9,19 @@ import { navigateBack } from '../../../ui/navigate-back';
 import { Screen } from '../../../ui/screen';
 import { CONTENT_ARTWORK } from '../content-artwork';
 
+/** The timer, and the routine's own screen under it. */
+const ROUTINE_SCREEN_COUNT = 2;
+
 interface FinishedRoutineProps {
   title: string;
   activeMinutes: number;
   hasSaveFailed: boolean;
   onRetry: () => void;
+}
+
+function leaveRoutine(): void {
+  if (router.canDismiss()) router.dismiss(ROUTINE_SCREEN_COUNT);
+  else navigateBack();
 }
 
 export function FinishedRoutine(props: FinishedRoutineProps): ReactNode {
@@ -25,7 +34,7 @@ export function FinishedRoutine(props: FinishedRoutineProps): ReactNode {
         <Button
           label="Done"
           variant={hasSaveFailed ? 'outlined' : 'filled'}
-          onPress={navigateBack}
+          onPress={leaveRoutine}
         />
       }
     >
@@ -39,7 +48,7 @@ export function FinishedRoutine(props: FinishedRoutineProps): ReactNode {
       ) : (
         <EmptyState
           illustration={CONTENT_ARTWORK.sparkles.illustration}
-          title={activeMinutes > 0 ? `You moved for ${duration}` : "That's the whole routine"}
+          title={activeMinutes > 0 ? `That's ${duration} done` : "That's the whole routine"}
           message={
             activeMinutes > 0
               ? 'Take a moment to notice how you feel.'

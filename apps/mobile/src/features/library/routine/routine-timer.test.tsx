@@ -9,9 +9,11 @@ async function startRoutine() {
   const allowScreenSleep = jest.fn();
   const services = { clock: { getTime: () => time }, keepScreenAwake: () => allowScreenSleep };
   const app = await renderAppWithContent(buildCatalogue(), {
-    url: '/routine/short_circuit',
+    url: '/library',
     services,
   });
+  await pressControl('Routines', 'radio');
+  await pressControl(/^Short circuit/);
   await pressControl('Start routine');
   await screen.findByRole('button', { name: 'Pause' });
 
@@ -51,6 +53,15 @@ it('logs the movement when it ends', async () => {
   await advanceClock(3600);
 
   await expectMovements([{ type: 'movement', name: 'Short circuit', durationMinutes: 4 }]);
+});
+
+it('returns past the routine to the screen that opened it', async () => {
+  const { advanceClock } = await startRoutine();
+  await advanceClock(3600);
+
+  await pressControl('Done');
+
+  expect(await screen.findByRole('heading', { name: 'Library' })).toBeOnTheScreen();
 });
 
 it('logs the minutes done when the user stops early', async () => {

@@ -1,76 +1,54 @@
 import type { PathPlan, ScheduledActivity } from '@pcos/core';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../../ui/button';
 import { CheckMark } from '../../../ui/check-mark';
-import { Column, Row } from '../../../ui/layout';
-import { ListRow } from '../../../ui/list-row';
-import { Sheet, SheetBody } from '../../../ui/sheet';
-import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
 import { openContent } from '../../library';
 import { ContentTile } from '../content-tile';
-import { useSaveTask } from '../use-save-task';
+import { PlanRow } from '../plan-row';
+import { ActionSheet } from './action-sheet';
+import { useToggleActivity } from './use-toggle-activity';
 
 interface ActivityRowProps {
   plan: PathPlan;
   activity: ScheduledActivity;
-  /** Precedes the duration, and tells apart rows with the same title: "Lesson", or a day. */
+  /** Precedes the duration, and distinguishes rows with the same title: "Lesson", or a day. */
   label: string;
+  /** A further control, before the checkbox. */
+  children?: ReactNode;
 }
 
 /** The row opens the content, and the checkbox beside it ticks the task. */
-export function ActivityRow({ plan, activity, label }: ActivityRowProps): ReactNode {
-  const { date, slot, item, isDone } = activity;
-  const saveTask = useSaveTask(plan);
+export function ActivityRow({ plan, activity, label, children }: ActivityRowProps): ReactNode {
+  const { item, isDone } = activity;
+  const toggleActivity = useToggleActivity(plan, activity);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const toggleTask = (): Promise<boolean> =>
-    saveTask({ localDate: date, slot, contentId: item.id, isDone: !isDone });
-
-  async function toggleFromSheet(): Promise<void> {
-    if (await toggleTask()) setIsSheetOpen(false);
-  }
-
   return (
-    <Row gap="none">
-      <Column isFlexible>
-        <ListRow
-          title={item.title}
-          subtitle={`${label} · ${item.minutes} min`}
-          leading={<ContentTile illustration={item.illustration} />}
-          trailing={null}
-          onPress={() =>
-            item.kind === 'action' ? setIsSheetOpen(true) : openContent(item, 'plan')
-          }
-        />
-      </Column>
-      <Touchable
-        role="checkbox"
-        label={`${label}: ${item.title}`}
-        aria-checked={isDone}
-        onPress={toggleTask}
-        style={{ alignItems: 'flex-end', alignSelf: 'stretch' }}
+    <>
+      <PlanRow
+        title={item.title}
+        subtitle={`${label} · ${item.minutes} min`}
+        leading={<ContentTile illustration={item.illustration} />}
+        onPress={() => (item.kind === 'action' ? setIsSheetOpen(true) : openContent(item, 'plan'))}
       >
-        <CheckMark isChecked={isDone} />
-      </Touchable>
-      {isSheetOpen && (
-        <Sheet title="Daily action" closeLabel="Close" onClose={() => setIsSheetOpen(false)}>
-          <SheetBody
-            footer={
-              <Button
-                label={isDone ? 'Mark as not done' : 'Mark as done'}
-                variant={isDone ? 'outlined' : 'filled'}
-                onPress={toggleFromSheet}
-              />
-            }
-          >
-            <Row gap="md">
-              <ContentTile illustration={item.illustration} />
-              <Text variant="headline">{item.title}</Text>
-            </Row>
-            <Text>{item.summary}</Text>
-          </SheetBody>
-        </Sheet>
+        {children}
+        <Touchable
+          role="checkbox"
+          label={`${label}: ${item.title}`}
+          aria-checked={isDone}
+          onPress={toggleActivity}
+          style={{ alignItems: 'center' }}
+        >
+          <CheckMark isChecked={isDone} />
+        </Touchable>
+      </PlanRow>
+      {isSheetOpen && item.kind === 'action' && (
+        <ActionSheet
+          action={item}
+          isDone={isDone}
+          onToggle={toggleActivity}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
-    </Row>
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import { listActivities, type ScheduledActivity } from '@pcos/core';
+import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useWriteRecords } from '../../../account/use-write-records';
 import { LessonScreen, RoutineTimerScreen } from '../../library';
@@ -28,12 +29,13 @@ export function PlanLessonScreen(): ReactNode {
   );
 }
 
-/** Ticks today's workout, or else the latest missed one of this week, when it is that routine. */
+/** Returns the week's unticked workouts: today's, then earlier ones, then later ones. */
+function listOpenWorkouts({ currentWeek, currentDay }: ActivePath): ScheduledActivity[] {
+  const workouts = listActivities([currentWeek], 'workout').filter(({ isDone }) => !isDone);
+  const [dueWorkouts, laterWorkouts] = partition(workouts, ({ date }) => date <= currentDay.date);
+  return [...dueWorkouts.reverse(), ...laterWorkouts];
+}
+
 export function PlanRoutineTimerScreen(): ReactNode {
-  const tickWorkout = useTickOnFinish(({ currentWeek, currentDay }) =>
-    listActivities([currentWeek], 'workout')
-      .filter(({ date, isDone }) => date <= currentDay.date && !isDone)
-      .reverse(),
-  );
-  return <RoutineTimerScreen onFinish={tickWorkout} />;
+  return <RoutineTimerScreen onFinish={useTickOnFinish(listOpenWorkouts)} />;
 }

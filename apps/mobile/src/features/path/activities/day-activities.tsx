@@ -1,3 +1,4 @@
+import { listWorkoutSwaps } from '@pcos/core';
 import type { ReactNode } from 'react';
 import { ListCard } from '../../../ui/card';
 import { SectionHeader } from '../../../ui/headers';
@@ -5,12 +6,14 @@ import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
 import { ContentTile } from '../content-tile';
 import { SLOT_LABELS } from '../slot-labels';
-import { usePath, type ActivePath } from '../use-path';
+import { SwapButton } from '../swap-button';
+import type { ActivePath } from '../use-path';
 import { ActivityRow } from './activity-row';
 
 /** Today's lesson, workout and action, with their checkboxes. */
 export function DayActivities({ path, title }: { path: ActivePath; title: string }): ReactNode {
-  const { activities } = path.currentDay;
+  const { plan, context, currentDay } = path;
+  const { activities } = currentDay;
   const doneCount = activities.filter((activity) => activity.isDone).length;
   const isAllDone = doneCount === activities.length;
   const isRestDay = activities.every((activity) => activity.slot !== 'workout');
@@ -28,10 +31,20 @@ export function DayActivities({ path, title }: { path: ActivePath; title: string
         {activities.map((activity) => (
           <ActivityRow
             key={activity.slot}
-            plan={path.plan}
+            plan={plan}
             activity={activity}
             label={SLOT_LABELS[activity.slot]}
-          />
+          >
+            {activity.slot === 'workout' && !activity.isDone && (
+              <SwapButton
+                plan={plan}
+                localDate={activity.date}
+                slot="workout"
+                hint="Tired, sore or on your period? A gentle routine counts just the same."
+                listOptions={() => listWorkoutSwaps(activity.item.id, plan, context)}
+              />
+            )}
+          </ActivityRow>
         ))}
         {isRestDay && (
           <ListRow
@@ -43,12 +56,4 @@ export function DayActivities({ path, title }: { path: ActivePath; title: string
       </ListCard>
     </>
   );
-}
-
-/** For the Today tab. Renders nothing without a running plan and access to it. */
-export function PathChecklist(): ReactNode {
-  const state = usePath();
-  if (state.status !== 'ready' || state.path === null || state.path.position.isComplete)
-    return null;
-  return <DayActivities path={state.path} title="Your Path" />;
 }

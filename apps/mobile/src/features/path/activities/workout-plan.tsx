@@ -1,17 +1,14 @@
-import { listActivities, listWorkoutSwaps } from '@pcos/core';
+import { listActivities } from '@pcos/core';
 import { sumBy } from 'es-toolkit';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Coffee from 'lucide-react-native/icons/coffee';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormatter } from '../../../format/formatter';
-import { TextButton } from '../../../ui/button';
 import { ListCard } from '../../../ui/card';
 import { SectionHeader } from '../../../ui/headers';
 import { Icon } from '../../../ui/icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { SIZES, SPACING } from '../../../ui/tokens';
-import { SwapSheet } from '../swap-sheet';
 import type { ActivePath } from '../use-path';
 import { ActivityRow } from './activity-row';
 
@@ -27,11 +24,9 @@ function RestRow({ dayName }: { dayName: string }): ReactNode {
 }
 
 export function WorkoutPlan({ path }: { path: ActivePath }): ReactNode {
-  const { plan, context, currentWeek, currentDay } = path;
+  const { plan, currentWeek, currentDay } = path;
   const { formatDate } = useFormatter();
-  const [isSwapping, setIsSwapping] = useState(false);
   const workouts = listActivities([currentWeek], 'workout');
-  const swappableWorkout = workouts.find(({ date, isDone }) => date === currentDay.date && !isDone);
   return (
     <>
       <SectionHeader
@@ -49,25 +44,7 @@ export function WorkoutPlan({ path }: { path: ActivePath }): ReactNode {
           if (workout === undefined) return <RestRow key={date} dayName={dayName} />;
           return <ActivityRow key={date} plan={plan} activity={workout} label={dayName} />;
         })}
-        {swappableWorkout && (
-          <TextButton
-            label="Swap today's workout"
-            icon={ArrowLeftRight}
-            onPress={() => setIsSwapping(true)}
-            style={{ marginTop: SPACING.xs }}
-          />
-        )}
       </ListCard>
-      {isSwapping && swappableWorkout && (
-        <SwapSheet
-          plan={plan}
-          localDate={currentDay.date}
-          slot="workout"
-          hint="Tired, sore or on your period? The gentlest come first, and they count just the same."
-          options={listWorkoutSwaps(swappableWorkout.item.id, plan, context)}
-          onClose={() => setIsSwapping(false)}
-        />
-      )}
     </>
   );
 }

@@ -20,13 +20,16 @@ export function GoalCard({ path: { plan, position } }: { path: ActivePath }): Re
   const actualValues = days && cycleRecords && listActualValues(plan, days, cycleRecords);
   const { caveat, emptyHint, logAction } = METRIC_TEXT[GOAL_METRICS[plan.goal]];
   const isAwaitingLogs = actualValues?.length === 0 && !position.isComplete;
+  const today = cycleRecords?.today;
+  const hasCheckedIn = days?.some(({ date, severities }) => date === today && severities !== null);
+  const isLogDone = logAction?.tab === 'symptom' && hasCheckedIn;
   return (
     <Card gap="sm">
       <GoalChart aim={plan} weekCount={plan.weeks.length} actualValues={actualValues ?? []} />
       <Text variant="caption" color="textMuted">
         {isAwaitingLogs ? `${emptyHint} ${caveat}` : caveat}
       </Text>
-      {isAwaitingLogs && logAction && (
+      {isAwaitingLogs && logAction && !isLogDone && (
         <Button
           label={logAction.label}
           variant="tonal"

@@ -1,4 +1,4 @@
-import type { Goal, GoalMetric } from '@pcos/core';
+import { MIN_CURRENT_WEEK_DAY_COUNT, type Goal, type GoalMetric } from '@pcos/core';
 import type { LogTab } from '../../logs';
 
 export const GOAL_HEADINGS: Record<Goal, { title: string; measure: string }> = {
@@ -34,7 +34,7 @@ export const METRIC_TEXT: Record<GoalMetric, MetricText> = {
   symptom_score: {
     caveat: 'Milestones are aims, not forecasts.',
     actualLabel: 'Weekly average',
-    emptyHint: 'Your own line appears as you log how you feel.',
-    logAction: { label: 'Log symptoms', tab: 'symptom' },
+    emptyHint: `Your own line starts after ${MIN_CURRENT_WEEK_DAY_COUNT} days of logging how you feel.`,
+    logAction: { label: 'Log how you feel', tab: 'symptom' },
   },
 };

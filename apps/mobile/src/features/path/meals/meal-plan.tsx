@@ -13,11 +13,20 @@ import { ListCard } from '../../../ui/card';
 import { SectionHeader } from '../../../ui/headers';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
-import { SwapSheet } from '../swap-sheet';
+import { SwapButton } from '../swap-button';
 import type { ActivePath } from '../use-path';
 import { DayStrip } from './day-strip';
 import { describeShortages } from './describe-shortages';
 import { PlannedMealRow } from './planned-meal-row';
+import { useLoggedSlots } from './use-logged-slots';
+
+function describeSwap({ leftoverRole }: ScheduledMeal): string {
+  const effect =
+    leftoverRole === 'makes_leftovers'
+      ? "The next day's lunch and the shopping list change to match."
+      : 'The shopping list changes to match.';
+  return `These all suit your diet and your time. ${effect}`;
+}
 
 function ShortageBanner({ path: { plan, context } }: { path: ActivePath }): ReactNode {
   const recipes = listSuitableRecipes(context.catalogue.recipes, context.profile, plan.preferences);
@@ -30,9 +39,9 @@ function ShortageBanner({ path: { plan, context } }: { path: ActivePath }): Reac
 export function MealPlan({ path }: { path: ActivePath }): ReactNode {
   const { plan, context, weeks, position, currentWeek, currentDay } = path;
   const [{ weekIndex, dayIndex }, setSelection] = useState(position);
-  const [swappedMeal, setSwappedMeal] = useState<ScheduledMeal | null>(null);
   const week = weeks[weekIndex] ?? currentWeek;
   const day = week.days[dayIndex] ?? currentDay;
+  const loggedSlots = useLoggedSlots(day);
   const isCurrentWeek = weekIndex === position.weekIndex;
   const nextWeekStart = { ...position, weekIndex: position.weekIndex + 1, dayIndex: 0 };
   return (
@@ -55,7 +64,21 @@ export function MealPlan({ path }: { path: ActivePath }): ReactNode {
       />
       <ListCard>
         {day.meals.map((meal) => (
-          <PlannedMealRow key={meal.slot} meal={meal} onSwap={() => setSwappedMeal(meal)} />
+          <PlannedMealRow
+            key={meal.slot}
+            meal={meal}
+            isToday={day.date === currentDay.date}
+            isLogged={loggedSlots.includes(meal.slot)}
+            swapButton={
+              <SwapButton
+                plan={plan}
+                localDate={day.date}
+                slot={meal.slot}
+                hint={describeSwap(meal)}
+                listOptions={() => listMealSwaps(meal, week, plan, context)}
+              />
+            }
+          />
         ))}
         {nextWeekStart.weekIndex < weeks.length && (
           <TextButton
@@ -66,18 +89,9 @@ export function MealPlan({ path }: { path: ActivePath }): ReactNode {
         )}
       </ListCard>
       <Text variant="caption" color="textMuted" isCentered>
-        Portions are a starting point. Eat to your appetite.
+        {day.date === currentDay.date && 'Tap + to log a meal. '}
+        Portions are a starting point, so eat to your appetite.
       </Text>
-      {swappedMeal && (
-        <SwapSheet
-          plan={plan}
-          localDate={day.date}
-          slot={swappedMeal.slot}
-          hint="These all suit your diet and your time. The shopping list updates to match."
-          options={listMealSwaps(swappedMeal, week, plan, context)}
-          onClose={() => setSwappedMeal(null)}
-        />
-      )}
     </>
   );
 }

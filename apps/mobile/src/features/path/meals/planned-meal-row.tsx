@@ -1,15 +1,31 @@
-import type { ScheduledMeal } from '@pcos/core';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { createRecipeMealItem, type Recipe, type ScheduledMeal } from '@pcos/core';
+import { useMutation } from '@tanstack/react-query';
+import Plus from 'lucide-react-native/icons/plus';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Badge } from '../../../ui/badge';
 import { IconButton } from '../../../ui/button';
-import { Column, Row } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Tile } from '../../../ui/tile';
 import { SPACING } from '../../../ui/tokens';
+import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { openContent } from '../../library';
+import { useLogMealNow } from '../../meals';
 import { ContentTile } from '../content-tile';
+import { PlanRow } from '../plan-row';
 import { SLOT_LABELS } from '../slot-labels';
+
+/** In a narrower window, a tile and two controls would leave the title a few letters a line. */
+const MIN_WINDOW_WIDTH_WITH_TILE = 360;
+
+interface PlannedMealRowProps {
+  meal: ScheduledMeal;
+  isToday: boolean;
+  isLogged: boolean;
+  swapButton: ReactNode;
+}
 
 function listDetails({ recipe, leftoverRole, servingCount }: ScheduledMeal): string[] {
   if (recipe === null) return ['No recipe fits'];
@@ -20,32 +36,48 @@ function listDetails({ recipe, leftoverRole, servingCount }: ScheduledMeal): str
   return servingCount > 1 ? [duration, `${servingCount} servings`] : [duration];
 }
 
-export function PlannedMealRow(props: { meal: ScheduledMeal; onSwap: () => void }): ReactNode {
-  const { slot, recipe, servingCount, leftoverRole } = props.meal;
-  const cookedServingCount = leftoverRole === null ? servingCount : 2 * servingCount;
-  const subtitle = [SLOT_LABELS[slot], ...listDetails(props.meal)].join(' · ');
+function LogButton({ meal, recipe }: { meal: ScheduledMeal; recipe: Recipe }): ReactNode {
+  const { mutate: logMeal, isPending } = useMutation({ mutationFn: useLogMealNow() });
+  return (
+    <IconButton
+      label={`Log ${SLOT_LABELS[meal.slot].toLowerCase()}`}
+      icon={Plus}
+      color="primary"
+      isDisabled={isPending}
+      onPress={() => logMeal([createRecipeMealItem(recipe, meal.servingCount)])}
+    />
+  );
+}
+
+export function PlannedMealRow(props: PlannedMealRowProps): ReactNode {
+  const { meal, isToday, isLogged, swapButton } = props;
+  const { slot, recipe, servingCount, leftoverRole } = meal;
+  const { width } = useWindowDimensions();
+  const hasTile = useHasLargeText() || width >= MIN_WINDOW_WIDTH_WITH_TILE;
+  const subtitle = [SLOT_LABELS[slot], ...listDetails(meal)].join(' · ');
   if (recipe === null) {
-    const tile = <Tile tone="meal" icon={Utensils} />;
+    const tile = hasTile && <Tile tone="meal" icon={Utensils} />;
     return <ListRow title="Your own choice" subtitle={subtitle} leading={tile} />;
   }
+
+  const cookedServingCount = leftoverRole === null ? servingCount : 2 * servingCount;
   return (
-    <Row gap="none">
-      <Column isFlexible>
-        <ListRow
-          title={recipe.title}
-          subtitle={subtitle}
-          leading={<ContentTile illustration={recipe.illustration} />}
-          trailing={null}
-          onPress={() => openContent(recipe, 'plan', cookedServingCount)}
-        />
-      </Column>
-      <IconButton
-        label={`Swap ${SLOT_LABELS[slot].toLowerCase()}`}
-        icon={ArrowLeftRight}
-        color="primary"
-        onPress={props.onSwap}
-        style={{ marginRight: -SPACING.sm }}
-      />
-    </Row>
+    <PlanRow
+      title={recipe.title}
+      subtitle={subtitle}
+      leading={hasTile && <ContentTile illustration={recipe.illustration} />}
+      onPress={() => openContent(recipe, 'plan', cookedServingCount)}
+    >
+      {isLogged ? (
+        <Column style={{ paddingHorizontal: SPACING.sm }}>
+          <Badge label="Logged" />
+        </Column>
+      ) : (
+        <>
+          {swapButton}
+          {isToday && <LogButton meal={meal} recipe={recipe} />}
+        </>
+      )}
+    </PlanRow>
   );
 }

@@ -8,6 +8,7 @@ import {
   listSuitableRecipes,
   type AvoidedFood,
   type Catalogue,
+  type DietPreference,
   type FoodGroup,
   type IllustrationName,
   type PlanPreferences,
@@ -59,6 +60,9 @@ const FOOD_GROUP_LABELS: Record<FoodGroup, string> = {
 };
 const FOOD_LABELS: Record<AvoidedFood, string> = { ...ALLERGEN_LABELS, ...FOOD_GROUP_LABELS };
 
+const MEAT_GROUPS: FoodGroup[] = ['pork', 'poultry', 'red_meat'];
+const MEAT_FREE_DIETS: DietPreference[] = ['vegan', 'vegetarian', 'pescatarian'];
+
 type FieldsProps = PreferenceFieldsProps<PlanPreferences>;
 
 function FieldGroup({ title, children }: { title: string; children: ReactNode }): ReactNode {
@@ -99,7 +103,17 @@ export function TimeFields({ values, onChange }: FieldsProps): ReactNode {
   );
 }
 
+/** Leaves out the meats that the user's diet excludes already, unless they are selected. */
+function useFoodGroupOptions(avoidedFoods: readonly AvoidedFood[]): FoodGroup[] {
+  const isMeatFree = useProfile().dietPreferences.some((diet) => MEAT_FREE_DIETS.includes(diet));
+  const foodGroups = foodGroupSchema.options.filter(
+    (group) => !isMeatFree || !MEAT_GROUPS.includes(group) || avoidedFoods.includes(group),
+  );
+  return foodGroups.sort((a, b) => FOOD_GROUP_LABELS[a].localeCompare(FOOD_GROUP_LABELS[b]));
+}
+
 export function FoodFields({ values, onChange }: FieldsProps): ReactNode {
+  const foodGroups = useFoodGroupOptions(values.avoidedFoods);
   const createChips = (foods: readonly AvoidedFood[]): ReactNode => (
     <CheckboxChips
       options={foods}
@@ -118,7 +132,7 @@ export function FoodFields({ values, onChange }: FieldsProps): ReactNode {
           onChange={(cookingMinutes) => onChange({ cookingMinutes })}
         />
       </FieldGroup>
-      <FieldGroup title="Foods to leave out">{createChips(foodGroupSchema.options)}</FieldGroup>
+      <FieldGroup title="Foods to leave out">{createChips(foodGroups)}</FieldGroup>
       <FieldGroup title="Allergens to leave out">
         {createChips(allergenSchema.options)}
         <Text variant="caption" color="textMuted">

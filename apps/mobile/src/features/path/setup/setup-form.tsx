@@ -1,7 +1,9 @@
 import type { Catalogue, PathPlan } from '@pcos/core';
 import { router } from 'expo-router';
 import { useFormik } from 'formik';
+import Info from 'lucide-react-native/icons/info';
 import { useEffect, useState, type ReactNode } from 'react';
+import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { QuestionHeader } from '../../../ui/headers';
 import { navigateBack } from '../../../ui/navigate-back';
@@ -19,11 +21,13 @@ interface SetupFormProps {
   catalogue: Catalogue;
   latestPlan: PathPlan | null;
   history: SetupHistory;
+  /** True when starting this plan ends one that has days left. */
+  isReplacingPlan: boolean;
   initialAnswers: SetupAnswers;
 }
 
 export function SetupForm(props: SetupFormProps): ReactNode {
-  const { catalogue, latestPlan, history, initialAnswers } = props;
+  const { catalogue, latestPlan, history, isReplacingPlan, initialAnswers } = props;
   const startPlan = useStartPlan(catalogue, latestPlan);
   const [stepIndex, setStepIndex] = useState(0);
   const [isStarted, setIsStarted] = useState(false);
@@ -33,7 +37,7 @@ export function SetupForm(props: SetupFormProps): ReactNode {
   // A weight goal stops counting as chosen when a later answer or setting withdraws it.
   const isGoalWithdrawn = form.values.goal === 'weight' && !isWeightAllowed;
   const values = isGoalWithdrawn ? { ...form.values, goal: null } : form.values;
-  const { request } = useLeaveGuard(form.dirty && !isStarted);
+  const leaveGuard = useLeaveGuard(form.dirty && !isStarted);
   const showPreviousStep = stepIndex > 0 ? (): void => setStepIndex(stepIndex - 1) : null;
   useAndroidBack(showPreviousStep);
   useEffect(() => {
@@ -42,7 +46,10 @@ export function SetupForm(props: SetupFormProps): ReactNode {
 
   async function submitAnswers(): Promise<void> {
     const aim = getAim(values, history);
-    setIsStarted(aim !== null && (await startPlan(values, aim, isWeightAllowed)));
+    if (aim === null) return;
+    const isWeightNew = aim.goal === 'weight' && values.weight !== initialAnswers.weight;
+    const request = { answers: values, aim, isWeightTopicAllowed: isWeightAllowed, isWeightNew };
+    setIsStarted(await startPlan(request));
   }
 
   const changeAnswers = (changes: Partial<SetupAnswers>): void =>
@@ -63,6 +70,9 @@ export function SetupForm(props: SetupFormProps): ReactNode {
       footer={
         <>
           {step.hasRecipeCount && <RecipeCountBanner catalogue={catalogue} preferences={values} />}
+          {isLastStep && isReplacingPlan && !form.isSubmitting && !isStarted && (
+            <Banner icon={Info} message="This replaces your current plan. Your logs stay." />
+          )}
           <Button
             label={isLastStep ? 'Start my Path' : 'Continue'}
             isDisabled={!step.isAnswered}
@@ -74,7 +84,7 @@ export function SetupForm(props: SetupFormProps): ReactNode {
     >
       <QuestionHeader title={step.title} hint={step.hint} />
       {step.fields}
-      <DiscardChangesDialog request={request} />
+      <DiscardChangesDialog request={leaveGuard.request} />
     </Screen>
   );
 }

@@ -61,13 +61,15 @@ export function SetupScreen(): ReactNode {
   const latestPlan = state.status === 'ready' ? state.latestPlan : null;
   const initialAnswers = useInitialAnswers(latestPlan, recentDays ?? []);
 
-  if (state.status !== 'ready' || !recentDays || !cycleRecords)
+  if (state.status !== 'ready' || !recentDays || !cycleRecords) {
     return <PendingPlanScreen state={state} />;
+  }
   return (
     <SetupForm
       catalogue={state.catalogue}
       latestPlan={latestPlan}
       history={{ recentDays, cycleRecords, weightUnit }}
+      isReplacingPlan={state.path?.position.isComplete === false}
       initialAnswers={initialAnswers}
     />
   );

@@ -23,7 +23,8 @@ function listBaselineSteps(props: FieldsProps, history: SetupHistory): SetupStep
   if (goal === null) return [];
   const isAnswered = getAim(props.values, history) !== null;
   if (goal === 'weight') {
-    const hint = "These keep your aim within safe limits. Your age and height aren't saved.";
+    const hint =
+      "These keep your aim within safe limits. A new weight is logged for today. Your age and height aren't saved.";
     return [
       { title: 'Where are you starting?', hint, fields: <BodyFields {...props} />, isAnswered },
     ];

@@ -1,4 +1,5 @@
 import {
+  createEntryTime,
   generatePlanWeeks,
   planPreferencesSchema,
   type Catalogue,
@@ -8,22 +9,33 @@ import { useProfile } from '../../../account/profile-context';
 import { useWriteRecords } from '../../../account/use-write-records';
 import { useServices } from '../../../services/services-context';
 import { useToday } from '../../../services/use-today';
-import { createSave } from '../../../sync/record-write';
+import { createSave, type RecordWrite } from '../../../sync/record-write';
 import type { Aim, SetupAnswers } from './setup-answers';
 
-type StartPlan = (
-  answers: SetupAnswers,
-  aim: Aim,
-  isWeightTopicAllowed: boolean,
-) => Promise<boolean>;
+interface PlanRequest {
+  answers: SetupAnswers;
+  aim: Aim;
+  isWeightTopicAllowed: boolean;
+  /** True when the user typed the start weight instead of keeping their last logged one. */
+  isWeightNew: boolean;
+}
 
 /** Returns a function that generates and stores a plan that supersedes `latestPlan`. */
-export function useStartPlan(catalogue: Catalogue, latestPlan: PathPlan | null): StartPlan {
+export function useStartPlan(
+  catalogue: Catalogue,
+  latestPlan: PathPlan | null,
+): (request: PlanRequest) => Promise<boolean> {
   const { clock, createId } = useServices();
   const profile = useProfile();
   const today = useToday();
   const writeRecords = useWriteRecords();
-  return (answers, aim, isWeightTopicAllowed) => {
+
+  function createWeightSave(weightKg: number): RecordWrite {
+    const entry = { ...createEntryTime(clock.getTime()), id: createId(), note: '', weightKg };
+    return createSave('logEntry', { ...entry, type: 'weight' });
+  }
+
+  return ({ answers, aim, isWeightTopicAllowed, isWeightNew }) => {
     const { weekCount } = answers;
     const preferences = planPreferencesSchema.parse(answers);
     const input = { goal: aim.goal, weekCount, preferences, profile, isWeightTopicAllowed };
@@ -38,6 +50,7 @@ export function useStartPlan(catalogue: Catalogue, latestPlan: PathPlan | null):
       preferences,
       weeks: generatePlanWeeks(input, catalogue),
     };
-    return writeRecords([createSave('pathPlan', plan)]);
+    const weightSaves = isWeightNew ? [createWeightSave(aim.startValue)] : [];
+    return writeRecords([createSave('pathPlan', plan), ...weightSaves]);
   };
 }
