@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import type { Option } from './segmented-control';
 import { Text } from './text';
@@ -21,13 +21,13 @@ export function TabStrip<Value>({ options, value, onChange }: TabStripProps<Valu
   const scrollView = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value, number>());
 
-  function scrollToTab(tab: Value, animated: boolean): void {
+  const scrollToTab = useCallback((tab: Value, animated: boolean): void => {
     const x = Math.max((offsets.current.get(tab) ?? 0) - SCROLL_LEAD, 0);
     scrollView.current?.scrollTo({ x, animated });
-  }
+  }, []);
 
   // Follows `value` and not the press, because the parent may refuse a change.
-  useEffect(() => scrollToTab(value, true), [value]);
+  useEffect(() => scrollToTab(value, true), [scrollToTab, value]);
 
   return (
     <ScrollView

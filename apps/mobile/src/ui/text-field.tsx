@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { Icon, type IconSource } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { createStylesHook, useAppTheme } from './theme';
@@ -10,9 +9,6 @@ export type ThemedTextInputProps = Omit<TextInputProps, 'style'>;
 
 export interface TextFieldProps extends ThemedTextInputProps {
   label: string;
-  /** For a search field, whose icon and placeholder already name it. */
-  isLabelHidden?: boolean;
-  icon?: IconSource;
   /** A unit, shown after the text. */
   suffix?: string;
   error?: string;
@@ -44,18 +40,15 @@ export function ThemedTextInput(props: ThemedTextInputProps): ReactNode {
 }
 
 export function TextField(props: TextFieldProps): ReactNode {
-  const { label, isLabelHidden = false, icon, suffix, error, ...inputProps } = props;
+  const { label, suffix, error, ...inputProps } = props;
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap="xs">
-      {!isLabelHidden && (
-        <Text variant="captionStrong" color="textMuted" aria-hidden>
-          {label}
-        </Text>
-      )}
+      <Text variant="captionStrong" color="textMuted" aria-hidden>
+        {label}
+      </Text>
       <Row style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>
-        {icon && <Icon source={icon} color="textMuted" />}
         <ThemedTextInput
           aria-label={label}
           {...inputProps}

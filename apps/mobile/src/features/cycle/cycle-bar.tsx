@@ -18,6 +18,11 @@ const UNUSABLE_NOTES: Record<UnusableReason, string> = {
     'Over 90 days, so not in your average. You can add a period or a pause if one is missing.',
 };
 
+function describeLength({ lengthDays, elapsedDayCount, unusableReason }: Cycle): string {
+  if (lengthDays !== null) return formatCount(lengthDays, 'day');
+  return unusableReason === 'paused' ? 'Paused' : `Day ${elapsedDayCount}`;
+}
+
 interface CycleBarProps {
   cycle: Cycle;
   /** The days that the full width stands for. */
@@ -29,8 +34,7 @@ export function CycleBar({ cycle, maxDayCount, onPress }: CycleBarProps): ReactN
   const styles = useStyles();
   const { elapsedDayCount, lengthDays, bleeding, unusableReason } = cycle;
   const dateText = useFormatter().formatRelativeDate(cycle.startDate, useToday());
-  const lengthText =
-    lengthDays === null ? `Day ${elapsedDayCount}` : formatCount(lengthDays, 'day');
+  const lengthText = describeLength(cycle);
   const note = unusableReason && UNUSABLE_NOTES[unusableReason];
   const bleedingText =
     bleeding.isEndRecorded && `${formatCount(bleeding.dayCount, 'day')} of bleeding`;

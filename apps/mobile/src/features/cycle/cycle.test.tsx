@@ -43,7 +43,7 @@ describe('the cycle card', () => {
       records: { period: buildPeriods(['2026-05-12']) },
     });
 
-    expect(await screen.findByText(/^A rough guide · most likely /)).toBeOnTheScreen();
+    expect(await screen.findByText(/^A rough guide · likely /)).toBeOnTheScreen();
     expect(screen.queryByText(/tomorrow/)).toBeNull();
   });
 
@@ -191,6 +191,14 @@ describe('the cycle screen', () => {
     });
 
     expect(await screen.findByText(/^You told us that your cycle varies/)).toBeOnTheScreen();
+  });
+
+  it('counts no cycle day during a pause', async () => {
+    const records = { period: buildPeriods(['2025-12-01']), pause: [buildPause()] };
+
+    await renderApp({ url: '/cycle', records });
+
+    expect(await screen.findByLabelText(/^Cycle from 1 Dec 2025, Paused, /)).toBeOnTheScreen();
   });
 
   it('ends a pause today', async () => {

@@ -31,8 +31,9 @@ function describeWindow(
 ): string {
   const startText = formatDate(prediction.windowStartDate, 'short');
   const endText = formatDate(prediction.windowEndDate, 'short');
-  const prefix = hasWideWindow(prediction) ? 'A rough guide' : describeCountdown(daysUntilStart);
-  return `${prefix} · most likely ${startText} to ${endText}`;
+  return hasWideWindow(prediction)
+    ? `A rough guide · likely ${startText} to ${endText}`
+    : `${describeCountdown(daysUntilStart)} · most likely ${startText} to ${endText}`;
 }
 
 export function describeCycleStatus(status: CycleStatus, formatter: Formatter): CycleSummary {
@@ -46,7 +47,7 @@ export function describeCycleStatus(status: CycleStatus, formatter: Formatter): 
       return {
         headline: 'Predictions are paused',
         details: [
-          `${PAUSE_NAMES[status.pause.reason]} since ${formatter.formatDate(status.pause.startDate, 'longWithYear')}`,
+          `${PAUSE_NAMES[status.pause.reason]} since ${formatter.formatDate(status.pause.startDate, 'shortWithYear')}`,
         ],
       };
     case 'awaiting_period':

@@ -7,6 +7,9 @@ function describeDateMethod(status: CycleStatus, profile: CycleProfile): string 
   if (status.kind === 'own_range') {
     return 'Two of your last three cycles were over 90 days, so we show your own range and no date.';
   }
+  if ('pause' in status) {
+    return 'Predictions start again with your first period after the pause, and use only the cycles outside it.';
+  }
   const lengthsDays = 'cycleDay' in status ? status.averagedLengthsDays : [];
   if (lengthsDays.length > 0) {
     return `Your last period's start, plus the average of your latest cycles (${lengthsDays.join(', ')} days). Cycles under 15 or over 90 days aren't averaged.`;

@@ -7,7 +7,7 @@ import type { Marker } from './history-row';
 
 const MARKER_SIZE = 5;
 /** The height of a band, and the diameter of the disc behind a day's number. */
-export const BAND_HEIGHT = 32;
+export const BAND_HEIGHT = 30;
 
 /** Each marker has its own shape, so that colour never carries the meaning alone. */
 export function MarkerShape({ marker }: { marker: Marker }): ReactNode {

@@ -94,7 +94,7 @@ const useStyles = createStylesHook((colors) => ({
     minWidth: 0,
     minHeight: SIZES.touchTarget,
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-start',
   },
   band: { position: 'absolute', top: 0, start: 0, end: 0, height: BAND_HEIGHT },
   disc: {

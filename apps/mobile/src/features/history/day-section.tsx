@@ -47,7 +47,12 @@ export function DaySection(props: DaySectionProps): ReactNode {
   return (
     <Column style={{ paddingTop: SPACING.xs }}>
       <Row gap="none">
-        <Text variant="overline" color="textMuted" role="heading" style={{ flex: 1 }}>
+        <Text
+          variant="overline"
+          color="textMuted"
+          role="heading"
+          style={{ flex: 1, paddingVertical: SPACING.sm }}
+        >
           {cycleDay === null ? dateText : `${shortDateText} · Cycle day ${cycleDay}`}
         </Text>
         {filter === 'all' && (

@@ -71,7 +71,7 @@ export function HistoryScreen(): ReactNode {
               onMonthChange={view.selectMonth}
               onDateChange={view.selectDate}
             />
-            {!view.isMonthLocked && (
+            {view.hasUnlockedPastDays && (
               <RadioChips
                 label="Show"
                 options={FILTER_CHIPS}

@@ -49,7 +49,7 @@ function MonthHeader({ month, source, onMonthChange }: MonthCalendarProps): Reac
         style={styles.column}
       >
         <Row gap="xs" justify="center">
-          <Text variant="headline" isCentered>
+          <Text variant="headline" isCentered maxFontSizeMultiplier={REDUCED_FONT_SCALE}>
             {monthName}
           </Text>
           <Icon source={ChevronDown} color="textMuted" size={16} />

@@ -23,8 +23,9 @@ interface HistoryView extends Pick<CalendarSource, 'today' | 'earliestDate' | 'r
   listedDates: CalendarDate[];
   /** The selected date, if it is past and the filter includes supplements. */
   doseListDate: CalendarDate | null;
-  isMonthLocked: boolean;
-  /** True when the month has unlocked days up to today, and nothing to list for them. */
+  /** False for a month that is wholly locked or in the future. */
+  hasUnlockedPastDays: boolean;
+  /** True when the month has such days, and nothing to list for them. */
   isEmpty: boolean;
   selectMonth: (month: Month) => void;
   selectDate: (date: CalendarDate) => void;
@@ -71,8 +72,7 @@ export function useHistoryView({ filter }: FilterOption): HistoryView {
   const monthRows = useHistoryRows(range, { isPaused: !useIsFocused() });
   const rows = monthRows?.filter((row) => filter === 'all' || row.kind === filter);
   const listedDates = rows ? listDates(rows, selectedDate, today) : [];
-  const isMonthLocked = range.startDate > range.endDate;
-  const hasUnlockedPastDays = !isMonthLocked && range.startDate <= today;
+  const hasUnlockedPastDays = range.startDate <= range.endDate && range.startDate <= today;
 
   return {
     today,
@@ -82,7 +82,7 @@ export function useHistoryView({ filter }: FilterOption): HistoryView {
     rowsByDate: groupBy(rows ?? [], (row) => row.date),
     listedDates,
     doseListDate: getDoseListDate(selectedDate, today, filter),
-    isMonthLocked,
+    hasUnlockedPastDays,
     isEmpty: hasUnlockedPastDays && rows?.length === 0 && selectedDate === null,
     selectMonth: (nextMonth) =>
       setSelection(nextMonth === getMonth(today) ? null : { month: nextMonth, date: null }),

@@ -8,6 +8,7 @@ import { FormTextField } from '../../ui/form';
 import { Column, Row } from '../../ui/layout';
 import { SuggestionChips } from '../../ui/suggestion-chips';
 import { Text } from '../../ui/text';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 import { LockedDateHint } from '../logs';
 import commonTests from './common-tests.json';
 
@@ -20,6 +21,21 @@ function getDefaultUnit(testName: string, storedResults: LabResult[]): string {
   const [firstUnit = '', ...otherUnits] = listCommonUnits(testName);
   const latestResult = storedResults.find((result) => result.testName === testName);
   return latestResult?.unit ?? (otherUnits.length === 0 ? firstUnit : '');
+}
+
+function ValueFields(): ReactNode {
+  const isStacked = useHasLargeText();
+  const Container = isStacked ? Column : Row;
+  return (
+    <Container gap="md" align={isStacked ? 'stretch' : 'flex-start'}>
+      <Column isFlexible={!isStacked}>
+        <FormTextField name="value" label="Result" keyboardType="numbers-and-punctuation" />
+      </Column>
+      <Column isFlexible={!isStacked}>
+        <FormTextField name="unit" label="Unit" autoCapitalize="none" autoCorrect={false} />
+      </Column>
+    </Container>
+  );
 }
 
 export function LabResultFields(): ReactNode {
@@ -54,14 +70,7 @@ export function LabResultFields(): ReactNode {
         isScrolling
         onChange={selectTest}
       />
-      <Row gap="md" align="flex-start">
-        <Column isFlexible>
-          <FormTextField name="value" label="Result" keyboardType="numbers-and-punctuation" />
-        </Column>
-        <Column isFlexible>
-          <FormTextField name="unit" label="Unit" autoCapitalize="none" autoCorrect={false} />
-        </Column>
-      </Row>
+      <ValueFields />
       <SuggestionChips
         name="unit"
         label="Suggested units"

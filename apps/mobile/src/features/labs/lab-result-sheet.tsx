@@ -41,9 +41,12 @@ function LabResultForm({ initialResult, isStored }: LabResultFormProps): ReactNo
     async onSubmit(result, { resetForm }): Promise<void> {
       if (!(await writeRecords([createSave('labResult', result)]))) return;
       playHaptic();
-      if (!shouldAddAnother.current) return guard.leaveScreen();
-      setLastSavedName(result.testName);
-      resetForm({ values: createEmptyResult(createId(), result.localDate) });
+      if (shouldAddAnother.current) {
+        setLastSavedName(result.testName);
+        resetForm({ values: createEmptyResult(createId(), result.localDate) });
+      } else {
+        guard.leaveScreen();
+      }
     },
   });
   const guard = useLeaveGuard(form.dirty);
@@ -77,7 +80,7 @@ function LabResultForm({ initialResult, isStored }: LabResultFormProps): ReactNo
     <FormikProvider value={form}>
       <SheetFrame
         title={isStored ? EDIT_TITLE : 'Add a lab result'}
-        closeLabel={lastSavedName === null ? 'Cancel' : 'Done'}
+        closeLabel={lastSavedName === null ? 'Cancel' : 'Close'}
         onClose={navigateBack}
       >
         <SheetBody key={form.values.id} footer={footer}>

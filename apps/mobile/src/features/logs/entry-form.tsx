@@ -7,7 +7,7 @@ import {
   type LogEntry,
 } from '@pcos/core';
 import { pick } from 'es-toolkit';
-import { FormikProvider, useFormik, type FormikErrors, type FormikHelpers } from 'formik';
+import { FormikProvider, useFormik } from 'formik';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
 import type { z } from 'zod';
@@ -71,20 +71,20 @@ export function EntryForm<Fields extends object, Output>(
     return { fields: values, otherEntries };
   }
 
-  function validateValues(values: Values, entries: LogEntry[]): FormikErrors<Values> {
+  function validateValues(values: Values, entries: LogEntry[]): object {
     const timeError = validateEntryTime(values.time, clock.getTime(), entry);
     return {
-      ...validateWithSchema(createSchema(createContext(values, entries)), values),
-      ...validateWithSchema(noteFormSchema, values),
+      ...validateWithSchema<object>(createSchema(createContext(values, entries)), values),
+      ...validateWithSchema<object>(noteFormSchema, values),
       ...(timeError !== undefined && { time: timeError }),
     };
   }
 
-  async function saveValues(values: Values, { setErrors }: FormikHelpers<Values>): Promise<void> {
+  async function saveValues(values: Values): Promise<void> {
     const storedEntries = await readDayLogEntries(values.time.localDate);
-    const errors = validateValues(values, storedEntries);
-    setErrors(errors);
-    if (isSaveStarted.current || Object.keys(errors).length > 0) return;
+    // The form shows such an error once the cached entries have been read again.
+    const hasErrors = Object.keys(validateValues(values, storedEntries)).length > 0;
+    if (isSaveStarted.current || hasErrors) return;
     const context = createContext(values, storedEntries);
     const base = { ...values.time, id: entry?.id ?? createId(), note: values.note };
     const writes = createWrites(createSchema(context).parse(values), base, context);
@@ -105,8 +105,8 @@ export function EntryForm<Fields extends object, Output>(
       note: entry?.note ?? '',
     },
     enableReinitialize: true,
-    // Cached entries keep Save in step with typing while SQLite is busy. A save reads them again.
-    validate: (values): FormikErrors<Values> => validateValues(values, cachedEntries ?? []),
+    // Cached entries let Save follow the typing while SQLite is busy. A save reads them again.
+    validate: (values): object => validateValues(values, cachedEntries ?? []),
     onSubmit: saveValues,
   });
   const cachedEntries = useDayLogEntries(form.values.time.localDate);

@@ -40,7 +40,7 @@ export function ConsentFields({
       <ChoiceCard
         role="checkbox"
         title="I agree to my health data being stored"
-        subtitle="Your logs, meals and photos"
+        subtitle="Cycle, symptoms, meals, photos and other logs"
         isSelected={hasConsented}
         onPress={() => onChange({ consentedAt: hasConsented ? null : clock.getTime() })}
       />

@@ -12,6 +12,7 @@ import { HealthCard } from '../health';
 import { DayEntries } from '../history';
 import { SupplementChecklist, SupplementListPrompt, SymptomCheckIn, WaterCard } from '../logs';
 import { PathChecklist } from '../path';
+import { SubscriptionNotice } from '../paywall';
 import { SyncBanners } from '../sync-status';
 import { QuickAdd } from './quick-add';
 
@@ -40,6 +41,7 @@ export function TodayScreen(): ReactNode {
       <CycleCard status={overview.status} isDownloading={isDownloading} />
       <QuickAdd />
       <SyncBanners />
+      <SubscriptionNotice />
       {!isDownloading && <BleedingQuestion records={overview.records} />}
       {!isDownloading && <CareNotices records={overview.records} />}
       <WaterCard />
