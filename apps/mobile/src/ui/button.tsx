@@ -77,7 +77,7 @@ export function TextButton(props: ButtonProps & { color?: ColorName }): ReactNod
     >
       <Row justify="center">
         {icon && <Icon source={icon} color={color} />}
-        <Text variant="bodyStrong" color={color}>
+        <Text variant="bodyStrong" color={color} isCentered>
           {label}
         </Text>
       </Row>

@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useToday } from '../../services/use-today';
 import { TextButton } from '../../ui/button';
 import { TabHeader } from '../../ui/headers';
 import { Column } from '../../ui/layout';
@@ -35,7 +36,7 @@ function HistoryHeader({ onShowToday }: { onShowToday: (() => void) | null }): R
   );
 }
 
-export function HistoryScreen(): ReactNode {
+function HistoryContent(): ReactNode {
   const [filterOption, setFilterOption] = useState(ALL_ENTRIES);
   const view = useHistoryView(filterOption);
   const cycleCalendar = useCycleCalendar();
@@ -96,6 +97,12 @@ export function HistoryScreen(): ReactNode {
       />
     </Screen>
   );
+}
+
+/** The tab stays mounted for days, so each new date resets its selection, filter and scrolling. */
+export function HistoryScreen(): ReactNode {
+  const today = useToday();
+  return <HistoryContent key={today} />;
 }
 
 const styles = StyleSheet.create({

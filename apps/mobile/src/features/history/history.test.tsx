@@ -1,5 +1,5 @@
 import type { LogEntry } from '@pcos/core';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { pressControl, renderApp, type AppOptions } from '../../../../../test/app/render-app';
 import {
   buildEntitlement,
@@ -68,6 +68,17 @@ describe('calendar', () => {
     await findButton(/ 5 June, Period$/);
 
     expect(screen.getByRole('button', { name: /^Saturday,? 6 June$/ })).toBeOnTheScreen();
+  });
+
+  it('returns to today on a new day', async () => {
+    let now = Date.parse('2026-06-15T23:59:00Z');
+    await renderHistory({ services: { clock: { getTime: () => now } } });
+    await pressControl('Previous month');
+
+    now = Date.parse('2026-06-16T07:00:00Z');
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+
+    expect(await screen.findByRole('heading', { name: /16 June$/ })).toBeOnTheScreen();
   });
 
   it('reaches a month nine years ago in 3 taps', async () => {

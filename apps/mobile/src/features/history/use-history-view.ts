@@ -63,7 +63,7 @@ function getDoseListDate(
 export function useHistoryView({ filter }: FilterOption): HistoryView {
   const today = useToday();
   const earliestDate = useEarliestVisibleDate();
-  // `null` follows today, also across midnight.
+  // `null` selects today.
   const [selection, setSelection] = useState<Selection | null>(null);
   const { month, date } = selection ?? { month: getMonth(today), date: today };
 

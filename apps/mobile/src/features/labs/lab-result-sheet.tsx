@@ -61,20 +61,11 @@ function LabResultForm({ initialResult, isStored }: LabResultFormProps): ReactNo
   }
 
   const footer = (
-    <>
-      <SaveButtons
-        isSaveDisabled={form.isSubmitting}
-        onSave={() => submitResult({ isAddingAnother: false })}
-        onDelete={isStored ? deleteResult : undefined}
-      />
-      {!isStored && (
-        <TextButton
-          label="Save and add another"
-          isDisabled={form.isSubmitting}
-          onPress={() => submitResult({ isAddingAnother: true })}
-        />
-      )}
-    </>
+    <SaveButtons
+      isSaveDisabled={form.isSubmitting}
+      onSave={() => submitResult({ isAddingAnother: false })}
+      onDelete={isStored ? deleteResult : undefined}
+    />
   );
   return (
     <FormikProvider value={form}>
@@ -88,6 +79,13 @@ function LabResultForm({ initialResult, isStored }: LabResultFormProps): ReactNo
             <Banner icon={Check} tone="primary" message={`${lastSavedName} saved`} />
           )}
           <LabResultFields />
+          {!isStored && (
+            <TextButton
+              label="Save and add another"
+              isDisabled={form.isSubmitting}
+              onPress={() => submitResult({ isAddingAnother: true })}
+            />
+          )}
         </SheetBody>
         <DiscardChangesDialog request={guard.request} />
       </SheetFrame>
