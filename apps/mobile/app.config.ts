@@ -1,6 +1,29 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import palette from './src/ui/palette.json';
 
+/** What the server stores, as the privacy notice lists it, in the categories of Apple's manifest. */
+const COLLECTED_DATA_TYPES = [
+  'UserID',
+  'EmailAddress',
+  'Name',
+  'Health',
+  'Fitness',
+  'SensitiveInfo',
+  'PhotosorVideos',
+  'OtherUserContent',
+  'PurchaseHistory',
+];
+
+const PRIVACY_MANIFEST = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  })),
+};
+
 function readSetting(name: string): string {
   const value: unknown = process.env[name];
   if (typeof value !== 'string' || value === '') {
@@ -9,11 +32,20 @@ function readSetting(name: string): string {
   return value;
 }
 
+function readApiUrl(): URL {
+  const value = readSetting('API_URL');
+  const url = new URL(value);
+  if (url.protocol !== 'https:' || url.origin !== value) {
+    throw new Error(`Invalid API_URL "${value}": expected an HTTPS origin with no trailing slash`);
+  }
+  return url;
+}
+
 /** Adds the operator's identifiers and the artwork to app.json, which the development app shares. */
 export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   const applicationId = readSetting('APPLICATION_ID');
   const iosClientId = readSetting('GOOGLE_IOS_CLIENT_ID');
-  const inviteHost = new URL(readSetting('API_URL')).hostname;
+  const { origin: apiUrl, hostname: inviteHost } = readApiUrl();
   const splashScreen = {
     image: './assets/splash-light.png',
     imageWidth: 140,
@@ -28,6 +60,7 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
       bundleIdentifier: applicationId,
       usesAppleSignIn: true,
       associatedDomains: [`applinks:${inviteHost}`],
+      privacyManifests: PRIVACY_MANIFEST,
     },
     android: {
       ...config.android,
@@ -57,7 +90,10 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
       ],
     ],
     extra: {
-      apiUrl: readSetting('API_URL'),
+      // `eas init` stores the project ID in the `extra` of app.json.
+      ...config.extra,
+      apiUrl,
+      operator: { name: readSetting('OPERATOR_NAME'), email: readSetting('OPERATOR_EMAIL') },
       ...(process.env.TERMS_URL ? { termsUrl: readSetting('TERMS_URL') } : {}),
       googleClientIds: { webClientId: readSetting('GOOGLE_WEB_CLIENT_ID'), iosClientId },
     },

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Camera, ViewfinderProps } from '../services/camera';
 import { mapCameraPermission } from './camera-permission';
 
-// Below 1 the picker re-encodes the photo, so the compressor never passes a HEIC file through.
+// Below 1 Android's picker re-encodes the photo, so the compressor never returns a HEIC original.
 const SOURCE_QUALITY = 0.9;
 
 function Viewfinder({ ref, onReady, onError }: ViewfinderProps): ReactNode {

@@ -11,18 +11,16 @@ import { createGoogleSignInProvider } from './google-sign-in';
 const releaseSettingsSchema = z.object({
   apiUrl: z.url(),
   termsUrl: z.url().optional(),
+  operator: z.object({ name: z.string(), email: z.string() }),
   googleClientIds: z.object({ webClientId: z.string(), iosClientId: z.string() }),
 });
 
 export function createNativeServices(): Services {
-  const { apiUrl, termsUrl, googleClientIds } = releaseSettingsSchema.parse(
-    Constants.expoConfig?.extra,
-  );
+  const { googleClientIds, ...settings } = releaseSettingsSchema.parse(Constants.expoConfig?.extra);
   const googleSignInProvider = createGoogleSignInProvider(googleClientIds);
   return {
     ...deviceServices,
-    apiUrl,
-    termsUrl,
+    ...settings,
     billing: Platform.OS === 'ios' ? appStoreBilling : null,
     signInProviders:
       Platform.OS === 'ios' ? [appleSignInProvider, googleSignInProvider] : [googleSignInProvider],

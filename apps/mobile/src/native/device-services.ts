@@ -6,6 +6,7 @@ import { dataFiles } from './data-files';
 import { DateTimePicker } from './date-time-picker';
 import { deviceLock } from './device-lock';
 import { encryptedDatabaseFiles } from './encrypted-database-files';
+import { getFoodCatalogue } from './food-catalogue';
 import { healthConnectStore } from './health-connect-store';
 import { healthKitStore } from './healthkit-store';
 import { notifications } from './notifications';
@@ -21,6 +22,7 @@ export const deviceServices = {
   secureStorage,
   databaseFiles: encryptedDatabaseFiles,
   openPhotoFiles,
+  getFoodCatalogue,
   notifications,
   healthStore: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
   deviceLock,

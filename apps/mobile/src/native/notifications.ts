@@ -20,7 +20,7 @@ async function scheduleReminder(reminder: Reminder): Promise<void> {
   const { kind } = reminder;
   const date = getReminderDate(reminder);
   await ExpoNotifications.scheduleNotificationAsync({
-    content: { title: 'Reminder', body: REMINDER_MESSAGES[kind], data: { kind } },
+    content: { title: 'Reminder', body: REMINDER_MESSAGES[kind], sound: true, data: { kind } },
     trigger: date
       ? { type: DATE, date, channelId: CHANNEL_ID }
       : { type: DAILY, ...getReminderTime(reminder), channelId: CHANNEL_ID },

@@ -1,4 +1,5 @@
 import type { Clock } from '@pcos/core';
+import type { FoodCatalogue } from '@pcos/foods/without-data';
 import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { Camera, PhotoCompressor } from './camera';
@@ -47,11 +48,15 @@ export interface Services {
   billing: Billing | null;
   /** The operator's terms of use, when they replace Apple's standard licence. */
   termsUrl?: string;
+  /** Who runs the server and answers for the data, as the privacy notice names them. */
+  operator: { name: string; email: string };
   secureStorage: KeyValueStorage;
   /** Unencrypted, so it holds no health data. */
   plainStorage: KeyValueStorage;
   databaseFiles: DatabaseFiles;
   openPhotoFiles: (userId: string) => PhotoFiles;
+  /** Reads the food table on its first call. */
+  getFoodCatalogue: () => FoodCatalogue;
   notifications: Notifications;
   deviceLock: DeviceLock;
   sharePdf: SharePdf;
