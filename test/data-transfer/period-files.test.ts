@@ -104,6 +104,32 @@ describe("another app's export", () => {
     expect(await readRanges(JSON.stringify({ data }))).toEqual(['2026-01-03/2026-01-03']);
   });
 
+  it.each([
+    [{ type: 'perod' }, 'It has a flow, but its type is "perod" and not "period"'],
+    [{ type: null }, 'It has a flow, but its type is "" and not "period"'],
+    [{ value: null }, 'It has no flow'],
+  ])('reports a Clue entry with %j and keeps the others', async (change, reason) => {
+    const entry = { type: 'period', date: '2026-01-03', value: { option: 'light' } };
+
+    const content = await readContent(JSON.stringify([entry, { ...entry, ...change }]));
+
+    expect(content).toMatchObject({
+      periods: { length: 1 },
+      skippedRows: [{ location: 'Entry 2', reason }],
+    });
+  });
+
+  it.each([
+    '2026-01-03T00:00:00Z',
+    '2026-01-02T19:00:00-05:00',
+    '2026-01-03T05:30:00+05:30',
+    '2026-01-03T00:00:00+09:00',
+  ])("reads Clue's day %s as 3 January", async (day) => {
+    const json = JSON.stringify({ data: [{ day, period: 'light' }] });
+
+    expect(await readRanges(json)).toEqual(['2026-01-03/2026-01-03']);
+  });
+
   it("sorts Flo's cycles and excludes a pregnancy from predictions", async () => {
     const cycles = [
       { period_start_date: '2026-02-14', period_end_date: '2026-02-18', pregnant: true },
@@ -158,6 +184,7 @@ describe('a file that cannot be imported', () => {
     ['mixed date orders', 'start\n14/01/2026\n03/15/2026', 'different orders'],
     ['an unclosed quotation mark', 'start\n"2026-01-03\n2026-02-14', 'Row 2 has a quotation'],
     ['truncated JSON', '{"data": [', 'incomplete'],
+    ['JSON under a comment', '// My periods\n{"data": []}', 'has been edited'],
     ['deeply nested JSON', '['.repeat(100_000) + ']'.repeat(100_000), 'no period history'],
     ['an Excel workbook', zipSync({ 'xl/workbook.xml': strToU8('') }), 'Save it as CSV'],
     ['a truncated zip', zip.subarray(0, -10), 'damaged or incomplete'],

@@ -1,5 +1,5 @@
-import { selectDateParser } from './date-text';
 import { listCsvRows } from './csv-rows';
+import { selectDateParser } from './date-text';
 import type { DateQuestion, ImportContent, ImportOptions, PeriodHistory } from './import-content';
 import { checkSize, ImportError } from './import-error';
 import { parseArchive } from './parse-archive';
@@ -8,6 +8,8 @@ import { listTrackerRows } from './tracker-json';
 
 const MAX_CSV_LENGTH = 5_000_000;
 const MAX_ROW_COUNT = 20_000;
+/** Allows a leading comment or code fence, so that edited JSON is not reported as a spreadsheet. */
+const JSON_START_PATTERN = /^\s*((\/\/|```).*\r?\n\s*)?[[{]/;
 
 function parseJson(text: string): unknown {
   try {
@@ -42,7 +44,7 @@ export function parseText(text: string, options: ImportOptions): ImportContent |
       'This isn\'t a UTF-8 text file. If it\'s a spreadsheet, save it as "CSV UTF-8" and try again.',
     );
   }
-  if (!/^\s*[[{]/.test(text)) {
+  if (!JSON_START_PATTERN.test(text)) {
     checkSize('This spreadsheet', text.length, MAX_CSV_LENGTH);
     return parsePeriodRows(listCsvRows(text, options.today), options);
   }

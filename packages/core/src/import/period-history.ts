@@ -21,6 +21,8 @@ export interface PeriodRow {
   endText?: string;
   flow: Flow | null;
   isCycleExcluded?: boolean;
+  /** Set when the row is unusable whatever its dates are. In the user's words. */
+  skipReason?: string;
 }
 
 export interface PeriodRows {
@@ -34,10 +36,14 @@ export function parseFlow(text: string): Flow | null {
   return flowSchema.safeParse(name).data ?? null;
 }
 
+export function quoteText(text: string): string {
+  return `"${text.slice(0, MAX_QUOTED_TEXT_LENGTH)}"`;
+}
+
 function describeUnreadableDate(text: string): string {
   if (text === '') return 'There is no start date';
   if (/^\d{5}$/.test(text)) return `"${text}" is a number. Format its column as dates`;
-  return `"${text.slice(0, MAX_QUOTED_TEXT_LENGTH)}" isn't a date like 2026-03-14`;
+  return `${quoteText(text)} isn't a date like 2026-03-14`;
 }
 
 /** Returns the row's period, or the reason for skipping it. */
@@ -83,7 +89,9 @@ function joinContinuations(periods: ImportedPeriod[]): ImportedPeriod[] {
     const previous = joinedPeriods.at(-1);
     if (previous && isContinuation(previous, period)) {
       joinedPeriods[joinedPeriods.length - 1] = joinPeriods(previous, period);
-    } else joinedPeriods.push(period);
+    } else {
+      joinedPeriods.push(period);
+    }
   }
   return joinedPeriods;
 }
@@ -103,7 +111,7 @@ export function createPeriodHistory(
   const rowPeriods: ImportedPeriod[] = [];
   const skippedRows: SkippedRow[] = [];
   for (const row of rows) {
-    const result = parseRow(row, parseDate, today);
+    const result = row.skipReason ?? parseRow(row, parseDate, today);
     if (typeof result === 'string') skippedRows.push({ location: row.location, reason: result });
     else rowPeriods.push(result);
   }

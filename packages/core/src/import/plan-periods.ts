@@ -77,7 +77,8 @@ export function planPeriods(
     const planned = planPeriod(imported, stored, added);
     const { outcome, period } = planned;
     if (outcome === 'added') added.push(period);
-    if (outcome === 'merged') stored = stored.map((old) => (old.id === period.id ? period : old));
+    if (outcome === 'merged')
+      stored = stored.map((other) => (other.id === period.id ? period : other));
     return planned;
   });
 }
