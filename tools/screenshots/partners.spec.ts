@@ -1,4 +1,4 @@
-import { shareFieldSchema, type LinkSettings, type PartnerLink } from '@pcos/core';
+import { shareFieldSchema, type LinkSettings, type PartnerLink, type Period } from '@pcos/core';
 import { test, type Page } from '@playwright/test';
 import { noop } from 'es-toolkit';
 import {
@@ -22,15 +22,17 @@ import {
 import { openInviteLink } from '../../test/acceptance/support/partners';
 import { buildPeriod, buildSymptomEntry } from '../../test/factories';
 import { buildLinkSettings } from '../../test/partner-factories';
-import { captureScreen, captureScreenAtSize } from './capture-screen';
+import { captureScreen, captureScreenAtSize, SMALL_PHONE } from './capture-screen';
 
 const LONG_NAME = 'My very dearest and oldest school friend';
-const SMALL_SIZE = { width: 320, height: 640 };
 
-function createOwner(): Promise<TestAccount> {
-  const period = [26, 61, 97, 131].map((ageDays) =>
+function buildPastPeriods(): Period[] {
+  return [26, 61, 97, 131].map((ageDays) =>
     buildPeriod({ startDate: getPastDate(ageDays), endDate: getPastDate(ageDays - 5) }),
   );
+}
+
+function createOwner(period = buildPastPeriods()): Promise<TestAccount> {
   const logEntry = Object.entries({ fatigue: 4, bloating: 3, acne: 2 }).map(
     ([symptomKey, severity]) =>
       buildSymptomEntry({ symptomKey, severity, localDate: getPastDate(1) }),
@@ -55,8 +57,10 @@ test('Creating an invite', async ({ page }) => {
   await getButton(page, 'Profile').click();
   await getButton(page, /^Partner sharing/).click();
   await captureWithText(page, 'Share with someone you trust', 'sharing-empty');
+  await captureScreenAtSize(page, 'sharing-empty-small', SMALL_PHONE);
 
   await getButton(page, 'Invite someone').click();
+  await captureScreenAtSize(page, 'sharing-new-small', SMALL_PHONE);
   await page.getByLabel('Their name').fill('Mum');
   await page.getByRole('switch', { name: 'Period dates' }).click();
   await page.getByRole('switch', { name: 'Current phase' }).click();
@@ -70,7 +74,26 @@ test('Creating an invite', async ({ page }) => {
   await page.getByLabel('Your name').fill('Your daughter');
   await getButton(page, 'Create invite').click();
   await captureWithText(page, 'Works once', 'sharing-invite');
-  await captureScreenAtSize(page, 'sharing-invite-small', SMALL_SIZE);
+  await captureScreenAtSize(page, 'sharing-invite-small', SMALL_PHONE);
+
+  await getButton(page, 'Withdraw invite').click();
+  await captureWithText(page, 'Withdraw this invite?', 'sharing-withdraw');
+});
+
+test('Expired invite and the partner limit', async ({ page }) => {
+  const owner = await createOwner();
+  const { id } = await invitePartner(owner, { partnerName: 'Mum' });
+  await queryDatabase('update partner_links set expires_at = now() where id = $1', [id]);
+  await openToday(page, owner.accountName);
+  await page.goto(`/sharing/${id}`);
+  await captureWithText(page, 'Invite expired', 'sharing-expired');
+
+  for (const partnerName of ['Husband', 'Sister', 'Friend']) {
+    const { code } = await invitePartner(owner, { partnerName, shareFields: ['phase'] });
+    await redeemInvite((await createAccount()).httpClient, code);
+  }
+  await page.goto('/sharing');
+  await captureWithText(page, 'You can share with up to', 'sharing-limit');
 });
 
 test('Managing partners', async ({ page }) => {
@@ -103,6 +126,10 @@ test('Managing partners', async ({ page }) => {
   await page.getByLabel('Loading').waitFor();
   await captureScreen(page, 'sharing-loading');
 
+  await page.route('**/v1/partner-links', (route) => route.fulfill({ status: 503 }));
+  await page.reload();
+  await captureWithText(page, "This didn't load", 'sharing-error');
+
   await disconnectNetwork(page);
   await page.reload();
   await captureWithText(page, 'Sharing needs a connection', 'sharing-offline');
@@ -114,25 +141,63 @@ test('Partner view', async ({ page }) => {
   await page.goto(`/invite/${link.code}`);
   await captureScreen(page, 'invite-page');
   await openInviteLink(page, link.code);
-  await captureWithText(page, 'Sign in to continue', 'invite-signed-out');
+  await captureWithText(page, 'Continue with email', 'invite-signed-out');
+  await captureScreenAtSize(page, 'invite-signed-out-small', SMALL_PHONE);
 
-  await getButton(page, 'Sign in to continue').click();
   await signIn(page, crypto.randomUUID());
   await captureWithText(page, 'Accept invite', 'invite-prompt');
 
   await getButton(page, 'Accept invite').click();
   await captureWithText(page, 'Last updated', 'partner-view');
-  await captureScreenAtSize(page, 'partner-view-whole', { height: 1900 });
-  await captureScreenAtSize(page, 'partner-view-small', SMALL_SIZE);
+  await captureScreenAtSize(page, 'partner-view-whole', { height: 2100 });
+  await captureScreenAtSize(page, 'partner-view-small', SMALL_PHONE);
+
+  await getButton(page, 'Stop following').click();
+  await captureWithText(page, 'Yes, stop following', 'partner-view-leave');
+  await getButton(page, 'Cancel').click();
 
   await revokeLink(owner.httpClient, link.id);
   await getButton(page, 'Refresh').click();
   await captureWithText(page, 'Access ended', 'partner-view-ended');
+  await getButton(page, 'Remove from list').click();
+  await captureWithText(page, 'Remove this from your list?', 'partner-view-remove');
+  await getButton(page, 'Remove').click();
+  await captureWithText(page, "You're not following anyone", 'partner-view-empty');
 
   await getButton(page, 'I have an invite code').click();
   await page.getByRole('textbox', { name: 'Invite code' }).fill('ACDE-2345');
   await getButton(page, 'Accept invite').click();
   await captureWithText(page, "That code doesn't work", 'invite-code-error');
+
+  await openInviteLink(page, link.code);
+  await getButton(page, 'Accept invite').click();
+  await captureWithText(page, 'This invite no longer works', 'invite-refused');
+  await openInviteLink(page, 'ACDE');
+  await captureWithText(page, 'This invite link is incomplete', 'invite-incomplete');
+});
+
+test('Partner view during a period, and its failures', async ({ page }) => {
+  const partner = await createAccount({ profile: null });
+  const periods = [buildPeriod({ startDate: getPastDate(1) })];
+  const link = await invitePartner(await createOwner(periods));
+  await redeemInvite(partner.httpClient, link.code);
+  await page.goto('/');
+  await signIn(page, partner.accountName);
+  await captureWithText(page, 'On their period', 'partner-view-period');
+
+  await page.route('**/v1/follows/*/view', noop);
+  await page.reload();
+  await page.getByText('Your account').waitFor();
+  await captureScreen(page, 'partner-view-loading');
+
+  await disconnectNetwork(page);
+  await page.reload();
+  await captureWithText(page, 'Sharing needs a connection', 'partner-view-offline');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await queryDatabase('delete from sessions where user_id = $1', [partner.session.userId]);
+  await page.reload();
+  await captureWithText(page, 'Your sign-in has expired', 'partner-view-session-expired');
 });
 
 test('Following two people', async ({ page }) => {

@@ -14,7 +14,7 @@ import {
   requestImportInOnboarding,
 } from '../../test/acceptance/support/privacy-actions';
 import { buildPeriod } from '../../test/factories';
-import { captureScreen, captureScreenAtSize } from './capture-screen';
+import { captureScreen, captureScreenAtSize, SMALL_PHONE } from './capture-screen';
 
 test('Export, and its import into another account', async ({ page, browser }) => {
   test.slow();
@@ -29,7 +29,7 @@ test('Export, and its import into another account', async ({ page, browser }) =>
   await getButton(page, 'Cancel').click();
   await disconnectNetwork(page);
   await getButton(page, 'Export my data').click();
-  await captureScreenAtSize(page, 'export-offline', { width: 320 });
+  await captureScreenAtSize(page, 'export-offline', SMALL_PHONE);
 
   const newPage = await browser.newPage();
   await openTodayWithNewAccount(newPage);
@@ -49,7 +49,7 @@ test('Import of a period history', async ({ page }) => {
   await openProfileRow(page, 'Import');
   await captureScreen(page, 'import');
   await chooseImportFile(page, 'date,kg\n2026-01-03,70');
-  await captureScreenAtSize(page, 'import-error', { width: 320 });
+  await captureScreenAtSize(page, 'import-error', SMALL_PHONE);
   await chooseImportFile(page, 'start,end\n03/01/2026,07/01/2026');
   await captureScreen(page, 'import-date-order');
 
@@ -57,7 +57,13 @@ test('Import of a period history', async ({ page }) => {
   const rows = [10, 55, 118].map((age) => `${getPastDate(age)},${getPastDate(age - 5)}`);
   await chooseImportFile(page, ['start,end', ...rows, 'last spring,'].join('\n'));
   await captureScreen(page, 'import-preview');
-  await captureScreenAtSize(page, 'import-preview-narrow', { width: 320 });
+  await captureScreenAtSize(page, 'import-preview-narrow', SMALL_PHONE);
+
+  await getButton(page, 'Import 3 periods').click();
+  await getButton(page, 'Done').click();
+  await getButton(page, /^Import/).click();
+  await chooseImportFile(page, ['start,end', ...rows].join('\n'));
+  await captureScreen(page, 'import-nothing-new');
 });
 
 test('The import offer in Onboarding', async ({ page }) => {
@@ -76,5 +82,14 @@ test('Account deletion', async ({ page }) => {
   await captureScreen(page, 'delete-account-confirm');
   await disconnectNetwork(page);
   await getButton(page, 'Delete for good').click();
-  await captureScreenAtSize(page, 'delete-account-offline', { width: 320 });
+  await captureScreenAtSize(page, 'delete-account-offline', SMALL_PHONE);
+});
+
+test('Account deletion by a partner', async ({ page }) => {
+  await page.goto('/');
+  await signIn(page, crypto.randomUUID());
+  await getButton(page, 'I have an invite code').waitFor();
+  await page.goto('/delete-account');
+  await page.getByText('Delete your account').waitFor();
+  await captureScreen(page, 'delete-account-partner');
 });

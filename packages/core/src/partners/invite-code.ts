@@ -25,3 +25,9 @@ export function formatInviteCode(code: string): string {
 export function getInvitePath(code: string): string {
   return `/invite/${code}`;
 }
+
+/** Returns the code of the invite link in `text`, or `null` when `text` has no such link. */
+export function findLinkedCode(text: string): string | null {
+  const [, code] = new RegExp(getInvitePath('(\\w+)')).exec(text) ?? [];
+  return inviteCodeSchema.safeParse(code).data ?? null;
+}

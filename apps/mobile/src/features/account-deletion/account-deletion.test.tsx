@@ -49,3 +49,21 @@ it('keeps the data and asks for a connection when offline', async () => {
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
   expect(await listStoredRecords('period')).toHaveLength(1);
 });
+
+it('offers to sign in again when the session has expired', async () => {
+  const fetch = createFakeFetch({
+    'DELETE /v1/account': () => createErrorResponse('unauthorized'),
+  });
+  await renderApp({ url, services: { fetch } });
+  await confirmDeletion();
+
+  await pressControl('Sign in again');
+
+  expect(await screen.findByRole('button', { name: 'Continue with Google' })).toBeOnTheScreen();
+});
+
+it('tells a partner that the people they follow keep their data', async () => {
+  await renderApp({ url, profile: null });
+
+  expect(await screen.findByText(/Anyone you follow keeps their own data/)).toBeOnTheScreen();
+});

@@ -19,8 +19,13 @@ import { Screen } from '../../ui/screen';
 import { FieldError, TextField } from '../../ui/text-field';
 import { Tile } from '../../ui/tile';
 import { useSubscriptionManagement } from '../paywall';
+import { SignInAgainButton } from '../sync-status';
 
 const CONFIRMATION_WORD = 'DELETE';
+const TRACKER_HINT =
+  "This removes everything you've logged, your photos and your partner links, from our server and from this phone. Partners lose access straight away. It can't be undone.";
+const PARTNER_HINT =
+  "This removes your account from our server and from this phone. Anyone you follow keeps their own data, and sees that your access has ended. It can't be undone.";
 
 function describeFailure(error: Error): string {
   if (error instanceof NetworkError) {
@@ -31,8 +36,7 @@ function describeFailure(error: Error): string {
 }
 
 /** The subscription row is always shown, because the cached entitlements can be out of date. */
-function PreparationRows(): ReactNode {
-  const isTracker = use(ProfileContext) !== null;
+function PreparationRows({ isTracker }: { isTracker: boolean }): ReactNode {
   const { hasSubscription, openSubscriptionManagement } = useSubscriptionManagement();
   return (
     <ListCard>
@@ -61,6 +65,7 @@ function PreparationRows(): ReactNode {
 export function DeleteAccountScreen(): ReactNode {
   const { httpClient } = useAccount();
   const { endSession } = useSession();
+  const isTracker = use(ProfileContext) !== null;
   const [typedWord, setTypedWord] = useState('');
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({
@@ -85,20 +90,21 @@ export function DeleteAccountScreen(): ReactNode {
     <Screen
       header={<NavigationHeader title="" />}
       footer={
-        <Button
-          label="Delete my account"
-          tone="menstrual"
-          isDisabled={typedWord.trim().toUpperCase() !== CONFIRMATION_WORD}
-          isLoading={deletion.isPending}
-          onPress={requestConfirmation}
-        />
+        <>
+          {deletion.error && <FieldError message={describeFailure(deletion.error)} />}
+          <Button
+            label="Delete my account"
+            tone="menstrual"
+            isDisabled={typedWord.trim().toUpperCase() !== CONFIRMATION_WORD}
+            isLoading={deletion.isPending}
+            onPress={requestConfirmation}
+          />
+          <SignInAgainButton error={deletion.error} />
+        </>
       }
     >
-      <QuestionHeader
-        title="Delete your account"
-        hint="This removes everything you've logged, your photos and your partner links, from our server and from this phone. Partners lose access straight away. It can't be undone."
-      />
-      <PreparationRows />
+      <QuestionHeader title="Delete your account" hint={isTracker ? TRACKER_HINT : PARTNER_HINT} />
+      <PreparationRows isTracker={isTracker} />
       <TextField
         label={`Type ${CONFIRMATION_WORD} to continue`}
         value={typedWord}
@@ -108,7 +114,6 @@ export function DeleteAccountScreen(): ReactNode {
         autoCorrect={false}
         returnKeyType="done"
       />
-      {deletion.error && <FieldError message={describeFailure(deletion.error)} />}
       {isConfirming && (
         <Dialog
           title="Delete everything?"

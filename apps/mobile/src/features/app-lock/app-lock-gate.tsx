@@ -1,7 +1,9 @@
 import lock from '@lobehub/fluent-emoji-3d/assets/1f512.webp';
+import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactNode } from 'react';
 import { BackHandler } from 'react-native';
 import { useLocalValue } from '../../account/use-local-value';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -19,12 +21,14 @@ function LockableContent(props: { isEnabled: boolean; children: ReactNode }): Re
       </Column>
       {isLocked && (
         <WindowOverlay label="Locked" onRequestClose={() => BackHandler.exitApp()}>
-          <Screen>
+          <Screen
+            isScrollable={false}
+            footer={<Button label="Unlock" icon={ScanFace} onPress={requestUnlock} />}
+          >
             <EmptyState
               illustration={lock}
               title="Locked"
               message="Use your face, fingerprint or passcode."
-              action={{ label: 'Unlock', onPress: requestUnlock }}
             />
           </Screen>
         </WindowOverlay>

@@ -28,7 +28,9 @@ export function AppLockRow(): ReactNode {
       title="App lock"
       subtitle="Ask for your face, fingerprint or passcode"
       isOn={isEnabled}
-      onChange={changeLock}
+      onChange={(shouldEnable) =>
+        changeLock(shouldEnable).catch(() => toast.error("Couldn't change the lock. Try again."))
+      }
     />
   );
 }

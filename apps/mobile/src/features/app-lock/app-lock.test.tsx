@@ -63,8 +63,11 @@ it('covers the app switcher once the lock is turned on', async () => {
 });
 
 it('opens when the phone no longer has a passcode', async () => {
-  const refuse = () => Promise.resolve(false);
-  const deviceLock = createFakeDeviceLock({ isAvailable: refuse, authenticateUser: refuse });
+  const resolveFalse = () => Promise.resolve(false);
+  const deviceLock = createFakeDeviceLock({
+    isAvailable: resolveFalse,
+    authenticateUser: resolveFalse,
+  });
 
   await renderApp({ services: { deviceLock }, prepareDatabase: enableLock });
 

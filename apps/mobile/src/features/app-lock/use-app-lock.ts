@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import type { Services } from '../../services/services';
+import type { DeviceLock } from '../../services/device-lock';
 import { useServices } from '../../services/services-context';
 
 /** Long enough to pick a photo or answer a message without unlocking again. */
@@ -9,15 +9,15 @@ const GRACE_PERIOD_MS = 30_000;
 
 interface AppLock {
   isLocked: boolean;
-  requestUnlock: () => Promise<void>;
+  requestUnlock: () => void;
 }
 
-// Removing the phone's passcode takes that passcode, and must not lock its owner out.
-async function isUnlockAllowed(deviceLock: Services['deviceLock']): Promise<boolean> {
+// Only someone who knows the passcode can remove it, so a phone without one unlocks.
+async function isUnlockAllowed(deviceLock: DeviceLock): Promise<boolean> {
   return !(await deviceLock.isAvailable()) || deviceLock.authenticateUser();
 }
 
-/** Locks at launch if `isEnabled` is true then, and after each longer stay in the background. */
+/** Locks at launch if `isEnabled` is true then, and after GRACE_PERIOD_MS in the background. */
 export function useAppLock(isEnabled: boolean): AppLock {
   const { deviceLock, clock } = useServices();
   const [state, setState] = useState<'locked' | 'covered' | 'unlocked'>(
@@ -25,13 +25,14 @@ export function useAppLock(isEnabled: boolean): AppLock {
   );
   const backgroundTime = useRef(0);
 
-  const requestUnlock = useCallback(
-    () =>
-      isUnlockAllowed(deviceLock).then((isAllowed) => {
+  // After a failed prompt the app stays locked, and Unlock prompts again.
+  const requestUnlock = useCallback(() => {
+    isUnlockAllowed(deviceLock)
+      .then((isAllowed) => {
         if (isAllowed) setState('unlocked');
-      }),
-    [deviceLock],
-  );
+      })
+      .catch(noop);
+  }, [deviceLock]);
 
   useEffect(() => {
     if (!isEnabled) return;
@@ -55,7 +56,7 @@ export function useAppLock(isEnabled: boolean): AppLock {
   }, [clock, isEnabled, state]);
 
   useEffect(() => {
-    if (state === 'locked') requestUnlock().catch(noop);
+    if (state === 'locked') requestUnlock();
   }, [state, requestUnlock]);
 
   return { isLocked: state !== 'unlocked', requestUnlock };

@@ -5,8 +5,8 @@ import { createProgressReporter, type ProgressReporter } from './task-progress';
 
 type LongTask<Input, Result> = UseMutationResult<Result, Error, Input> & {
   progress: number;
-  start: (input: Input) => void;
-  cancel: () => void;
+  startTask: (input: Input) => void;
+  cancelTask: () => void;
 };
 
 /** Runs `runTask` with the screen kept awake. Cancelling or unmounting stops it at its next report. */
@@ -42,5 +42,5 @@ export function useLongTask<Input, Result>(
     mutation.reset();
   }
 
-  return { ...mutation, progress, start: startTask, cancel: cancelTask };
+  return { ...mutation, progress, startTask, cancelTask };
 }

@@ -9,6 +9,7 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { Tile } from '../../ui/tile';
+import { OperatorSection } from './operator-section';
 import notice from './privacy-notice.json';
 
 const COMMITMENTS = [
@@ -57,6 +58,7 @@ export function PrivacyScreen(): ReactNode {
           <Text color="textMuted">{text}</Text>
         </Fragment>
       ))}
+      <OperatorSection />
       {account && (
         <Card gap="xs">
           <Text variant="bodyStrong">Your account ID</Text>

@@ -1,12 +1,11 @@
 import { linkSettingsSchema, type PartnerLink } from '@pcos/core';
-import { FormikProvider, useFormik } from 'formik';
+import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { validateWithSchema } from '../../ui/form';
-import { Sheet, SheetBody } from '../../ui/sheet';
-import { FieldError } from '../../ui/text-field';
-import { describeError } from './error-messages';
+import { FormSheet } from '../../ui/form-sheet';
 import { NameFields } from './name-fields';
+import { RequestError } from './request-error';
 import { useUpdateLink } from './use-links';
 
 export function EditNamesSheet(props: { link: PartnerLink; onClose: () => void }): ReactNode {
@@ -18,13 +17,14 @@ export function EditNamesSheet(props: { link: PartnerLink; onClose: () => void }
     onSubmit: (names) => updateLink({ ...link, ...names }, { onSuccess: onClose }),
   });
   return (
-    <Sheet title="Names" onClose={onClose}>
-      <FormikProvider value={form}>
-        <SheetBody footer={<Button label="Save" isLoading={isPending} onPress={form.submitForm} />}>
-          <NameFields />
-          {error && <FieldError message={describeError(error)} />}
-        </SheetBody>
-      </FormikProvider>
-    </Sheet>
+    <FormSheet
+      title="Names"
+      form={form}
+      footer={<Button label="Save" isLoading={isPending} onPress={form.submitForm} />}
+      onClose={onClose}
+    >
+      <NameFields />
+      <RequestError error={error} />
+    </FormSheet>
   );
 }

@@ -1,4 +1,9 @@
-import { inviteCodeSchema, redeemInviteRequestSchema } from '@pcos/core';
+import {
+  findLinkedCode,
+  formatInviteCode,
+  inviteCodeSchema,
+  redeemInviteRequestSchema,
+} from '@pcos/core';
 import { router } from 'expo-router';
 import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
@@ -7,6 +12,7 @@ import { validateWithSchema } from '../../ui/form';
 import { NavigationHeader, QuestionHeader } from '../../ui/headers';
 import { Screen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
+import { SignInAgainButton } from '../sync-status';
 import { describeError, REDEEM_MESSAGES } from './error-messages';
 import { useRedeemInvite } from './use-follows';
 
@@ -24,12 +30,14 @@ export function EnterCodeScreen(): ReactNode {
     },
   });
   // A code that is still being typed is too short, so its error waits for a submit.
-  const formatError = form.submitCount > 0 ? form.errors.code : undefined;
+  const validationError = form.submitCount > 0 ? form.errors.code : undefined;
   const { error, isPending } = redeemInvite;
 
-  function changeCode(code: string): void {
+  // Messaging apps copy a whole message, so a pasted invite is reduced to its code.
+  function changeCode(text: string): void {
+    const linkedCode = findLinkedCode(text);
     redeemInvite.reset();
-    void form.setValues({ code });
+    void form.setValues({ code: linkedCode === null ? text : formatInviteCode(linkedCode) });
   }
 
   return (
@@ -39,7 +47,7 @@ export function EnterCodeScreen(): ReactNode {
     >
       <QuestionHeader
         title="Enter your invite code"
-        hint="It's in the message they sent you. You'll see only what they choose to share, and they see nothing of yours."
+        hint="Type it, or paste the message they sent you. You'll see only what they choose to share, and they see nothing of yours."
       />
       <TextField
         label="Invite code"
@@ -47,7 +55,7 @@ export function EnterCodeScreen(): ReactNode {
         value={form.values.code}
         onChangeText={changeCode}
         onSubmitEditing={() => void form.submitForm()}
-        error={error ? describeError(error, REDEEM_MESSAGES) : formatError}
+        error={error ? describeError(error, REDEEM_MESSAGES) : validationError}
         editable={!isPending}
         autoCapitalize="characters"
         autoComplete="off"
@@ -55,6 +63,7 @@ export function EnterCodeScreen(): ReactNode {
         returnKeyType="go"
         autoFocus
       />
+      <SignInAgainButton error={error} />
     </Screen>
   );
 }

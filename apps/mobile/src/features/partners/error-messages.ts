@@ -1,7 +1,7 @@
 import { MAX_ACTIVE_PARTNER_COUNT, MAX_PENDING_INVITE_COUNT } from '@pcos/core';
-import { ApiError, NetworkError } from '../../api/api-error';
+import { ApiError, hasErrorCode, NetworkError } from '../../api/api-error';
 
-type MessagesByCode = Record<string, string>;
+export type MessagesByCode = Record<string, string>;
 
 export const INVITE_MESSAGES = {
   entitlement_required: 'Inviting someone needs Partner Pass or Premium.',
@@ -20,6 +20,7 @@ export const REDEEM_MESSAGES: MessagesByCode = {
 
 export function describeError(error: unknown, messages: MessagesByCode = {}): string {
   if (error instanceof NetworkError) return "You're offline. Connect, then try again.";
+  if (hasErrorCode(error, 'unauthorized')) return 'Your sign-in has expired.';
   const message = error instanceof ApiError && error.code !== null && messages[error.code];
   return message || 'Something went wrong on our side. Try again in a moment.';
 }

@@ -1,119 +1,22 @@
-import type { Follow, SharedData } from '@pcos/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import type { SharedData } from '@pcos/core';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createErrorResponse, createFakeFetch } from '../../../../../test/app/fake-fetch';
-import { createFakeServices } from '../../../../../test/app/fake-services';
 import {
-  launchApp,
-  pressControl,
-  renderApp,
-  typeIntoField,
-} from '../../../../../test/app/render-app';
-import { DEFAULT_TIME } from '../../../../../test/factories';
+  createFakeFollowServer,
+  FOLLOW,
+  VIEW_ROUTE,
+} from '../../../../../test/app/fake-follow-server';
+import { launchApp, pressControl, renderApp } from '../../../../../test/app/render-app';
 import { localValues } from '../../storage/schema';
 
-const FOLLOW = { id: crypto.randomUUID(), ownerName: 'Sister' };
-const VIEW_ROUTE = `GET /v1/follows/${FOLLOW.id}/view`;
-const INVITE_URL = '/invite/ACDE2345';
-
-/** A server on which any code gives FOLLOW. A test may replace its handlers while the app runs. */
-function createServer(initialFollows: Follow[] = [], sharedData: SharedData = {}) {
-  const follows = [...initialFollows];
-  const session = { token: 'token', userId: crypto.randomUUID(), authProvider: 'google' };
-  const redeemInvite = jest.fn(() => {
-    follows.unshift(FOLLOW);
-    return FOLLOW;
-  });
-  const handlers: Parameters<typeof createFakeFetch>[0] = {
-    'POST /v1/auth/sessions': () => ({ session, profile: null }),
-    'GET /v1/follows': () => ({ follows }),
-    'POST /v1/follows': redeemInvite,
-    [VIEW_ROUTE]: () => ({ ownerName: FOLLOW.ownerName, updatedAt: DEFAULT_TIME, sharedData }),
-    [`DELETE /v1/follows/${FOLLOW.id}`]: () => void follows.shift(),
-  };
-  return { handlers, redeemInvite, services: { fetch: createFakeFetch(handlers) } };
-}
-
 function findOwnerHeading() {
-  return screen.findByRole('heading', { name: 'Sister' });
+  return screen.findByRole('heading', { name: FOLLOW.ownerName });
 }
-
-describe('an invite link', () => {
-  it('survives a restart and sign-in, and skips Onboarding', async () => {
-    const server = createServer();
-    const services = createFakeServices(server.services);
-    launchApp(services, INVITE_URL);
-    await screen.findByText('ACDE-2345');
-    screen.unmount();
-    launchApp(services);
-
-    await pressControl('Continue with Google');
-    await pressControl('Accept invite');
-
-    expect(await findOwnerHeading()).toBeOnTheScreen();
-    expect(server.redeemInvite).toHaveBeenCalledWith({ code: 'ACDE2345' });
-  });
-
-  it('is not redeemed when the user declines', async () => {
-    const server = createServer();
-    await renderApp({ url: INVITE_URL, services: server.services });
-
-    await pressControl('Not now');
-
-    expect(await screen.findByText("You're not following anyone")).toBeOnTheScreen();
-    expect(server.redeemInvite).not.toHaveBeenCalled();
-  });
-
-  it('is offered again to a tracker who restarts before answering', async () => {
-    const { services } = await renderApp({ url: INVITE_URL });
-    await screen.findByRole('button', { name: 'Accept invite' });
-
-    screen.unmount();
-    launchApp(services);
-
-    expect(await screen.findByRole('button', { name: 'Accept invite' })).toBeOnTheScreen();
-  });
-
-  it('opens over a running app, which Back returns to', async () => {
-    await renderApp({ url: '/profile', services: createServer().services });
-    await screen.findByRole('button', { name: 'I have an invite code' });
-
-    act(() => router.navigate(INVITE_URL));
-    await pressControl('Accept invite');
-    await findOwnerHeading();
-    await pressControl('Back');
-
-    expect(await screen.findByRole('button', { name: /^Partner view/ })).toBeOnTheScreen();
-  });
-});
-
-describe('a typed code', () => {
-  it('leads from Onboarding to Partner view', async () => {
-    await renderApp({ profile: null, services: createServer().services });
-    await pressControl('I have an invite code');
-
-    await typeIntoField('Invite code', 'acde-2345');
-    await pressControl('Accept invite');
-
-    expect(await findOwnerHeading()).toBeOnTheScreen();
-  });
-
-  it('shows why the server refused it', async () => {
-    const { handlers, services } = createServer();
-    handlers['POST /v1/follows'] = () => createErrorResponse('invalid_invite');
-    await renderApp({ url: '/following/code', services });
-
-    await typeIntoField('Invite code', 'ACDE2345');
-    await pressControl('Accept invite');
-
-    expect(await screen.findByRole('alert')).toHaveTextContent(/That code doesn't work/);
-  });
-});
 
 describe('a partner without a profile', () => {
   it('lands in Partner view on a new phone', async () => {
-    await renderApp({ profile: null, services: createServer([FOLLOW]).services });
+    await renderApp({ profile: null, services: createFakeFollowServer([FOLLOW]).services });
 
     expect(await findOwnerHeading()).toBeOnTheScreen();
   });
@@ -121,7 +24,7 @@ describe('a partner without a profile', () => {
   it('lands in Partner view on an offline launch', async () => {
     const { services } = await renderApp({
       profile: null,
-      services: createServer([FOLLOW]).services,
+      services: createFakeFollowServer([FOLLOW]).services,
     });
     await findOwnerHeading();
 
@@ -131,8 +34,28 @@ describe('a partner without a profile', () => {
     expect(await screen.findByRole('heading', { name: "You're offline" })).toBeOnTheScreen();
   });
 
+  it('can sign in again when the session has expired', async () => {
+    const { handlers, services } = createFakeFollowServer([FOLLOW]);
+    handlers[VIEW_ROUTE] = () => createErrorResponse('unauthorized');
+    await renderApp({ profile: null, services });
+
+    await pressControl('Sign in again');
+
+    expect(await screen.findByRole('button', { name: 'Continue with Google' })).toBeOnTheScreen();
+  });
+
+  it('can turn on the app lock', async () => {
+    await renderApp({ profile: null, services: createFakeFollowServer([FOLLOW]).services });
+
+    await pressControl('App lock', 'switch');
+
+    expect(
+      await screen.findByRole('switch', { name: 'App lock', checked: true }),
+    ).toBeOnTheScreen();
+  });
+
   it('can start Onboarding', async () => {
-    await renderApp({ profile: null, services: createServer([FOLLOW]).services });
+    await renderApp({ profile: null, services: createFakeFollowServer([FOLLOW]).services });
 
     await pressControl('Track my own health');
 
@@ -142,7 +65,10 @@ describe('a partner without a profile', () => {
 
 it('shows the chosen person to a user who follows two', async () => {
   const otherFollow = { id: crypto.randomUUID(), ownerName: 'Friend' };
-  await renderApp({ url: '/following', services: createServer([otherFollow, FOLLOW]).services });
+  await renderApp({
+    url: '/following',
+    services: createFakeFollowServer([otherFollow, FOLLOW]).services,
+  });
 
   await pressControl('Sister', 'radio');
 
@@ -151,7 +77,7 @@ it('shows the chosen person to a user who follows two', async () => {
 
 describe('Partner view', () => {
   async function renderView(sharedData: SharedData) {
-    const server = createServer([FOLLOW], sharedData);
+    const server = createFakeFollowServer([FOLLOW], sharedData);
     const app = await renderApp({ url: '/following', services: server.services });
     await findOwnerHeading();
     return { ...server, app };
@@ -178,6 +104,37 @@ describe('Partner view', () => {
 
     expect(await screen.findByRole('heading', { name: 'Access ended' })).toBeOnTheScreen();
     expect(screen.queryByText('Likely luteal')).toBeNull();
+  });
+
+  it.each([
+    ['2026-06-20', 'Most likely between 20 Jun and 30 Jun'],
+    ['2026-06-01', 'Most likely by 30 Jun'],
+  ])('describes a window from %s as "%s"', async (windowStartDate, expected) => {
+    const nextPeriod = { startDate: '2026-06-25', windowStartDate, windowEndDate: '2026-06-30' };
+
+    await renderView({ nextPeriod });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2026-06-16', 'Last started today'],
+    ['2026-06-14', 'Last started yesterday'],
+    ['2025-06-15', 'Last started 365 days ago'],
+  ])('describes a period from %s as "%s"', async (startDate, expected) => {
+    await renderView({ periodDates: [{ startDate, endDate: null }] });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('warns before removing a follow whose access may resume', async () => {
+    const { handlers } = await renderView({});
+    handlers[VIEW_ROUTE] = () => createErrorResponse('access_ended');
+    await pressControl('Refresh');
+
+    await pressControl('Remove from list');
+
+    expect(await screen.findByText(/If their sharing is only on hold/)).toBeOnTheScreen();
   });
 
   it("stores none of the owner's data", async () => {

@@ -5,10 +5,11 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
 import { useSession } from '../../account/session-context';
 import { useServices } from '../../services/services-context';
-import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { SignInButtons } from '../sign-in';
 import { InviteSummary } from './invite-summary';
 import { savePendingInviteCode } from './pending-invite';
 
@@ -30,10 +31,12 @@ function InviteHandler({ code }: { code: string }): ReactNode {
 
   if (!isStored || account !== null) return <Screen />;
   return (
-    <Screen
-      footer={<Button label="Sign in to continue" onPress={() => router.dismissTo('/sign-in')} />}
-    >
-      <InviteSummary code={code} />
+    <Screen footer={<SignInButtons />}>
+      <InviteSummary>
+        <Text variant="bodyStrong" isCentered>
+          Sign in to accept. It's free.
+        </Text>
+      </InviteSummary>
     </Screen>
   );
 }
@@ -47,8 +50,8 @@ export function InviteLinkScreen(): ReactNode {
       <EmptyState
         illustration={chainLink}
         title="This invite link is incomplete"
-        message="Ask them to send it again, or enter the code in the app."
-        action={{ label: 'Open the app', onPress: navigateBack }}
+        message="Ask them to send it again, or enter the code from their message."
+        action={{ label: 'Continue', onPress: navigateBack }}
       />
     </Screen>
   );

@@ -4,9 +4,8 @@ import { Illustration } from '../../ui/illustration';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
-import { InviteCodeCard } from './invite-code-card';
 
-export function InviteSummary({ code }: { code: string }): ReactNode {
+export function InviteSummary({ children }: { children: ReactNode }): ReactNode {
   return (
     <Column justify="center" gap="xl" style={{ flexGrow: 1, paddingTop: SPACING.xl }}>
       <Column align="center" gap="md">
@@ -18,7 +17,7 @@ export function InviteSummary({ code }: { code: string }): ReactNode {
           Someone would like to share part of their cycle with you, along with ways to support them.
         </Text>
       </Column>
-      <InviteCodeCard code={code} caption="It's free, and they see nothing of yours" />
+      {children}
     </Column>
   );
 }

@@ -1,5 +1,5 @@
 import chainLink from '@lobehub/fluent-emoji-3d/assets/1f517.webp';
-import { INVITE_LIFETIME_DAYS, type PartnerLink } from '@pcos/core';
+import type { PartnerLink } from '@pcos/core';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
@@ -11,7 +11,7 @@ import { useServices } from '../../services/services-context';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { NavigationHeader, TabHeader } from '../../ui/headers';
-import { navigateBack } from '../../ui/navigate-back';
+import { ClosedLink, ClosedLinkFooter } from './closed-link';
 import { createInviteMessage, formatExpiryDate } from './describe-link';
 import { EditNamesSheet } from './edit-names-sheet';
 import { InviteCodeCard } from './invite-code-card';
@@ -20,7 +20,7 @@ import { RefreshableScreen } from './refreshable-screen';
 import { RevokeButton } from './revoke-button';
 import { ShareFieldSwitches } from './share-field-switches';
 import { SharingOnHoldCard } from './sharing-on-hold-card';
-import { useLinks, useRevokeLink, useUpdateLink } from './use-links';
+import { useLinks, useUpdateLink } from './use-links';
 
 function ShareInviteButton({ link }: { link: PartnerLink }): ReactNode {
   const { apiUrl, shareText } = useServices();
@@ -72,21 +72,8 @@ function OpenLink({ link }: { link: PartnerLink }): ReactNode {
   );
 }
 
-function ClosedLink({ link }: { link: PartnerLink }): ReactNode {
-  const { mutate: removeLink, isPending } = useRevokeLink(link.id, navigateBack);
-  const isExpired = link.status === 'expired';
-  return (
-    <EmptyState
-      illustration={chainLink}
-      title={isExpired ? 'Invite expired' : 'Access ended'}
-      message={
-        isExpired
-          ? `${link.partnerName} didn't accept within ${INVITE_LIFETIME_DAYS} days. You can send a new invite.`
-          : `${link.partnerName} no longer follows you, and sees nothing.`
-      }
-      action={{ label: 'Remove from list', onPress: () => isPending || removeLink() }}
-    />
-  );
+function isOpenLink({ status }: PartnerLink): boolean {
+  return status === 'pending' || status === 'active';
 }
 
 function LinkContent({ link }: { link: PartnerLink | undefined }): ReactNode {
@@ -99,27 +86,29 @@ function LinkContent({ link }: { link: PartnerLink | undefined }): ReactNode {
       />
     );
   }
-  const isOpen = link.status === 'pending' || link.status === 'active';
-  return isOpen ? <OpenLink link={link} /> : <ClosedLink link={link} />;
+  return isOpenLink(link) ? <OpenLink link={link} /> : <ClosedLink link={link} />;
 }
 
-export function LinkDetails({ linkId }: { linkId: string }): ReactNode {
+export function LinkScreen(): ReactNode {
+  const { linkId } = useLocalSearchParams<{ linkId: string }>();
   const query = useLinks();
   const canShare = useHasAccess('partner_sharing');
   const link = query.data?.find(({ id }) => id === linkId);
+
+  function renderFooter(): ReactNode {
+    if (link === undefined) return null;
+    if (!isOpenLink(link)) return <ClosedLinkFooter link={link} />;
+    return canShare && link.status === 'pending' && <ShareInviteButton link={link} />;
+  }
+
   return (
     <RefreshableScreen
       header={<NavigationHeader title="Partner sharing" />}
-      footer={canShare && link?.status === 'pending' && <ShareInviteButton link={link} />}
+      footer={renderFooter()}
       onRefresh={query.refetch}
     >
       {query.data && <StaleDataBanner query={query} />}
       {query.data ? <LinkContent link={link} /> : <QueryFallback query={query} />}
     </RefreshableScreen>
   );
-}
-
-export function LinkScreen(): ReactNode {
-  const { linkId } = useLocalSearchParams<{ linkId: string }>();
-  return <LinkDetails linkId={linkId} />;
 }

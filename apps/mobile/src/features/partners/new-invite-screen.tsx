@@ -1,15 +1,16 @@
 import { linkSettingsSchema, type LinkSettings, type PartnerLink } from '@pcos/core';
+import { router, useLocalSearchParams } from 'expo-router';
 import { FormikProvider, useFormik } from 'formik';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { validateWithSchema } from '../../ui/form';
 import { NavigationHeader } from '../../ui/headers';
 import { Screen } from '../../ui/screen';
-import { FieldError } from '../../ui/text-field';
 import { DiscardChangesDialog, useLeaveGuard } from '../../ui/use-leave-guard';
-import { describeError, INVITE_MESSAGES } from './error-messages';
-import { LinkDetails } from './link-screen';
+import { INVITE_MESSAGES } from './error-messages';
+import { LinkScreen } from './link-screen';
 import { NameFields } from './name-fields';
+import { RequestError } from './request-error';
 import { ShareFieldSwitches } from './share-field-switches';
 import { useCreateInvite, useLinks } from './use-links';
 
@@ -39,7 +40,7 @@ function InviteForm({ initialOwnerName, onCreated }: InviteFormProps): ReactNode
         header={<NavigationHeader title="New invite" />}
         footer={
           <>
-            {error && <FieldError message={describeError(error, INVITE_MESSAGES)} />}
+            <RequestError error={error} messages={INVITE_MESSAGES} />
             <Button label="Create invite" isLoading={isPending} onPress={form.submitForm} />
           </>
         }
@@ -55,14 +56,15 @@ function InviteForm({ initialOwnerName, onCreated }: InviteFormProps): ReactNode
   );
 }
 
+/** Replaces the form with the created invite, so that Back returns to the list. */
 export function NewInviteScreen(): ReactNode {
   const { data: links } = useLinks();
-  const [createdLinkId, setCreatedLinkId] = useState<string | null>(null);
-  if (createdLinkId !== null) return <LinkDetails linkId={createdLinkId} />;
+  const { linkId } = useLocalSearchParams<{ linkId?: string }>();
+  if (linkId !== undefined) return <LinkScreen />;
   return (
     <InviteForm
       initialOwnerName={links?.at(-1)?.ownerName ?? ''}
-      onCreated={(link) => setCreatedLinkId(link.id)}
+      onCreated={(link) => router.setParams({ linkId: link.id })}
     />
   );
 }

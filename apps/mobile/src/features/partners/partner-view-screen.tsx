@@ -1,26 +1,20 @@
 import loveLetter from '@lobehub/fluent-emoji-3d/assets/1f48c.webp';
 import type { Follow } from '@pcos/core';
 import { router, useLocalSearchParams } from 'expo-router';
-import LogOut from 'lucide-react-native/icons/log-out';
-import Sprout from 'lucide-react-native/icons/sprout';
 import { use, type ReactNode } from 'react';
 import { useAccount } from '../../account/account-context';
 import { ProfileContext } from '../../account/profile-context';
-import { useSession } from '../../account/session-context';
 import { ListCard } from '../../ui/card';
 import { Chip, ChipScroller } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { NavigationHeader } from '../../ui/headers';
 import { Column } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
-import { Tile } from '../../ui/tile';
 import { SPACING } from '../../ui/tokens';
-import { DeleteAccountRow } from '../account-deletion';
+import { AccountSection } from './account-section';
 import { EnterCodeRow } from './enter-code-row';
 import { FollowDetails } from './follow-details';
 import { InvitePrompt } from './invite-prompt';
-import { startOnboarding } from './onboarding-gate';
 import { usePendingInviteCode } from './pending-invite';
 import { QueryFallback } from './query-states';
 import { RefreshableScreen } from './refreshable-screen';
@@ -60,28 +54,6 @@ function FollowSelector({ follows }: { follows: Follow[] }): ReactNode {
   );
 }
 
-/** A user who does not track has no Profile, so their account's actions are here. */
-function AccountActions(): ReactNode {
-  const { endSession } = useSession();
-  return (
-    <ListCard>
-      <EnterCodeRow />
-      <ListRow
-        leading={<Tile tone="primary" icon={Sprout} />}
-        title="Track my own health"
-        onPress={startOnboarding}
-      />
-      <ListRow
-        leading={<Tile tone="water" icon={LogOut} />}
-        title="Sign out"
-        trailing={null}
-        onPress={endSession}
-      />
-      <DeleteAccountRow />
-    </ListCard>
-  );
-}
-
 function FollowsScreen(): ReactNode {
   const account = useAccount();
   const isTracker = use(ProfileContext) !== null;
@@ -97,7 +69,7 @@ function FollowsScreen(): ReactNode {
           <EnterCodeRow />
         </ListCard>
       ) : (
-        <AccountActions />
+        <AccountSection />
       )}
     </RefreshableScreen>
   );

@@ -1,8 +1,10 @@
 import cloud from '@lobehub/fluent-emoji-3d/assets/2601-fe0f.webp';
+import key from '@lobehub/fluent-emoji-3d/assets/1f511.webp';
 import type { UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { NetworkError } from '../../api/api-error';
+import { useSession } from '../../account/session-context';
+import { hasErrorCode, NetworkError } from '../../api/api-error';
 import { Banner } from '../../ui/banner';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
@@ -26,7 +28,18 @@ export function LoadingCards(): ReactNode {
 
 /** Replaces the content of a query that has no data: it is loading, or has failed. */
 export function QueryFallback({ query }: QueryStateProps): ReactNode {
+  const { suspendSession } = useSession();
   if (query.error === null) return <LoadingCards />;
+  if (hasErrorCode(query.error, 'unauthorized')) {
+    return (
+      <EmptyState
+        illustration={key}
+        title="Your sign-in has expired"
+        message="Sign in again to carry on."
+        action={{ label: 'Sign in again', onPress: suspendSession }}
+      />
+    );
+  }
   const isOffline = query.error instanceof NetworkError;
   return (
     <EmptyState
@@ -34,7 +47,7 @@ export function QueryFallback({ query }: QueryStateProps): ReactNode {
       title={isOffline ? "You're offline" : "This didn't load"}
       message={
         isOffline
-          ? 'Sharing needs a connection, so that it always follows the latest choices.'
+          ? 'Sharing needs a connection, so that it always shows the latest.'
           : 'Something went wrong on our side. Try again in a moment.'
       }
       action={{ label: 'Retry', onPress: () => query.refetch() }}
@@ -44,12 +57,12 @@ export function QueryFallback({ query }: QueryStateProps): ReactNode {
 
 /** Shown above data whose latest refresh failed. */
 export function StaleDataBanner({ query }: QueryStateProps): ReactNode {
+  const { suspendSession } = useSession();
   if (query.error === null) return null;
+  const action = hasErrorCode(query.error, 'unauthorized')
+    ? { label: 'Sign in', onPress: suspendSession }
+    : { label: 'Retry', onPress: () => query.refetch() };
   return (
-    <Banner
-      icon={CloudOff}
-      message="Couldn't refresh, so this may be out of date."
-      action={{ label: 'Retry', onPress: () => query.refetch() }}
-    />
+    <Banner icon={CloudOff} message="Couldn't refresh. This may be out of date." action={action} />
   );
 }

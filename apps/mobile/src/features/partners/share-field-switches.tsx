@@ -47,6 +47,7 @@ export function ShareFieldSwitches({ shareFields, onChange }: ShareFieldSwitches
         })}
       </ListCard>
       <Text variant="caption" color="textMuted">
+        {shareFields.length === 0 && 'With everything off, they see only general tips. '}
         Your notes, meals, weight, medicines and the reason for a pause are never shared.
       </Text>
       {isPreviewOpen && (

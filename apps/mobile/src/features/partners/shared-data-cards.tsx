@@ -3,13 +3,14 @@ import {
   countDaysBetween,
   getSeverityName,
   SHARED_SYMPTOM_DAY_COUNT,
+  type CalendarDate,
   type CompleteSharedData,
   type SharedData,
   type ShareField,
 } from '@pcos/core';
 import type { ReactNode } from 'react';
 import { formatCount } from '../../format/format-count';
-import { useFormatter } from '../../format/formatter';
+import { useFormatter, type Formatter } from '../../format/formatter';
 import { useToday } from '../../services/use-today';
 import { Badge } from '../../ui/badge';
 import { Card, Divider } from '../../ui/card';
@@ -61,40 +62,66 @@ function FieldCard({ field, headline, detail, rows = [] }: FieldCardProps): Reac
 function NextPeriodCard({ nextPeriod }: Pick<CompleteSharedData, 'nextPeriod'>): ReactNode {
   const { formatDate } = useFormatter();
   const today = useToday();
-  if (nextPeriod === null) return <FieldCard field="nextPeriod" headline="No date right now" />;
+  if (nextPeriod === null) {
+    return (
+      <FieldCard
+        field="nextPeriod"
+        headline="No date right now"
+        detail="With PCOS there often isn't one"
+      />
+    );
+  }
 
   const { startDate, windowStartDate, windowEndDate } = nextPeriod;
+  const endText = formatDate(windowEndDate, 'short');
   return (
     <FieldCard
       field="nextPeriod"
       headline={startDate < today ? 'Could be any day' : `Around ${formatDate(startDate, 'long')}`}
-      detail={`Most likely between ${formatDate(windowStartDate, 'short')} and ${formatDate(windowEndDate, 'short')}`}
+      detail={
+        windowStartDate <= today
+          ? `Most likely by ${endText}`
+          : `Most likely between ${formatDate(windowStartDate, 'short')} and ${endText}`
+      }
     />
   );
 }
 
+/** `ageDays` is negative when the owner's time zone is already on the next date. */
+function describeAge(ageDays: number): string {
+  if (ageDays <= 0) return 'today';
+  return ageDays === 1 ? 'yesterday' : `${ageDays} days ago`;
+}
+
+function describePeriodDates(
+  { startDate, endDate }: CompleteSharedData['periodDates'][number],
+  today: CalendarDate,
+  { formatDate }: Formatter,
+): string {
+  const lastDate = endDate ?? startDate;
+  const isThisYear = lastDate.slice(0, 4) === today.slice(0, 4);
+  const lastDateText = formatDate(lastDate, isThisYear ? 'short' : 'shortWithYear');
+  if (lastDate === startDate) return lastDateText;
+  return `${formatDate(startDate, 'short')} – ${lastDateText}`;
+}
+
 function PeriodDatesCard({ periodDates }: Pick<CompleteSharedData, 'periodDates'>): ReactNode {
-  const { formatDate, formatRelativeDate } = useFormatter();
+  const formatter = useFormatter();
   const today = useToday();
   const [latestPeriod] = periodDates;
   if (!latestPeriod) return <FieldCard field="periodDates" headline="None logged yet" />;
 
-  const rows = periodDates.map(({ startDate, endDate }) => {
-    const isRange = endDate !== null && endDate !== startDate;
-    return {
-      label: isRange
-        ? `${formatDate(startDate, 'short')} – ${formatRelativeDate(endDate, today)}`
-        : formatRelativeDate(startDate, today),
-      trailing: (
-        <Text color="textMuted">
-          {endDate === null
-            ? 'No end logged'
-            : formatCount(countDaysBetween(startDate, endDate) + 1, 'day')}
-        </Text>
-      ),
-    };
-  });
-  const headline = `Last started ${formatDate(latestPeriod.startDate, 'long')}`;
+  const rows = periodDates.map(({ startDate, endDate }) => ({
+    label: describePeriodDates({ startDate, endDate }, today, formatter),
+    trailing: (
+      <Text color="textMuted">
+        {endDate === null
+          ? 'No end logged'
+          : formatCount(countDaysBetween(startDate, endDate) + 1, 'day')}
+      </Text>
+    ),
+  }));
+  const headline = `Last started ${describeAge(countDaysBetween(latestPeriod.startDate, today))}`;
   return <FieldCard field="periodDates" headline={headline} rows={rows} />;
 }
 
@@ -104,7 +131,9 @@ function SymptomsCard({ symptoms }: Pick<CompleteSharedData, 'symptoms'>): React
     <FieldCard
       field="symptoms"
       headline={`${countText} in the last ${SHARED_SYMPTOM_DAY_COUNT} days`}
-      detail={symptoms.length === 0 ? 'Only what they log shows here' : 'Each at its strongest'}
+      detail={
+        symptoms.length === 0 ? 'Only what they log shows here' : 'Shown at the strongest logged'
+      }
       rows={symptoms.map(({ name, severity }) => ({
         label: name,
         trailing: <Badge label={getSeverityName(severity)} tone="luteal" />,

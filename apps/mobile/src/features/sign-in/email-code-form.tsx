@@ -9,11 +9,13 @@ import { showSignInError, useSignIn } from './use-sign-in';
 
 interface EmailCodeFormProps {
   email: string;
+  isResending: boolean;
   onResend: () => void;
   onBack: () => void;
 }
 
-export function EmailCodeForm({ email, onResend, onBack }: EmailCodeFormProps): ReactNode {
+export function EmailCodeForm(props: EmailCodeFormProps): ReactNode {
+  const { email, isResending, onResend, onBack } = props;
   const [code, setCode] = useState('');
   const signIn = useSignIn((error) => {
     if (!hasErrorCode(error, 'invalid_credential')) showSignInError(error);
@@ -57,7 +59,7 @@ export function EmailCodeForm({ email, onResend, onBack }: EmailCodeFormProps): 
         autoComplete="one-time-code"
         autoFocus
       />
-      <TextButton label="Send a new code" onPress={onResend} />
+      <TextButton label="Send a new code" isDisabled={isResending} onPress={onResend} />
     </Screen>
   );
 }

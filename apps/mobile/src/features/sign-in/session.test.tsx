@@ -58,6 +58,15 @@ describe('signing in', () => {
     expect(await screen.findByText("That code isn't right, or it has expired")).toBeOnTheScreen();
   });
 
+  it('clears a wrong code when a new one is sent', async () => {
+    await enterEmailCode(() => createErrorResponse('invalid_credential'));
+    await screen.findByRole('alert');
+
+    await pressControl('Send a new code');
+
+    await waitFor(() => expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue(''));
+  });
+
   it('ignores a session that outlived a reinstall', async () => {
     const { services } = await renderApp();
     screen.unmount();

@@ -1,56 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { fetchAuthProviders, fetchNonce } from '../../api/auth-api';
-import { useServices } from '../../services/services-context';
-import { TextButton } from '../../ui/button';
+import { useWindowDimensions } from 'react-native';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
-import { LegalLinks } from '../legal';
-import { showSignInError, useAnonymousClient, useSignIn } from './use-sign-in';
+import { SignInButtons } from './sign-in-buttons';
 import { WelcomeArtwork } from './welcome-artwork';
 
-function SignInButtons(): ReactNode {
-  const { signInProviders } = useServices();
-  const client = useAnonymousClient();
-  const signIn = useSignIn(showSignInError);
-  const { data: serverProviders } = useQuery({
-    queryKey: ['authProviders'],
-    queryFn: () => fetchAuthProviders(client),
-    retry: true,
-  });
-  const offeredProviders = signInProviders.filter(
-    ({ id }) => serverProviders?.includes(id) ?? true,
-  );
-  return (
-    <>
-      {offeredProviders.map(({ id, Button, requestCredential }) => (
-        <Button
-          key={id}
-          isDisabled={signIn.isPending}
-          onPress={() => signIn.mutate(() => requestCredential(() => fetchNonce(client)))}
-        />
-      ))}
-      {serverProviders?.includes('email') && (
-        <TextButton
-          label="Continue with email"
-          icon={Mail}
-          isDisabled={signIn.isPending}
-          onPress={() => router.push('/sign-in/email')}
-        />
-      )}
-      <Text variant="caption" color="textMuted" isCentered>
-        No ads and no analytics. Your data stays yours.
-      </Text>
-      <LegalLinks />
-    </>
-  );
-}
+/** The text, the buttons and the system bars, at the default text size. */
+const HEIGHT_WITHOUT_ARTWORK = 520;
 
 export function SignInScreen(): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Screen footer={<SignInButtons />}>
       <Column
@@ -59,10 +20,10 @@ export function SignInScreen(): ReactNode {
         gap="xxl"
         style={{ flexGrow: 1, paddingTop: SPACING.xxl }}
       >
-        <WelcomeArtwork />
+        <WelcomeArtwork maxSize={height - HEIGHT_WITHOUT_ARTWORK * fontScale} />
         <Column gap="md">
           <Text variant="title" role="heading" isCentered>
-            Make sense of your PCOS
+            {'Make sense of\nyour PCOS'}
           </Text>
           <Text color="textMuted" isCentered>
             Track meals, symptoms and cycles of any length, and see honest patterns over time.

@@ -14,12 +14,14 @@ export function useAnonymousClient(): HttpClient {
   return createHttpClient({ apiUrl, fetch });
 }
 
+export function describeSignInError(error: unknown): string {
+  return hasErrorCode(error, 'rate_limited')
+    ? 'Too many tries. Wait a few minutes, then try again.'
+    : "Can't sign in right now";
+}
+
 export function showSignInError(error: unknown): void {
-  toast.error(
-    hasErrorCode(error, 'rate_limited')
-      ? 'Too many tries. Wait a few minutes, then try again.'
-      : "Can't sign in right now",
-  );
+  toast.error(describeSignInError(error));
 }
 
 export function useSignIn(

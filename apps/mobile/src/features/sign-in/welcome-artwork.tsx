@@ -11,12 +11,19 @@ import { useColors } from '../../ui/theme';
 import { Tile } from '../../ui/tile';
 
 const SIZE = 240;
+const MIN_SIZE = 96;
 const RING = { center: SIZE / 2, radius: 100, strokeWidth: 12 };
 
-export function WelcomeArtwork(): ReactNode {
+/** Shrinks to `maxSize`, and renders nothing when that is too small to read. */
+export function WelcomeArtwork({ maxSize }: { maxSize: number }): ReactNode {
   const colors = useColors();
+  if (maxSize < MIN_SIZE) return null;
+
+  const size = Math.min(maxSize, SIZE);
+  // A transform does not change the layout, so a negative margin returns the freed height.
+  const scaleStyle = { marginVertical: (size - SIZE) / 2, transform: [{ scale: size / SIZE }] };
   return (
-    <View aria-hidden style={styles.artwork}>
+    <View aria-hidden style={[styles.artwork, scaleStyle]}>
       <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
         <Circle cx={RING.center} cy={RING.center} r={78} fill={colors.primaryContainer} />
         <RingArc ring={RING} start={0} end={0.14} color={colors.menstrual} />

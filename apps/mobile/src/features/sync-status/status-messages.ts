@@ -1,6 +1,6 @@
 import type { SyncStatus } from '../../sync/sync-status';
 
-/** `null` for a status that needs no word. */
+/** `null` for a status that needs no message. */
 export const STATUS_MESSAGES: Record<SyncStatus, string | null> = {
   connecting: null,
   synced: null,

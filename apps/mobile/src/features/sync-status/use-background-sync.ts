@@ -1,27 +1,20 @@
 import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { toast } from 'sonner-native';
 import { useAccount } from '../../account/account-context';
 import { refreshEntitlements } from '../../account/entitlements';
 import { useSession } from '../../account/session-context';
 import { useServices } from '../../services/services-context';
-import { isDisconnected, type SyncStatus } from '../../sync/sync-status';
-import { STATUS_MESSAGES } from './status-messages';
-
-const TOAST_OPTIONS = { id: 'sync-status' };
-
-function showStatusToast(status: SyncStatus, previousStatus: SyncStatus): void {
-  const message = STATUS_MESSAGES[status];
-  if (isDisconnected(status) && message) toast(message, TOAST_OPTIONS);
-  else if (isDisconnected(previousStatus)) toast.success('Back online', TOAST_OPTIONS);
-}
+import { isDisconnected } from '../../sync/sync-status';
+import { subscribeStatusToasts } from './status-toasts';
 
 /** Syncs when the account opens, the app returns to the foreground or the network changes. */
 export function useBackgroundSync(): void {
   const account = useAccount();
   const { subscribeToNetworkChanges } = useServices();
   const { endSession } = useSession();
+
+  useEffect(() => subscribeStatusToasts(account), [account]);
 
   useEffect(() => {
     function refreshAccount(): void {
@@ -30,7 +23,6 @@ export function useBackgroundSync(): void {
     }
 
     const unsubscribeFromStatus = account.syncStatus.subscribe((status, previousStatus) => {
-      showStatusToast(status, previousStatus);
       if (status === 'account_deleted') void endSession();
       if (isDisconnected(previousStatus) && !isDisconnected(status)) refreshAccount();
     });

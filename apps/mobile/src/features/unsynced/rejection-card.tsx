@@ -33,7 +33,7 @@ export function RejectionCard({ rejection }: { rejection: Rejection }): ReactNod
     try {
       await database.write((transaction) => discardRejection(transaction, rejection));
     } catch {
-      toast.error("Couldn't discard that. Please try again.");
+      toast.error("Couldn't discard that. Try again.");
       return;
     }
     await queryClient.invalidateQueries({ queryKey: REJECTIONS_QUERY_KEY });

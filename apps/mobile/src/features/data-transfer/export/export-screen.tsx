@@ -9,7 +9,7 @@ import Share from 'lucide-react-native/icons/share';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../../account/account-context';
-import { ApiError, NetworkError } from '../../../api/api-error';
+import { ApiError, hasErrorCode, NetworkError } from '../../../api/api-error';
 import { formatCount } from '../../../format/format-count';
 import { useFormatter, type Formatter } from '../../../format/formatter';
 import { useServices } from '../../../services/services-context';
@@ -21,6 +21,8 @@ import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
 import { Tile } from '../../../ui/tile';
+import { SignInAgainButton } from '../../sync-status';
+import { formatGroupedCount } from '../format-grouped-count';
 import { IllustratedHeader } from '../illustrated-header';
 import { ProgressCard } from '../progress-card';
 import { useLongTask } from '../use-long-task';
@@ -31,8 +33,9 @@ function isServerFailure(error: Error | null): boolean {
 }
 
 function describeFailure(error: Error): string {
+  if (hasErrorCode(error, 'unauthorized')) return 'Sign in again for a full export.';
   if (isServerFailure(error)) {
-    return "We can't reach the server. A full export needs a connection, for your purchases, partner links and any photos that aren't on this phone.";
+    return "A full export needs our server, which we can't reach right now.";
   }
   if (error instanceof ArchiveLimitError) return 'Your photos are more than one 4 GB zip can hold.';
   return "Couldn't create the export. Check that your phone has free space, then try again.";
@@ -41,11 +44,11 @@ function describeFailure(error: Error): string {
 function describeSummary(
   summary: ArchiveSummary,
   scope: ExportScope,
-  { formatNumber }: Formatter,
+  formatter: Formatter,
 ): string {
   const { recordCount, photoCount, missingPhotoCount } = summary;
-  const entryText = `${formatNumber(recordCount)} ${recordCount === 1 ? 'entry' : 'entries'}`;
-  const photoText = `${formatNumber(photoCount)} ${photoCount === 1 ? 'photo' : 'photos'}`;
+  const entryText = formatGroupedCount(recordCount, 'entry', formatter);
+  const photoText = formatGroupedCount(photoCount, 'photo', formatter);
   const sentences = [
     `Exported ${entryText}${photoCount > 0 ? ` and ${photoText}` : ''}.`,
     missingPhotoCount > 0 &&
@@ -88,7 +91,7 @@ export function ExportScreen(): ReactNode {
   const footer = task.isPending ? (
     <>
       <ProgressCard label="Preparing your export" progress={task.progress} />
-      <TextButton label="Cancel" onPress={task.cancel} />
+      <TextButton label="Cancel" onPress={task.cancelTask} />
     </>
   ) : (
     <>
@@ -107,10 +110,11 @@ export function ExportScreen(): ReactNode {
       <Button
         label={task.isError ? 'Try again' : 'Export my data'}
         icon={Share}
-        onPress={() => task.start('account')}
+        onPress={() => task.startTask('account')}
       />
+      <SignInAgainButton error={task.error} />
       {isServerFailure(task.error) && (
-        <TextButton label="Export what's on this phone" onPress={() => task.start('phone')} />
+        <TextButton label="Export what's on this phone" onPress={() => task.startTask('phone')} />
       )}
     </>
   );

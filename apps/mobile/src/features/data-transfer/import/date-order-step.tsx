@@ -6,6 +6,7 @@ import { ChoiceCard } from '../../../ui/choice-card';
 import { NavigationHeader, QuestionHeader } from '../../../ui/headers';
 import { Column } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
+import { useAndroidBack } from '../../../ui/use-android-back';
 
 const ORDER_LABELS: Record<DateOrder, string> = {
   day_first: 'Day, month, year',
@@ -22,6 +23,7 @@ interface DateOrderStepProps {
 export function DateOrderStep({ question, onAnswer, onBack }: DateOrderStepProps): ReactNode {
   const { formatDate } = useFormatter();
   const [selectedOrder, setSelectedOrder] = useState<DateOrder | null>(null);
+  useAndroidBack(onBack);
   return (
     <Screen
       header={<NavigationHeader title="" onBack={onBack} />}

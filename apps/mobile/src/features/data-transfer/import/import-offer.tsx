@@ -15,7 +15,7 @@ const IS_IMPORT_REQUESTED: LocalValue<boolean> = {
   defaultValue: false,
 };
 
-/** Onboarding only notes the request, so that nothing is imported before consent is stored. */
+/** Onboarding only stores the request, so that nothing is imported before consent is stored. */
 export function ImportOffer(): ReactNode {
   const account = useAccount();
   const isRequested = useLocalValue(IS_IMPORT_REQUESTED) === true;

@@ -6,8 +6,8 @@ import { useImportSource } from './use-import-source';
 
 export function ImportScreen(): ReactNode {
   const source = useImportSource();
-  const { result, reset, answerDateQuestion } = source;
+  const { result, clearResult, answerDateQuestion } = source;
   if (result === null) return <SourceStep source={source} />;
-  if (result.kind === 'preview') return <PreviewStep preview={result} onBack={reset} />;
-  return <DateOrderStep question={result} onAnswer={answerDateQuestion} onBack={reset} />;
+  if (result.kind === 'preview') return <PreviewStep preview={result} onBack={clearResult} />;
+  return <DateOrderStep question={result} onAnswer={answerDateQuestion} onBack={clearResult} />;
 }

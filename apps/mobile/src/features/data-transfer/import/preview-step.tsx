@@ -12,6 +12,8 @@ import { navigateBack } from '../../../ui/navigate-back';
 import { Screen } from '../../../ui/screen';
 import { SwitchRow } from '../../../ui/switch-row';
 import { FieldError } from '../../../ui/text-field';
+import { useAndroidBack } from '../../../ui/use-android-back';
+import { formatGroupedCount } from '../format-grouped-count';
 import { ProgressCard } from '../progress-card';
 import { useLongTask } from '../use-long-task';
 import { describePlan, describeSource } from './describe-plan';
@@ -34,12 +36,10 @@ function describeFailure(error: Error): string {
 function formatWriteCount(
   { content }: Preview,
   plan: PlannedRecord[],
-  { formatNumber }: Formatter,
+  formatter: Formatter,
 ): string {
-  const count = plan.filter(isWritten).length;
-  const [singular, plural] =
-    content.kind === 'periods' ? ['period', 'periods'] : ['entry', 'entries'];
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+  const noun = content.kind === 'periods' ? 'period' : 'entry';
+  return formatGroupedCount(plan.filter(isWritten).length, noun, formatter);
 }
 
 function FinishedImport({ countText }: { countText: string }): ReactNode {
@@ -77,12 +77,14 @@ export function PreviewStep(props: { preview: Preview; onBack: () => void }): Re
   const task = useLongTask((request: ConfirmedImport, reportProgress) =>
     importContent(account, request, reportProgress),
   );
-  if (task.isSuccess)
+  useAndroidBack(task.isSuccess ? null : onBack);
+  if (task.isSuccess) {
     return <FinishedImport countText={formatWriteCount(preview, task.data, formatter)} />;
+  }
 
   const hasWrites = plan.some(isWritten);
   const startImport = (): void =>
-    task.start({ content, preview: plan, shouldReplaceProfile, createId });
+    task.startTask({ content, preview: plan, shouldReplaceProfile, createId });
   const footer = task.isPending ? (
     <ProgressCard label="Importing" progress={task.progress} />
   ) : (
@@ -100,7 +102,7 @@ export function PreviewStep(props: { preview: Preview; onBack: () => void }): Re
     <Screen header={<NavigationHeader title="" onBack={onBack} />} footer={footer}>
       <QuestionHeader
         title={hasWrites ? 'Ready to import' : 'Nothing new to add'}
-        hint={`${describeSource(content, formatter)} Nothing is saved yet.`}
+        hint={`${describeSource(content, formatter)} ${hasWrites ? 'Nothing is saved yet.' : 'Nothing was changed.'}`}
       />
       <PlanOverview sections={sections}>
         {preview.plan.some(isProfileConflict) && (

@@ -33,7 +33,7 @@ export interface ImportSource {
   answerDateQuestion: (dateOrder: DateOrder) => void;
   /** Absent when the phone's health store has no period history. */
   readHealthStore?: () => void;
-  reset: () => void;
+  clearResult: () => void;
 }
 
 function describeFailure(error: Error): string {
@@ -79,6 +79,6 @@ export function useImportSource(): ImportSource {
     readHealthStore:
       readMenstrualFlow &&
       (() => reading.mutate(async () => groupBleedingDays(await readMenstrualFlow(), today))),
-    reset: reading.reset,
+    clearResult: reading.reset,
   };
 }
