@@ -12,11 +12,17 @@ function buildRecipes(mealType: MealType, recipeCount: number): Recipe[] {
   );
 }
 
-/** The smallest catalogue that fills a plan and leaves one dinner and one workout to swap to. */
+/** Fills a plan, with a breakfast that is made ahead, and one dinner and one workout to swap to. */
 export function buildPathCatalogue(): Catalogue {
   return buildCatalogue({
     recipes: [
       ...buildRecipes('breakfast', 1),
+      buildRecipe({
+        id: 'overnight',
+        title: 'Overnight feta',
+        mealTypes: ['breakfast'],
+        isMadeAhead: true,
+      }),
       ...buildRecipes('lunch', 1),
       ...buildRecipes('dinner', 8),
       ...buildRecipes('snack', 1),

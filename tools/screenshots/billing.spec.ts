@@ -110,12 +110,13 @@ test('Subscription notices on Today', async ({ page }) => {
     { status: 'expired', remainingDayCount: -1, text: /^Premium ended/ },
   ]) {
     await queryDatabase(
-      `update entitlements set status = $2, expires_at = now() + make_interval(days => $3)
+      `update entitlements set status = $2, will_renew = true, expires_at = now() + make_interval(days => $3)
        where user_id = $1`,
       [session.userId, status, remainingDayCount],
     );
     await page.reload();
-    await captureWithText(page, text, `subscription-notice-${status}`);
+    await page.getByText(text).waitFor();
+    await captureScreenAtSize(page, `subscription-notice-${status}`, { height: 1000 });
   }
 
   await getButton(page, 'Profile').click();

@@ -168,7 +168,7 @@ test('Path with few recipes, and with none', async ({ page }) => {
   const emptyPlan = { ...plan, preferences: { ...preferences, cookingMinutes: 1 } };
   await pushRecords(account, { pathPlan: [emptyPlan] });
   await page.reload();
-  await page.getByText(/No dinner recipe fits/).waitFor();
+  await page.getByText(/snack recipe fits/).waitFor();
   await captureScreenAtSize(page, 'path-no-recipes', { height: 1400 });
   await getButton(page, 'Shopping list').click();
   await captureScreen(page, 'path-shopping-empty');

@@ -114,7 +114,9 @@ it('says when the foods to avoid leave too few recipes', async () => {
 
   await pressControl('Milk', 'checkbox');
 
-  expect(await screen.findByText(/No dinner recipe fits/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/No breakfast, lunch, dinner or snack recipe fits/),
+  ).toBeOnTheScreen();
 });
 
 it('does not ask a vegetarian about meats', async () => {

@@ -10,7 +10,7 @@ import { CheckMark } from '../../ui/check-mark';
 import { Illustration } from '../../ui/illustration';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { openLogSheet } from '../logs';
+import { CHECK_IN_ACTION } from './check-in-action';
 
 /** Shows how many more observed days the symptom charts need. */
 export function FirstChartCard({ observedDates }: { observedDates: CalendarDate[] }): ReactNode {
@@ -41,11 +41,11 @@ export function FirstChartCard({ observedDates }: { observedDates: CalendarDate[
         </Text>
       </Column>
       {hasCheckedInToday ? (
-        <Text variant="bodyStrong" color="primary" isCentered>
+        <Text variant="label" isCentered>
           Today is done. See you tomorrow.
         </Text>
       ) : (
-        <Button label="Log how you feel" onPress={() => openLogSheet({ tab: 'symptom' })} />
+        <Button {...CHECK_IN_ACTION} />
       )}
     </Card>
   );

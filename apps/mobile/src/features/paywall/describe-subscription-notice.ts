@@ -28,7 +28,7 @@ function describeChange(
   }
   // An offline phone still holds the trial after its end, and a refund expires before its date.
   if (status === 'trial' && isNearEnd && today <= endDate) {
-    const outcome = willRenew ? 'Your subscription starts then.' : "You won't be charged.";
+    const outcome = willRenew ? 'Your subscription starts then.' : "It won't renew.";
     return `Your free trial ends on ${date}. ${outcome}`;
   }
   if (status === 'expired' && isNearEnd && today >= endDate) {

@@ -47,7 +47,7 @@ describe('Today', () => {
     [
       '2026-06-15',
       { status: 'trial', willRenew: false },
-      "Your free trial ends on 15 June. You won't be charged.",
+      "Your free trial ends on 15 June. It won't renew.",
     ],
     [
       '2026-06-30',

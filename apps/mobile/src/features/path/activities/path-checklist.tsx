@@ -15,7 +15,7 @@ function SetupInvitation(): ReactNode {
     <ListCard>
       <ListRow
         title="Build your Path"
-        subtitle="It's in your trial, and takes about two minutes"
+        subtitle="Two minutes, and part of your trial"
         leading={<ContentTile illustration="seedling" />}
         onPress={() => router.push('/plan/setup')}
       />

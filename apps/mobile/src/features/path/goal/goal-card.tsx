@@ -1,5 +1,13 @@
-import { getPlanDateRange, GOAL_METRICS, listActualValues } from '@pcos/core';
+import {
+  filterObservedDays,
+  getPlanDateRange,
+  GOAL_METRICS,
+  listActualValues,
+  type DaySummary,
+  type GoalMetric,
+} from '@pcos/core';
 import type { ReactNode } from 'react';
+import { useToday } from '../../../services/use-today';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Text } from '../../../ui/text';
@@ -14,29 +22,36 @@ export function isGoalVisible({ plan, context }: ActivePath): boolean {
   return plan.goal !== 'weight' || context.isWeightTopicAllowed;
 }
 
+/** Renders nothing when the metric has no log, or when today's check-in is done. */
+function LogButton({ metric, days }: { metric: GoalMetric; days: DaySummary[] }): ReactNode {
+  const today = useToday();
+  const { logAction } = METRIC_TEXT[metric];
+  const hasCheckedIn = filterObservedDays(days).some(({ date }) => date === today);
+  if (logAction === null || (metric === 'symptom_score' && hasCheckedIn)) return null;
+  return (
+    <Button
+      label={logAction.label}
+      variant="tonal"
+      isCompact
+      onPress={() => openLogSheet({ tab: logAction.tab })}
+    />
+  );
+}
+
 export function GoalCard({ path: { plan, position } }: { path: ActivePath }): ReactNode {
   const days = useGoalDays(getPlanDateRange(plan));
   const cycleRecords = useCycleRecords();
   const actualValues = days && cycleRecords && listActualValues(plan, days, cycleRecords);
-  const { caveat, emptyHint, logAction } = METRIC_TEXT[GOAL_METRICS[plan.goal]];
+  const metric = GOAL_METRICS[plan.goal];
+  const { caveat, emptyHint } = METRIC_TEXT[metric];
   const isAwaitingLogs = actualValues?.length === 0 && !position.isComplete;
-  const today = cycleRecords?.today;
-  const hasCheckedIn = days?.some(({ date, severities }) => date === today && severities !== null);
-  const isLogDone = logAction?.tab === 'symptom' && hasCheckedIn;
   return (
     <Card gap="sm">
       <GoalChart aim={plan} weekCount={plan.weeks.length} actualValues={actualValues ?? []} />
       <Text variant="caption" color="textMuted">
         {isAwaitingLogs ? `${emptyHint} ${caveat}` : caveat}
       </Text>
-      {isAwaitingLogs && logAction && !isLogDone && (
-        <Button
-          label={logAction.label}
-          variant="tonal"
-          isCompact
-          onPress={() => openLogSheet({ tab: logAction.tab })}
-        />
-      )}
+      {isAwaitingLogs && days && <LogButton metric={metric} days={days} />}
     </Card>
   );
 }

@@ -66,6 +66,24 @@ describe('planned meals', () => {
     expect(screen.queryByText(/^Feta/)).toBeNull();
   });
 
+  it('lead to meal logging where no recipe fits', async () => {
+    await renderPlan({}, { profile: { dietPreferences: ['vegan'] } });
+
+    await pressControl(/^Your own choice, Dinner/);
+
+    expect(
+      await screen.findByRole('button', { name: 'Take photo', disabled: false }),
+    ).toBeOnTheScreen();
+  });
+
+  it('that chill overnight are announced on the day before', async () => {
+    await renderPlan();
+
+    await pressControl(/^Make ahead: Overnight feta/);
+
+    expect(await screen.findByText('Chill overnight')).toBeOnTheScreen();
+  });
+
   it('have a shopping list that can be ticked', async () => {
     await renderPlan();
     await pressControl('Shopping list');

@@ -17,6 +17,7 @@ import { SwapButton } from '../swap-button';
 import type { ActivePath } from '../use-path';
 import { DayStrip } from './day-strip';
 import { describeShortages } from './describe-shortages';
+import { MakeAheadRow } from './make-ahead-row';
 import { PlannedMealRow } from './planned-meal-row';
 import { useLoggedSlots } from './use-logged-slots';
 
@@ -41,7 +42,9 @@ export function MealPlan({ path }: { path: ActivePath }): ReactNode {
   const [{ weekIndex, dayIndex }, setSelection] = useState(position);
   const week = weeks[weekIndex] ?? currentWeek;
   const day = week.days[dayIndex] ?? currentDay;
+  const nextDay = weeks.flatMap(({ days }) => days).find(({ date }) => date > day.date);
   const loggedSlots = useLoggedSlots(day);
+  const isToday = day.date === currentDay.date;
   const isCurrentWeek = weekIndex === position.weekIndex;
   const nextWeekStart = { ...position, weekIndex: position.weekIndex + 1, dayIndex: 0 };
   return (
@@ -67,7 +70,7 @@ export function MealPlan({ path }: { path: ActivePath }): ReactNode {
           <PlannedMealRow
             key={meal.slot}
             meal={meal}
-            isToday={day.date === currentDay.date}
+            isToday={isToday}
             isLogged={loggedSlots.includes(meal.slot)}
             swapButton={
               <SwapButton
@@ -80,6 +83,12 @@ export function MealPlan({ path }: { path: ActivePath }): ReactNode {
             }
           />
         ))}
+        {nextDay?.meals.map(
+          ({ slot, recipe, servingCount }) =>
+            recipe?.isMadeAhead && (
+              <MakeAheadRow key={`ahead/${slot}`} recipe={recipe} servingCount={servingCount} />
+            ),
+        )}
         {nextWeekStart.weekIndex < weeks.length && (
           <TextButton
             label={isCurrentWeek ? 'See next week' : 'Back to this week'}
@@ -89,7 +98,7 @@ export function MealPlan({ path }: { path: ActivePath }): ReactNode {
         )}
       </ListCard>
       <Text variant="caption" color="textMuted" isCentered>
-        {day.date === currentDay.date && 'Tap + to log a meal. '}
+        {isToday && day.meals.some(({ recipe }) => recipe) && 'Tap + to log a meal. '}
         Portions are a starting point, so eat to your appetite.
       </Text>
     </>

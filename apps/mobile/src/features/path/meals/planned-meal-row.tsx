@@ -1,5 +1,6 @@
 import { createRecipeMealItem, type Recipe, type ScheduledMeal } from '@pcos/core';
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
@@ -57,7 +58,10 @@ export function PlannedMealRow(props: PlannedMealRowProps): ReactNode {
   const subtitle = [SLOT_LABELS[slot], ...listDetails(meal)].join(' · ');
   if (recipe === null) {
     const tile = hasTile && <Tile tone="meal" icon={Utensils} />;
-    return <ListRow title="Your own choice" subtitle={subtitle} leading={tile} />;
+    const logOwnMeal = isToday ? () => router.push('/meal/capture') : undefined;
+    return (
+      <ListRow title="Your own choice" subtitle={subtitle} leading={tile} onPress={logOwnMeal} />
+    );
   }
 
   const cookedServingCount = leftoverRole === null ? servingCount : 2 * servingCount;

@@ -7,7 +7,7 @@ import {
   type ShoppingItem,
   type ShoppingSection,
 } from '@pcos/core';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { Fragment, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
@@ -136,6 +136,7 @@ function ShoppingList({ path }: { path: ActivePath }): ReactNode {
           illustration={CONTENT_ARTWORK.trolley.illustration}
           title="Nothing to buy"
           message="No recipe fits your diet, cooking time and foods to avoid."
+          action={{ label: 'Change your plan', onPress: () => router.push('/plan/adjust') }}
         />
       ) : (
         <ListSummary

@@ -1,9 +1,7 @@
 import type { Catalogue, PathPlan } from '@pcos/core';
 import { router } from 'expo-router';
 import { useFormik } from 'formik';
-import Info from 'lucide-react-native/icons/info';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { QuestionHeader } from '../../../ui/headers';
 import { navigateBack } from '../../../ui/navigate-back';
@@ -12,7 +10,6 @@ import { StepProgress } from '../../../ui/step-progress';
 import { useAndroidBack } from '../../../ui/use-android-back';
 import { DiscardChangesDialog, useLeaveGuard } from '../../../ui/use-leave-guard';
 import { useIsWeightTopicAllowed } from '../use-path';
-import { RecipeCountBanner } from './preference-fields';
 import { getAim, type SetupAnswers, type SetupHistory } from './setup-answers';
 import { listSetupSteps } from './setup-steps';
 import { useStartPlan } from './use-start-plan';
@@ -27,7 +24,9 @@ interface SetupFormProps {
 }
 
 export function SetupForm(props: SetupFormProps): ReactNode {
-  const { catalogue, latestPlan, history, isReplacingPlan, initialAnswers } = props;
+  const { catalogue, latestPlan, history, initialAnswers } = props;
+  // Read once, because the plan that this form saves is a running plan too.
+  const [isReplacingPlan] = useState(props.isReplacingPlan);
   const startPlan = useStartPlan(catalogue, latestPlan);
   const [stepIndex, setStepIndex] = useState(0);
   const [isStarted, setIsStarted] = useState(false);
@@ -54,7 +53,10 @@ export function SetupForm(props: SetupFormProps): ReactNode {
 
   const changeAnswers = (changes: Partial<SetupAnswers>): void =>
     void form.setValues({ ...values, ...changes });
-  const steps = listSetupSteps({ values, onChange: changeAnswers }, history);
+  const steps = listSetupSteps(
+    { values, onChange: changeAnswers },
+    { history, catalogue, isReplacingPlan },
+  );
   const step = steps[stepIndex] ?? steps[0];
   const isLastStep = stepIndex === steps.length - 1;
   return (
@@ -69,10 +71,7 @@ export function SetupForm(props: SetupFormProps): ReactNode {
       scrollKey={stepIndex}
       footer={
         <>
-          {step.hasRecipeCount && <RecipeCountBanner catalogue={catalogue} preferences={values} />}
-          {isLastStep && isReplacingPlan && !form.isSubmitting && !isStarted && (
-            <Banner icon={Info} message="This replaces your current plan. Your logs stay." />
-          )}
+          {step.notice}
           <Button
             label={isLastStep ? 'Start my Path' : 'Continue'}
             isDisabled={!step.isAnswered}

@@ -1,10 +1,17 @@
-import { getBaselineSymptomScore, GOAL_SYMPTOM_KEYS, getSymptomName } from '@pcos/core';
+import {
+  getBaselineSymptomScore,
+  GOAL_SYMPTOM_KEYS,
+  getSymptomName,
+  type Catalogue,
+} from '@pcos/core';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
+import { Banner } from '../../../ui/banner';
 import type { PreferenceFieldsProps } from '../../preferences';
 import { AimFields } from './aim-fields';
 import { BodyFields } from './body-fields';
 import { FoodConcernFields, MainGoalFields, SymptomRatingFields } from './goal-fields';
-import { FoodFields, TimeFields } from './preference-fields';
+import { FoodFields, RecipeCountBanner, TimeFields } from './preference-fields';
 import { getAim, type SetupAnswers, type SetupHistory } from './setup-answers';
 
 interface SetupStep {
@@ -12,7 +19,14 @@ interface SetupStep {
   hint: string;
   fields: ReactNode;
   isAnswered: boolean;
-  hasRecipeCount?: boolean;
+  /** Stays in view above the main button. */
+  notice?: ReactNode;
+}
+
+interface SetupContext {
+  history: SetupHistory;
+  catalogue: Catalogue;
+  isReplacingPlan: boolean;
 }
 
 type FieldsProps = PreferenceFieldsProps<SetupAnswers>;
@@ -43,7 +57,7 @@ function listBaselineSteps(props: FieldsProps, history: SetupHistory): SetupStep
 
 export function listSetupSteps(
   props: FieldsProps,
-  history: SetupHistory,
+  { history, catalogue, isReplacingPlan }: SetupContext,
 ): [SetupStep, ...SetupStep[]] {
   const aim = getAim(props.values, history);
   return [
@@ -71,13 +85,16 @@ export function listSetupSteps(
       hint: 'Meals follow the diet in your profile. Where no recipe fits, the choice is left to you.',
       fields: <FoodFields {...props} />,
       isAnswered: true,
-      hasRecipeCount: true,
+      notice: <RecipeCountBanner catalogue={catalogue} preferences={props.values} />,
     },
     {
       title: 'How long is your Path?',
       hint: 'It starts today and has three phases. Missing a day never sets you back.',
       fields: aim && <AimFields {...props} aim={aim} />,
       isAnswered: aim !== null,
+      notice: isReplacingPlan && (
+        <Banner icon={Info} message="This replaces your current plan. Your logs stay." />
+      ),
     },
   ];
 }

@@ -107,7 +107,7 @@ export function describeDiscovery(discovery: Discovery, formatter: UnitFormatter
       return {
         title: `${getSymptomName(symptomKey)} was ${rank}`,
         rates: [{ label: getSymptomName(symptomKey), ...rate }],
-        note: `From your check-ins, ${dates}.`,
+        note: `Check-ins, ${dates}`,
       };
     }
     case 'symptom_free_days': {
@@ -116,14 +116,14 @@ export function describeDiscovery(discovery: Discovery, formatter: UnitFormatter
       return {
         title: `You had no symptoms on ${formatRate(rate)}`,
         rates: [{ label: 'No symptoms', ...rate }],
-        note: `From your check-ins, ${dates}.`,
+        note: `Check-ins, ${dates}`,
       };
     }
     case 'average':
       return {
         title: describeAverage(discovery.metric, discovery.mean, formatter),
         rates: [],
-        note: `From ${formatCount(discovery.dayCount, 'logged day')}, ${dates}.`,
+        note: `${formatCount(discovery.dayCount, 'logged day')}, ${dates}`,
       };
   }
 }

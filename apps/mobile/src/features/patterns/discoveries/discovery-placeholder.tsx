@@ -9,6 +9,7 @@ import { Banner } from '../../../ui/banner';
 import { EmptyState } from '../../../ui/empty-state';
 import { Column } from '../../../ui/layout';
 import { Skeleton } from '../../../ui/skeleton';
+import { CHECK_IN_ACTION } from '../check-in-action';
 import type { DiscoveryState } from './use-discoveries';
 
 const CARD_HEIGHT = 220;
@@ -58,7 +59,12 @@ export function DiscoveryPlaceholder({
   const { icon, tone, illustration, title, message } = PLACEHOLDERS[state.status];
   const action = state.status === 'failed' ? { label: 'Retry', onPress: state.retry } : undefined;
   return isFullScreen ? (
-    <EmptyState illustration={illustration} title={title} message={message} action={action} />
+    <EmptyState
+      illustration={illustration}
+      title={title}
+      message={message}
+      action={state.status === 'ready' ? CHECK_IN_ACTION : action}
+    />
   ) : (
     <Banner icon={icon} tone={tone} message={message} action={action} />
   );

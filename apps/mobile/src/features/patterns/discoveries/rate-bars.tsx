@@ -19,7 +19,7 @@ export function RateBars({ rates, trackColor = 'surfaceMuted' }: RateBarsProps):
   const colors = useColors();
   return rates.map((rate) => (
     <Column key={rate.label} gap="xs">
-      <Row justify="space-between" isWrapping style={styles.labels}>
+      <Row justify="space-between" isWrapping style={{ rowGap: 0 }}>
         <Text variant="caption">{rate.label}</Text>
         <Text variant="captionStrong">{formatRate(rate)}</Text>
       </Row>
@@ -36,6 +36,5 @@ export function RateBars({ rates, trackColor = 'surfaceMuted' }: RateBarsProps):
 }
 
 const styles = StyleSheet.create({
-  labels: { rowGap: 0 },
   bar: { height: BAR_HEIGHT, borderRadius: RADII.pill },
 });

@@ -19,11 +19,12 @@ import { View } from 'react-native';
 import { formatCount } from '../../../format/format-count';
 import { useFormatter } from '../../../format/formatter';
 import { useToday } from '../../../services/use-today';
-import { IconButton } from '../../../ui/button';
+import { IconButton, TextButton } from '../../../ui/button';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
 import { ChartCard } from '../chart-card';
+import { CHECK_IN_ACTION } from '../check-in-action';
 import { useDaySummaries } from '../use-day-summaries';
 import { formatDateRange } from '../pattern-text';
 import { HeatCell, HeatMapGrid } from './heat-map-grid';
@@ -81,9 +82,8 @@ export function HeatMapCard({ cycles }: { cycles: readonly Cycle[] }): ReactNode
   if (days === undefined) return null;
 
   const dates = range(PAGE_DAY_COUNT).map((index) => addDays(startDate, index));
-  const symptomKeys = listSymptomFrequencies(filterObservedDays(days)).map(
-    (frequency) => frequency.symptomKey,
-  );
+  const observedDays = filterObservedDays(days);
+  const symptomKeys = listSymptomFrequencies(observedDays).map((frequency) => frequency.symptomKey);
   const changePage = (offset: number): void => {
     setPageIndex(pageIndex + offset);
     setSelectedDate(undefined);
@@ -106,6 +106,7 @@ export function HeatMapCard({ cycles }: { cycles: readonly Cycle[] }): ReactNode
         </Row>
       }
     >
+      {pageIndex === 0 && observedDays.length === 0 && <TextButton {...CHECK_IN_ACTION} />}
       {symptomKeys.length > 0 && (
         <>
           <HeatMapGrid

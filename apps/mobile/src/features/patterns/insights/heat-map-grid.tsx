@@ -31,7 +31,7 @@ export function HeatCell({ severity }: { severity: number | null }): ReactNode {
 
 function RowLabel({ name, count }: { name: string; count: string }): ReactNode {
   return (
-    <Row justify="space-between" isWrapping style={useStyles().labels}>
+    <Row justify="space-between" isWrapping style={{ rowGap: 0 }}>
       <Text variant="captionStrong">{name}</Text>
       <Text variant="caption" color="textMuted">
         {count}
@@ -121,5 +121,4 @@ const useStyles = createStylesHook((colors) => ({
   present: { backgroundColor: colors.luteal },
   strip: { height: SPACING.sm, borderRadius: CELL_RADIUS, backgroundColor: colors.surfaceMuted },
   period: { backgroundColor: colors.menstrual },
-  labels: { rowGap: 0 },
 }));
