@@ -2,6 +2,7 @@ import { productIdSchema } from '@pcos/core';
 import { z } from 'zod';
 
 export const FAKE_CUSTOMERS_PATH = '/fake-store/customers';
+export const FAKE_NOTIFICATIONS_PATH = '/fake-store/notifications';
 
 export const fakeTransactionSchema = z.object({
   id: z.string(),

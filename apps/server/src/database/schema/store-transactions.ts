@@ -34,3 +34,18 @@ export const storeTransactions = pgTable(
     index().on(table.originalTransactionId),
   ],
 );
+
+/**
+ * Refunds and revocations. They name no user, so that a transaction that was signed before its
+ * refund gives no access even if no account owned it then, or its owner has since been deleted.
+ */
+export const storeRevocations = pgTable(
+  'store_revocations',
+  {
+    environment: text().notNull(),
+    transactionId: text().notNull(),
+    revokedAt: instant().notNull(),
+    signedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.environment, table.transactionId] })],
+);

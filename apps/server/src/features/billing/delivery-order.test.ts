@@ -1,6 +1,7 @@
 import type { EntitlementsResponse } from '@pcos/core';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import type { StoreNotification } from '../../../../../dev/server/fake-store/sign-notification';
 import { setUpTestDatabase, signInTestUser, type TestUser } from '../../../../../test/server';
 import {
   buildRenewal,
@@ -8,7 +9,6 @@ import {
   getDayTime,
   setUpStore,
   TRIAL_FIELDS,
-  type StoreNotification,
   type StoreSetup,
 } from '../../../../../test/server/test-store';
 import { readEntitlements } from '../entitlements';

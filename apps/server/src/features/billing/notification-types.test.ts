@@ -2,6 +2,7 @@ import { NotificationTypeV2 } from '@apple/app-store-server-library';
 import type { Entitlement } from '@pcos/core';
 import { difference } from 'es-toolkit';
 import { expect, it } from 'vitest';
+import type { StoreNotification } from '../../../../../dev/server/fake-store/sign-notification';
 import { DAY_MS, FAKE_APP } from '../../../../../dev/server/fake-store/transaction-payload';
 import { setUpTestDatabase } from '../../../../../test/server';
 import {
@@ -12,7 +13,6 @@ import {
   LIFETIME_FIELDS,
   setUpStore,
   TRIAL_FIELDS,
-  type StoreNotification,
   type TransactionPayload,
 } from '../../../../../test/server/test-store';
 

@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import type { Database, Executor } from '../../database/database';
 import { storeTransactions, users } from '../../database/schema';
 import type { PurchaseUpdate, Renewal, Transaction } from './purchase-update';
+import { applyRevocation, updateRevocation } from './revocations';
 
 /** Returns whether the user exists, and prevents their deletion until the transaction ends. */
 async function lockUser(executor: Executor, userId: string): Promise<boolean> {
@@ -76,7 +77,7 @@ async function updateRenewal(
 
 /**
  * Keeps the most recently signed data, so duplicates and delivery order change nothing. Returns the
- * owner's user ID, or `null` when no account owns the purchase and nothing was stored.
+ * owner's user ID, or `null` when no account owns the purchase and only a revocation is stored.
  */
 export function savePurchaseUpdate(
   database: Database,
@@ -89,9 +90,10 @@ export function savePurchaseUpdate(
     await executor.execute(
       sql`select pg_advisory_xact_lock(hashtext(${transaction.originalTransactionId}))`,
     );
+    await updateRevocation(executor, transaction);
     const ownerId = await findOwnerId(executor, update, uploaderId);
     if (ownerId === null) return null;
-    await upsertTransaction(executor, transaction, ownerId);
+    await upsertTransaction(executor, await applyRevocation(executor, transaction), ownerId);
     if (renewal) await updateRenewal(executor, transaction, renewal);
     return ownerId;
   });
