@@ -6,7 +6,7 @@ const MAX_REQUEST_COUNT = 1_000_000;
 export const RELAXED_RATE_LIMITS: RateLimits = {
   requestsPerIpPerMinute: MAX_REQUEST_COUNT,
   signInRequestsPerIpPerMinute: MAX_REQUEST_COUNT,
-  requestsPerUserPerMinute: MAX_REQUEST_COUNT,
+  requestsPerSessionPerMinute: MAX_REQUEST_COUNT,
   analysesPerUserPerMinute: MAX_REQUEST_COUNT,
   emailCodesPerAddressPerHour: MAX_REQUEST_COUNT,
 };

@@ -67,8 +67,8 @@ describe('rate limits', () => {
     expect(responses).toHaveLength(240);
   });
 
-  it('count the requests of each user separately', async () => {
-    const server = await startLimitedServer({ requestsPerUserPerMinute: 1 });
+  it('count the requests of each session separately', async () => {
+    const server = await startLimitedServer({ requestsPerSessionPerMinute: 1 });
     const [user, unrelatedUser] = [await signInTestUser(server), await signInTestUser(server)];
     await user.syncRecords();
 

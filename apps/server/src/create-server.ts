@@ -19,8 +19,8 @@ import {
   registerStoreNotificationRoute,
   type BillingDependencies,
 } from './features/billing';
-import { registerDiscoveryRoutes } from './features/discoveries';
 import { registerContentRoutes } from './features/content';
+import { registerDiscoveryRoutes } from './features/discoveries';
 import { registerEntitlementRoutes } from './features/entitlements';
 import { registerHealthRoutes } from './features/health';
 import { createMealJobHandlers, registerMealRoutes, type MealDependencies } from './features/meals';

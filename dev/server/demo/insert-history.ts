@@ -3,7 +3,7 @@ import { RECORD_TABLES, schema, type Executor } from '@pcos/server';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { chunk, orderBy } from 'es-toolkit';
+import { chunk, sortBy } from 'es-toolkit';
 import type { DemoHistory } from './generate-history';
 import type { DemoPath } from './generate-path';
 
@@ -49,26 +49,30 @@ function encodeRecords<Type extends RecordType>(
   }));
 }
 
-/** Stores `history` for a user without records. What Today needs gets the lowest versions. */
+/** Undated records sort first. */
+function getRecordDate({ row }: EncodedRecord): string {
+  const date = row.localDate ?? row.startDate;
+  return typeof date === 'string' ? date : '';
+}
+
+/** Stores `history` for a user without records. As in a real account, versions follow the dates. */
 export async function insertHistory(
   executor: Executor,
   history: DemoHistory & Partial<DemoPath & { healthSamples: HealthSample[] }>,
   now: number,
 ): Promise<void> {
   const userId = history.profile.id;
-  const entries = [
-    ...encodeRecords(userId, 'meal', history.meals),
-    ...encodeRecords(userId, 'logEntry', history.logEntries),
-  ];
-  const records = [
+  const unorderedRecords = [
     ...encodeRecords(userId, 'profile', [history.profile]),
     ...encodeRecords(userId, 'supplement', history.supplements),
     ...encodeRecords(userId, 'period', history.periods),
+    ...encodeRecords(userId, 'meal', history.meals),
+    ...encodeRecords(userId, 'logEntry', history.logEntries),
     ...encodeRecords(userId, 'healthSample', history.healthSamples ?? []),
     ...encodeRecords(userId, 'pathPlan', history.pathPlans ?? []),
     ...encodeRecords(userId, 'pathTask', history.pathTasks ?? []),
-    ...orderBy(entries, [(entry) => entry.row.localDate], ['desc']),
   ];
+  const records = sortBy(unorderedRecords, [getRecordDate]);
 
   for (const recordType of new Set(records.map((record) => record.recordType))) {
     const recordsOfType = records.filter((record) => record.recordType === recordType);

@@ -9,7 +9,7 @@ export interface RateLimits {
   requestsPerIpPerMinute: number;
   signInRequestsPerIpPerMinute: number;
   /** A phone polls 240 times a minute while it waits for an analysis. */
-  requestsPerUserPerMinute: number;
+  requestsPerSessionPerMinute: number;
   /** Uploads, retries and region requests, each of which runs the model. */
   analysesPerUserPerMinute: number;
   emailCodesPerAddressPerHour: number;
@@ -18,7 +18,7 @@ export interface RateLimits {
 export const DEFAULT_RATE_LIMITS: RateLimits = {
   requestsPerIpPerMinute: 12_000,
   signInRequestsPerIpPerMinute: 30,
-  requestsPerUserPerMinute: 1200,
+  requestsPerSessionPerMinute: 1200,
   analysesPerUserPerMinute: 60,
   emailCodesPerAddressPerHour: 5,
 };

@@ -62,7 +62,10 @@ export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
 export const syncResponseSchema = z.object({
   outcomes: z.array(mutationOutcomeSchema),
-  /** Records with a version above the request's cursor, in version order. */
+  /**
+   * Records with a version above the request's cursor, in version order. The first of several pages
+   * also holds the records with the latest dates, whose versions are above the response's cursor.
+   */
   changes: z.array(syncedRecordSchema),
   cursor: z.int(),
   hasMoreChanges: z.boolean(),

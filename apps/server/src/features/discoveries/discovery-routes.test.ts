@@ -18,7 +18,7 @@ import {
 } from '../../../../../test/server';
 import { discoverySets, entitlements } from '../../database/schema';
 
-const DATES = ['2026-06-01', '2026-06-02', '2026-06-03'];
+const DATES = ['2026-06-01', '2026-06-02', '2026-06-03', '2026-06-04'];
 
 const testDatabase = setUpTestDatabase();
 

@@ -1,34 +1,18 @@
 import {
   listCycles,
-  RECORD_SCHEMAS,
   summariseDays,
   type CalendarDate,
   type CycleProfile,
   type DaySummary,
-  type RecordPayloads,
-  type RecordType,
 } from '@pcos/core';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { chunk } from 'es-toolkit';
 import { healthSamples, logEntries, meals } from '../../database/schema';
-import { RECORD_TABLES, type UserScope } from '../records';
+import { listPayloads, type UserScope } from '../records';
 
 /** Bounds the rows that are parsed without yielding to the event loop. */
 const DATES_PER_BATCH = 180;
-
-async function listPayloads<Type extends RecordType>(
-  { executor, userId }: UserScope,
-  recordType: Type,
-  condition?: SQL,
-): Promise<RecordPayloads[Type][]> {
-  const { table } = RECORD_TABLES[recordType];
-  const rows = await executor
-    .select()
-    .from(table)
-    .where(and(eq(table.userId, userId), condition));
-  return rows.map((row) => RECORD_SCHEMAS[recordType].parse(row));
-}
 
 async function listLoggedDates({ executor, userId }: UserScope): Promise<CalendarDate[]> {
   const rows = await union(

@@ -2,16 +2,15 @@ import {
   filterLogEntries,
   getLocalDate,
   getSharedSymptomRange,
-  logEntrySchema,
   VARIABLE_CYCLE_LENGTH_DAYS,
   type CalendarDate,
   type CycleProfile,
   type OwnerRecords,
 } from '@pcos/core';
-import { and, between, desc, eq } from 'drizzle-orm';
+import { between, desc, eq } from 'drizzle-orm';
 import { maxBy } from 'es-toolkit';
-import { logEntries, meals, pauses, periods } from '../../database/schema';
-import { findRecord, type UserScope } from '../records';
+import { logEntries, meals } from '../../database/schema';
+import { findRecord, listPayloads, type UserScope } from '../records';
 
 /** For an owner whose profile has not synced yet: the Onboarding answer "It varies". */
 const FALLBACK_PROFILE: CycleProfile = {
@@ -36,26 +35,16 @@ async function readLocalDate({ executor, userId }: UserScope, now: number): Prom
   return getLocalDate(now, latestEntry?.utcOffsetMinutes ?? 0);
 }
 
-async function readSymptomEntries(
-  { executor, userId }: UserScope,
-  today: CalendarDate,
-): Promise<OwnerRecords['symptomEntries']> {
-  const { startDate, endDate } = getSharedSymptomRange(today);
-  const rows = await executor
-    .select()
-    .from(logEntries)
-    .where(and(eq(logEntries.userId, userId), between(logEntries.localDate, startDate, endDate)));
-  return filterLogEntries(logEntrySchema.array().parse(rows), 'symptom');
-}
-
 export async function readOwnerRecords(owner: UserScope, now: number): Promise<OwnerRecords> {
-  const { executor, userId } = owner;
   const today = await readLocalDate(owner, now);
+  const { startDate, endDate } = getSharedSymptomRange(today);
+  const isInSharedRange = between(logEntries.localDate, startDate, endDate);
+  const recentEntries = await listPayloads(owner, 'logEntry', isInSharedRange);
   return {
     today,
-    profile: (await findRecord(owner, 'profile', userId)) ?? FALLBACK_PROFILE,
-    periods: await executor.select().from(periods).where(eq(periods.userId, userId)),
-    pauses: await executor.select().from(pauses).where(eq(pauses.userId, userId)),
-    symptomEntries: await readSymptomEntries(owner, today),
+    profile: (await findRecord(owner, 'profile', owner.userId)) ?? FALLBACK_PROFILE,
+    periods: await listPayloads(owner, 'period'),
+    pauses: await listPayloads(owner, 'pause'),
+    symptomEntries: filterLogEntries(recentEntries, 'symptom'),
   };
 }

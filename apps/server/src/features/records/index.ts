@@ -1,16 +1,13 @@
 export { hasLostWrites } from './checkpoints';
-export {
-  findRecord,
-  findRecords,
-  getRecordKey,
-  listChanges,
-  type ChangePage,
-} from './read-records';
+export { listChanges, type ChangePage } from './list-changes';
+export { claimMutation, updateOutcome, type StoredOutcome } from './mutation-history';
+export { findRecord, findRecords, getRecordKey, listPayloads } from './read-records';
 export { RECORD_TABLES } from './record-tables';
 export {
   readWritePosition,
   runUserTransaction,
   type UserScope,
   type UserTransaction,
+  type WritePosition,
 } from './user-transaction';
-export { deleteRecord, saveRecord } from './write-records';
+export { deleteRecord, saveRecord, saveRecordAtPosition } from './write-records';

@@ -1,46 +1,19 @@
 import {
-  MAX_CHANGES_PER_RESPONSE,
   RECORD_SCHEMAS,
   type RecordPayloads,
   type RecordType,
   type SyncedRecord,
-  type SyncResponse,
   type UnparsedPayload,
 } from '@pcos/core';
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { memoize, uniq } from 'es-toolkit';
 import { defineStatement } from '../../database/database';
 import { recordVersions } from '../../database/schema';
 import { RECORD_TABLES } from './record-tables';
 import type { UserScope } from './user-transaction';
 
-export type ChangePage = Pick<SyncResponse, 'changes' | 'cursor' | 'hasMoreChanges'>;
-
 type RecordReference = Pick<SyncedRecord, 'recordType' | 'recordId'>;
-type VersionRow = Omit<typeof recordVersions.$inferSelect, 'userId'>;
-
-const VERSION_COLUMNS = {
-  recordType: recordVersions.recordType,
-  recordId: recordVersions.recordId,
-  editedAt: recordVersions.editedAt,
-  version: recordVersions.version,
-  isDeleted: recordVersions.isDeleted,
-};
-
-const prepareListVersions = defineStatement((executor) =>
-  executor
-    .select(VERSION_COLUMNS)
-    .from(recordVersions)
-    .where(
-      and(
-        eq(recordVersions.userId, sql.placeholder('userId')),
-        gt(recordVersions.version, sql.placeholder('cursor')),
-      ),
-    )
-    .orderBy(recordVersions.version)
-    .limit(MAX_CHANGES_PER_RESPONSE + 1)
-    .prepare('list_versions'),
-);
+type VersionRow = typeof recordVersions.$inferSelect;
 
 const getListRowsStatement = memoize((recordType: RecordType) => {
   const { table } = RECORD_TABLES[recordType];
@@ -58,18 +31,39 @@ export function getRecordKey({ recordType, recordId }: RecordReference): string 
   return `${recordType}:${recordId}`;
 }
 
-async function listPayloads<Type extends RecordType>(
+/** Parsing drops the columns that are not part of the payload. */
+function parseRows<Type extends RecordType>(
+  recordType: Type,
+  rows: unknown[],
+): RecordPayloads[Type][] {
+  return rows.map((row) => RECORD_SCHEMAS[recordType].parse(row));
+}
+
+async function listPayloadsById<Type extends RecordType>(
   { executor, userId }: UserScope,
   recordType: Type,
   recordIds: string[],
 ): Promise<RecordPayloads[Type][]> {
   const rows = await getListRowsStatement(recordType)(executor).execute({ userId, recordIds });
-  // Parsing drops the columns that are not part of the payload.
-  return rows.map((row) => RECORD_SCHEMAS[recordType].parse(row));
+  return parseRows(recordType, rows);
+}
+
+/** Returns the payloads of one type's live records. `condition` is on the table of that type. */
+export async function listPayloads<Type extends RecordType>(
+  { executor, userId }: UserScope,
+  recordType: Type,
+  condition?: SQL,
+): Promise<RecordPayloads[Type][]> {
+  const { table } = RECORD_TABLES[recordType];
+  const rows = await executor
+    .select()
+    .from(table)
+    .where(and(eq(table.userId, userId), condition));
+  return parseRows(recordType, rows);
 }
 
 /** Runs one query per record type. */
-async function attachPayloads(
+export async function attachPayloads(
   scope: UserScope,
   versionRows: VersionRow[],
 ): Promise<SyncedRecord[]> {
@@ -78,16 +72,30 @@ async function attachPayloads(
   for (const recordType of uniq(liveRows.map((row) => row.recordType))) {
     const rowsOfType = liveRows.filter((row) => row.recordType === recordType);
     const recordIds = rowsOfType.map((row) => row.recordId);
-    for (const payload of await listPayloads(scope, recordType, recordIds)) {
+    for (const payload of await listPayloadsById(scope, recordType, recordIds)) {
       payloads.set(getRecordKey({ recordType, recordId: payload.id }), payload);
     }
   }
 
-  return versionRows.map(({ isDeleted, ...record }) => {
-    const payload = isDeleted ? null : payloads.get(getRecordKey(record));
-    if (payload === undefined) throw new Error(`Live record ${getRecordKey(record)} has no row`);
-    return { ...record, payload };
+  return versionRows.map((row) => {
+    const { recordType, recordId, editedAt, version, isDeleted } = row;
+    const payload = isDeleted ? null : payloads.get(getRecordKey(row));
+    if (payload === undefined) throw new Error(`Live record ${getRecordKey(row)} has no row`);
+    return { recordType, recordId, editedAt, version, payload };
   });
+}
+
+/** Returns the records and tombstones whose row of `record_versions` meets `condition`. */
+export async function listRecordsWhere(
+  scope: UserScope,
+  condition: SQL | undefined,
+): Promise<SyncedRecord[]> {
+  const rows = await scope.executor
+    .select()
+    .from(recordVersions)
+    .where(and(eq(recordVersions.userId, scope.userId), condition))
+    .orderBy(recordVersions.version);
+  return attachPayloads(scope, rows);
 }
 
 /** Returns the payload of a live record, or `null`. */
@@ -96,7 +104,7 @@ export async function findRecord<Type extends RecordType>(
   recordType: Type,
   recordId: string,
 ): Promise<RecordPayloads[Type] | null> {
-  const [payload] = await listPayloads(scope, recordType, [recordId]);
+  const [payload] = await listPayloadsById(scope, recordType, [recordId]);
   return payload ?? null;
 }
 
@@ -107,24 +115,7 @@ export async function findRecords(
 ): Promise<SyncedRecord[]> {
   if (references.length === 0) return [];
   const recordIds = references.map((reference) => reference.recordId);
-  const rows = await scope.executor
-    .select(VERSION_COLUMNS)
-    .from(recordVersions)
-    .where(
-      and(eq(recordVersions.userId, scope.userId), inArray(recordVersions.recordId, recordIds)),
-    );
+  const records = await listRecordsWhere(scope, inArray(recordVersions.recordId, recordIds));
   const keys = new Set(references.map(getRecordKey));
-  const matchingRows = rows.filter((row) => keys.has(getRecordKey(row)));
-  return attachPayloads(scope, matchingRows);
-}
-
-/** Returns one page of the records above `cursor`. Needs a lock or a snapshot. */
-export async function listChanges(scope: UserScope, cursor: number): Promise<ChangePage> {
-  const rows = await prepareListVersions(scope.executor).execute({ userId: scope.userId, cursor });
-  const pageRows = rows.slice(0, MAX_CHANGES_PER_RESPONSE);
-  return {
-    changes: await attachPayloads(scope, pageRows),
-    cursor: pageRows.at(-1)?.version ?? cursor,
-    hasMoreChanges: rows.length > pageRows.length,
-  };
+  return records.filter((record) => keys.has(getRecordKey(record)));
 }

@@ -28,9 +28,9 @@ function defineRecordTable<Table extends KeyedTable, Payload>(
   return {
     table,
     encodeRow: (userId, payload) => {
-      const row: Record<string, unknown> = { ...toRow(payload), userId };
+      const row: Record<string, unknown> = toRow(payload);
       return mapValues(columns, (column, key) => {
-        const value = row[key] ?? null;
+        const value = key === 'userId' ? userId : (row[key] ?? null);
         return value === null ? null : column.mapToDriverValue(value);
       });
     },

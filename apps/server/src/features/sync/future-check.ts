@@ -21,11 +21,11 @@ export function createFutureCheck<Type extends RecordType>(
   recordType: Type,
   listInstants: (payload: RecordPayloads[Type]) => number[],
 ): RecordCheck<RecordPayloads[Type]> {
-  return async (transaction, payload, now) => {
+  return async (scope, payload, now) => {
     const futureInstants = listInstants(payload).filter((time) => time > now + MAX_CLOCK_ERROR_MS);
     if (futureInstants.length === 0) return null;
 
-    const storedPayload = await findRecord(transaction, recordType, payload.id);
+    const storedPayload = await findRecord(scope, recordType, payload.id);
     const storedInstants = storedPayload ? listInstants(storedPayload) : [];
     return difference(futureInstants, storedInstants).length > 0 ? 'future_date' : null;
   };

@@ -1,17 +1,17 @@
-import {
-  RECORD_SCHEMAS,
-  type Mutation,
-  type RecordPayloads,
-  type RejectionReason,
-  type SyncedRecord,
-  type WritableRecordType,
-} from '@pcos/core';
+import type { Mutation, RejectionReason, SyncedRecord } from '@pcos/core';
 import { sql } from 'drizzle-orm';
 import { findPostgresError, isInvalidData } from '../../database/database-errors';
 import type { Logger } from '../../logging/logger';
-import { deleteRecord, saveRecord, type UserTransaction } from '../records';
-import { claimMutation, updateOutcome, type StoredOutcome } from './mutation-history';
+import {
+  claimMutation,
+  deleteRecord,
+  saveRecord,
+  updateOutcome,
+  type StoredOutcome,
+  type UserTransaction,
+} from '../records';
 import { RECORD_RULES, REJECTIONS_BY_CONSTRAINT } from './record-rules';
+import { clampEditedAt, hasValidRecordId, validateSave } from './validate-save';
 
 export interface MutationContext {
   transaction: UserTransaction;
@@ -29,39 +29,31 @@ function createRejection(rejectionReason: RejectionReason): MutationResult {
   return { status: 'rejected', rejectionReason };
 }
 
-async function applySave<Type extends WritableRecordType>(
+async function applySave(
   { transaction, now }: MutationContext,
-  recordType: Type,
-  payload: RecordPayloads[Type],
-  editedAt: number,
+  mutation: Mutation,
 ): Promise<MutationResult> {
-  for (const check of RECORD_RULES[recordType]?.checks ?? []) {
-    const rejectionReason = await check(transaction, payload, now);
-    if (rejectionReason) return createRejection(rejectionReason);
-  }
-  const writtenRecord = await saveRecord(transaction, recordType, payload, editedAt);
+  const { payload, rejectionReason } = await validateSave(transaction, mutation, now);
+  if (rejectionReason) return createRejection(rejectionReason);
+  const editedAt = clampEditedAt(mutation, now);
+  const writtenRecord = await saveRecord(transaction, mutation.recordType, payload, editedAt);
   return { status: 'applied', rejectionReason: null, writtenRecord };
 }
 
-async function applyMutation(
-  context: MutationContext,
-  { recordType, recordId, payload, ...mutation }: Mutation,
+async function applyDeletion(
+  { transaction, now }: MutationContext,
+  mutation: Mutation,
 ): Promise<MutationResult> {
-  const { transaction, now } = context;
-  // A phone whose clock is fast must not win against edits that are made later.
-  const editedAt = Math.min(mutation.editedAt, now);
-  // PostgreSQL returns UUIDs in lower case, so any other form would sync back as a second record.
-  if (recordId !== recordId.toLowerCase()) return createRejection('invalid_payload');
+  if (!hasValidRecordId(mutation)) return createRejection('invalid_payload');
+  const { recordType, recordId } = mutation;
+  await RECORD_RULES[recordType]?.deleteDependents?.(transaction, recordId, now);
+  const editedAt = clampEditedAt(mutation, now);
+  const writtenRecord = await deleteRecord(transaction, recordType, recordId, editedAt);
+  return { status: 'applied', rejectionReason: null, writtenRecord };
+}
 
-  if (payload === null) {
-    await RECORD_RULES[recordType]?.deleteDependents?.(transaction, recordId, now);
-    const writtenRecord = await deleteRecord(transaction, recordType, recordId, editedAt);
-    return { status: 'applied', rejectionReason: null, writtenRecord };
-  }
-
-  const { data } = RECORD_SCHEMAS[recordType].safeParse(payload);
-  if (data?.id !== recordId) return createRejection('invalid_payload');
-  return applySave(context, recordType, data, editedAt);
+function applyMutation(context: MutationContext, mutation: Mutation): Promise<MutationResult> {
+  return mutation.payload ? applySave(context, mutation) : applyDeletion(context, mutation);
 }
 
 /** Turns a database error that the payload caused into a rejection, since a retry would repeat it. */
@@ -91,10 +83,9 @@ export async function processMutation(
   context: MutationContext,
   mutation: Mutation,
 ): Promise<MutationResult> {
-  const { outcome, storedEditedAt } = await claimMutation(context.transaction, mutation);
+  const { outcome, isSuperseded } = await claimMutation(context.transaction, mutation);
   if (outcome) return outcome;
 
-  const isSuperseded = storedEditedAt !== null && mutation.editedAt < storedEditedAt;
   const apply = context.hasSavepoints ? applyUnderSavepoint : applyMutation;
   const result: MutationResult = isSuperseded
     ? { status: 'superseded', rejectionReason: null }

@@ -1,9 +1,9 @@
 import type { RejectionReason } from '@pcos/core';
-import type { UserTransaction } from '../records';
+import type { UserScope } from '../records';
 
 /** Resolves with the reason to reject `payload`, or with `null` to allow it. */
 export type RecordCheck<Payload> = (
-  transaction: UserTransaction,
+  scope: UserScope,
   payload: Payload,
   now: number,
 ) => Promise<RejectionReason | null>;

@@ -3,7 +3,7 @@ import { uniqBy } from 'es-toolkit';
 import type { Database } from '../../database/database';
 import { isInvalidData } from '../../database/database-errors';
 import type { Logger } from '../../logging/logger';
-import type { Caller } from '../accounts';
+import { checkSession, type SessionReference } from '../accounts';
 import {
   findRecords,
   getRecordKey,
@@ -16,6 +16,7 @@ import {
   type UserTransaction,
 } from '../records';
 import { processMutation, type MutationContext, type MutationResult } from './process-mutation';
+import { pushSingleSave } from './push-single-save';
 
 export interface SyncDependencies {
   database: Database;
@@ -109,17 +110,22 @@ async function pullChanges(scope: UserScope, request: SyncRequest): Promise<Sync
   return { outcomes: [], ...page, checkpointId: position.lastCheckpointId };
 }
 
+/** Refuses a revoked `session`. */
 export async function syncRecords(
   dependencies: SyncDependencies,
-  { userId, lastVersion, lastCheckpointId }: Caller,
+  session: SessionReference,
   request: SyncRequest,
 ): Promise<SyncResponse> {
+  const { database, clock } = dependencies;
+  const response = await pushSingleSave(database.executor, session, request, clock.getTime());
+  if (response) return response;
+
+  const { lastVersion, lastCheckpointId } = await checkSession(database.executor, session);
+  const { userId } = session;
   if (request.mutations.length > 0) return pushMutations(dependencies, userId, request);
 
   const { cursor, checkpointId = lastCheckpointId } = request;
   const isUpToDate = cursor === lastVersion && checkpointId === lastCheckpointId;
   if (isUpToDate) return { outcomes: [], changes: [], cursor, hasMoreChanges: false, checkpointId };
-  return dependencies.database.readSnapshot((executor) =>
-    pullChanges({ executor, userId }, request),
-  );
+  return database.readSnapshot((executor) => pullChanges({ executor, userId }, request));
 }

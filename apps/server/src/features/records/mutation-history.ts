@@ -2,15 +2,34 @@ import type { Mutation, MutationOutcome } from '@pcos/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { defineStatement } from '../../database/database';
 import { processedMutations, recordVersions, users } from '../../database/schema';
-import type { UserTransaction } from '../records';
+import type { UserTransaction } from './user-transaction';
 
 export type StoredOutcome = Pick<MutationOutcome, 'status' | 'rejectionReason'>;
 
 interface MutationHistory {
   /** The outcome of an earlier delivery of the same mutation. */
   outcome: StoredOutcome | null;
-  /** The `editedAt` of the stored record or tombstone. */
-  storedEditedAt: number | null;
+  isSuperseded: boolean;
+}
+
+// These conditions are on a row of `users`, and take the placeholders of `encodeMutation`.
+const IS_MUTATION_ROW = and(
+  eq(processedMutations.userId, users.id),
+  eq(processedMutations.mutationId, sql.placeholder('mutationId')),
+);
+const IS_LATER_EDIT = and(
+  eq(recordVersions.userId, users.id),
+  eq(recordVersions.recordId, sql.placeholder('recordId')),
+  eq(recordVersions.recordType, sql.placeholder('recordType')),
+  sql`${recordVersions.editedAt} > ${sql.placeholder('mutationEditedAt')}`,
+);
+export const IS_PROCESSED = sql`exists (select from ${processedMutations} where ${IS_MUTATION_ROW})`;
+export const IS_SUPERSEDED = sql<boolean>`exists (select from ${recordVersions} where ${IS_LATER_EDIT})`;
+
+export function encodeMutation(mutation: Mutation): Record<string, unknown> {
+  const { mutationId, recordType, recordId, editedAt } = mutation;
+  const mutationEditedAt = recordVersions.editedAt.mapToDriverValue(editedAt);
+  return { mutationId, recordType, recordId, mutationEditedAt };
 }
 
 // The select does not see the row that its own statement inserts.
@@ -32,24 +51,10 @@ const prepareClaimMutation = defineStatement((executor) => {
         status: processedMutations.status,
         rejectionReason: processedMutations.rejectionReason,
       },
-      storedEditedAt: recordVersions.editedAt,
+      isSuperseded: IS_SUPERSEDED,
     })
     .from(users)
-    .leftJoin(
-      processedMutations,
-      and(
-        eq(processedMutations.userId, users.id),
-        eq(processedMutations.mutationId, sql.placeholder('mutationId')),
-      ),
-    )
-    .leftJoin(
-      recordVersions,
-      and(
-        eq(recordVersions.userId, users.id),
-        eq(recordVersions.recordId, sql.placeholder('recordId')),
-        eq(recordVersions.recordType, sql.placeholder('recordType')),
-      ),
-    )
+    .leftJoin(processedMutations, IS_MUTATION_ROW)
     .where(eq(users.id, sql.placeholder('userId')))
     .prepare('claim_mutation');
 });
@@ -62,8 +67,10 @@ export async function claimMutation(
   { executor, userId }: UserTransaction,
   mutation: Mutation,
 ): Promise<MutationHistory> {
-  const [history] = await prepareClaimMutation(executor).execute({ ...mutation, userId });
-  return history ?? { outcome: null, storedEditedAt: null };
+  const values = { userId, ...encodeMutation(mutation) };
+  const [history] = await prepareClaimMutation(executor).execute(values);
+  if (!history) throw new Error(`Locked user ${userId} has no row`);
+  return history;
 }
 
 export async function updateOutcome(
