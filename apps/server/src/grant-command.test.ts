@@ -1,20 +1,14 @@
-import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { expect, it } from 'vitest';
 import { setUpTestDatabase, signInTestUser, startTestServer } from '../../../test/server';
+import { runCommandFile } from '../../../test/server/run-command';
 import { fetchEntitlements } from '../../../test/server/test-store';
 
-const COMMAND_PATH = fileURLToPath(new URL('grant-command.ts', import.meta.url));
+const COMMAND_URL = new URL('grant-command.ts', import.meta.url);
 const testDatabase = setUpTestDatabase();
 
 function runCommand(userId: string, entitlement: string) {
   const commandArguments = ['--user-id', userId, '--entitlement', entitlement];
-  return promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', COMMAND_PATH, ...commandArguments],
-    { env: { ...process.env, DATABASE_URL: testDatabase.url } },
-  );
+  return runCommandFile(COMMAND_URL, testDatabase, commandArguments);
 }
 
 it('gives the user an entitlement with no end date', async () => {

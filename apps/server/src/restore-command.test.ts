@@ -1,8 +1,5 @@
-import { execFile } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { expect, it } from 'vitest';
 import { startRestorableServer } from '../../../test/faults/restorable-server';
 import {
@@ -13,17 +10,14 @@ import {
   type TestUser,
 } from '../../../test/server';
 import { addPartner, createInvite, redeemCode, signInOwner } from '../../../test/server/partners';
+import { runCommandFile } from '../../../test/server/run-command';
 import { partnerLinks } from './database/schema';
 
-const COMMAND_PATH = fileURLToPath(new URL('restore-command.ts', import.meta.url));
+const COMMAND_URL = new URL('restore-command.ts', import.meta.url);
 const testDatabase = setUpTestDatabase();
 
 function runCommand(...commandArguments: string[]) {
-  return promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', COMMAND_PATH, ...commandArguments],
-    { env: { ...process.env, DATABASE_URL: testDatabase.url } },
-  );
+  return runCommandFile(COMMAND_URL, testDatabase, commandArguments);
 }
 
 async function setUpRestore() {

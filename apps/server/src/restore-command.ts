@@ -1,13 +1,11 @@
 import { open } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
-import { databaseUrlSchema, parseVariables } from './configuration';
-import { createDatabase } from './database/database';
+import type { Database } from './database/database';
 import { migrateDatabase } from './database/migrate-database';
 import { parseDeletionDigest } from './features/account-deletion';
 import { finishRestore } from './features/restore';
-import { describeError } from './logging/describe-error';
 import { createLogger } from './logging/logger';
+import { runCommand } from './run-command';
 
 async function readDeletionDigests(logFilePaths: string[]): Promise<Set<string>> {
   const digests = new Set<string>();
@@ -20,28 +18,18 @@ async function readDeletionDigests(logFilePaths: string[]): Promise<Set<string>>
   return digests;
 }
 
-async function runRestoreCommand(): Promise<void> {
+async function runRestoreCommand(database: Database): Promise<void> {
   const { positionals: logFilePaths } = parseArgs({ allowPositionals: true });
   if (logFilePaths.length === 0) {
     throw new Error("Missing arguments: expected the server's log files since the backup");
   }
   const digests = await readDeletionDigests(logFilePaths);
-  const variables = parseVariables(z.object({ DATABASE_URL: databaseUrlSchema }), process.env);
 
-  const logger = createLogger('warn');
   // The backup can be older than the schema.
-  await migrateDatabase(variables.DATABASE_URL, logger);
-  const database = createDatabase(variables.DATABASE_URL, logger);
-  try {
-    const accountCount = await finishRestore(database, digests);
-    console.log('Ended every session, open invite and share');
-    console.log(`Deletions in the log: ${digests.size}. Accounts deleted again: ${accountCount}`);
-  } finally {
-    await database.close();
-  }
+  await migrateDatabase(database.url, createLogger('warn'));
+  const accountCount = await finishRestore(database, digests);
+  console.log('Ended every session, open invite and share');
+  console.log(`Deletions in the log: ${digests.size}. Accounts deleted again: ${accountCount}`);
 }
 
-await runRestoreCommand().catch((error: unknown) => {
-  console.error(describeError(error));
-  process.exitCode = 1;
-});
+await runCommand(runRestoreCommand);
