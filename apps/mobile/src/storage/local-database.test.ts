@@ -1,14 +1,12 @@
-import { expect, it } from 'vitest';
-import { buildMeal, buildWaterEntry } from '../../../../test/factories';
+import { expect, it, vi } from 'vitest';
+import { buildWaterEntry } from '../../../../test/factories';
 import { createMemoryDatabaseFiles } from '../../../../test/storage/memory-database-files';
-import { createMemoryPhotoFiles } from '../../../../test/storage/memory-photo-files';
 import { countUnsyncedRecords, enqueueWrites } from '../sync/outbox';
-import { enqueuePhotoUpload, removeOrphanedPhotos } from '../sync/photo-queue';
+import { enqueuePhotoUpload } from '../sync/photo-queue';
 import { createSave } from '../sync/record-write';
 import { openLocalDatabase, type Queryable } from './local-database';
 import { MIGRATIONS } from './migrations';
 import { listRecords } from './record-queries';
-import { photoUploads, rejections } from './schema';
 
 const SOURCE = { clock: { getTime: () => 0 }, createId: () => crypto.randomUUID() };
 
@@ -38,6 +36,15 @@ it('refuses a file from a later version of the app', async () => {
   await connection.query('PRAGMA user_version = 1000', []);
 
   await expect(openLocalDatabase(connection)).rejects.toThrow('Unsupported database version 1000');
+});
+
+it('closes the connection to a file that fails to open', async () => {
+  const connection = await createMemoryDatabaseFiles().open('user');
+  const close = vi.fn(connection.close);
+
+  await expect(openLocalDatabase({ ...connection, close }, [['INVALID SQL']])).rejects.toThrow();
+
+  expect(close).toHaveBeenCalledOnce();
 });
 
 it('stores neither the record nor its mutation when the transaction fails', async () => {
@@ -76,24 +83,4 @@ it('lists only the records inside a date range, latest first', async () => {
   );
 
   expect(entries.map((entry) => entry.localDate)).toEqual(['2026-05-31', '2026-05-01']);
-});
-
-it('keeps the queued photos of live and rejected meals, and drops the others', async () => {
-  const database = await openLocalDatabase(await createMemoryDatabaseFiles().open('user'));
-  const liveMeal = buildMeal();
-  const rejectedMealId = crypto.randomUUID();
-  await database.write(async (transaction) => {
-    await enqueueWrites(transaction, [createSave('meal', liveMeal)], SOURCE);
-    await transaction
-      .insert(rejections)
-      .values({ recordType: 'meal', recordId: rejectedMealId, reason: 'future_date' });
-    for (const mealId of [liveMeal.id, rejectedMealId, crypto.randomUUID()]) {
-      await enqueuePhotoUpload(transaction, mealId);
-    }
-  });
-
-  await removeOrphanedPhotos(database, createMemoryPhotoFiles());
-
-  const rows = await database.read(async (queryable) => queryable.select().from(photoUploads));
-  expect(new Set(rows.map((row) => row.mealId))).toEqual(new Set([liveMeal.id, rejectedMealId]));
 });

@@ -58,8 +58,14 @@ export async function openLocalDatabase(
     }
   }
 
-  for (const pragma of CONNECTION_PRAGMAS) await connection.query(pragma, []);
-  await queryable.transaction((transaction) => applyMigrations(transaction, migrations));
+  try {
+    for (const pragma of CONNECTION_PRAGMAS) await connection.query(pragma, []);
+    await queryable.transaction((transaction) => applyMigrations(transaction, migrations));
+  } catch (error) {
+    // expo-sqlite refuses to delete a file that is open, and a damaged file must be deletable.
+    await connection.close();
+    throw error;
+  }
   return {
     read: (operation) => runExclusively(() => operation(queryable)),
     write: (operation) => runExclusively(() => queryable.transaction(operation)),
