@@ -28,6 +28,16 @@ import vegetables from '@lobehub/fluent-emoji-3d/assets/1f966.webp';
 import meat from '@lobehub/fluent-emoji-3d/assets/1f969.webp';
 import sandwich from '@lobehub/fluent-emoji-3d/assets/1f96a.webp';
 import berries from '@lobehub/fluent-emoji-3d/assets/1fad0.webp';
+import tomato from '@lobehub/fluent-emoji-3d/assets/1f345.webp';
+import chips from '@lobehub/fluent-emoji-3d/assets/1f35f.webp';
+import potato from '@lobehub/fluent-emoji-3d/assets/1f954.webp';
+import carrot from '@lobehub/fluent-emoji-3d/assets/1f955.webp';
+import milk from '@lobehub/fluent-emoji-3d/assets/1f95b.webp';
+import prawn from '@lobehub/fluent-emoji-3d/assets/1f990.webp';
+import cheese from '@lobehub/fluent-emoji-3d/assets/1f9c0.webp';
+import butter from '@lobehub/fluent-emoji-3d/assets/1f9c8.webp';
+import olive from '@lobehub/fluent-emoji-3d/assets/1fad2.webp';
+import beans from '@lobehub/fluent-emoji-3d/assets/1fad8.webp';
 import hotDrink from '@lobehub/fluent-emoji-3d/assets/2615.webp';
 
 /** The first match applies, so dishes precede their ingredients. */
@@ -50,7 +60,8 @@ const ILLUSTRATIONS: [RegExp, number][] = [
   [/coffee|\btea\b|latte|cappuccino|espresso/i, hotDrink],
   [/smoothie|juice|shake|\bcola\b/i, coldDrink],
   [/\beggs?\b|omelette|frittata|shakshuka/i, egg],
-  [/fish|salmon|tuna|\bcod\b|mackerel|sardine|prawn/i, fish],
+  [/fish|salmon|tuna|\bcod\b|mackerel|sardine/i, fish],
+  [/prawn|shrimp/i, prawn],
   [/chicken|turkey|duck/i, poultry],
   [/steak|beef|pork|lamb/i, meat],
   [/\brice\b|risotto|paella|quinoa|couscous/i, rice],
@@ -60,8 +71,17 @@ const ILLUSTRATIONS: [RegExp, number][] = [
   [/berr(y|ies)/i, berries],
   [/banana/i, banana],
   [/apple|fruit|\bpear\b/i, fruit],
-  [/broccoli|vegetable|spinach|kale|cabbage|beans|lentil|chickpea|tofu|\bpeas\b/i, vegetables],
-  [/nuts\b|almonds/i, nuts],
+  [/\b(pea|wal|hazel)?nuts?\b|almond/i, nuts],
+  [/\boil\b|olives/i, olive],
+  [/\bbutter\b|ghee/i, butter],
+  [/cheese|cheddar|feta|paneer/i, cheese],
+  [/\bmilk\b|kefir/i, milk],
+  [/\bchips\b|fries/i, chips],
+  [/potato/i, potato],
+  [/tomato/i, tomato],
+  [/carrot/i, carrot],
+  [/broccoli|vegetable|spinach|kale|cabbage|green beans|\bpeas\b/i, vegetables],
+  [/beans|lentil|chickpea|hummus/i, beans],
 ];
 
 export function getFoodIllustration(name = ''): number {

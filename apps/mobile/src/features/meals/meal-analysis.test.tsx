@@ -17,14 +17,14 @@ import {
   buildMealItem,
 } from '../../../../../test/factories';
 
-const UNSURE_ITEM = buildDetectedItem({
+const UNCERTAIN_ITEM = buildDetectedItem({
   name: 'Pizza',
   foodId: 'pizza',
   alternativeFoodIds: ['quiche'],
   isConfident: false,
 });
 const PLATE_ITEMS = [
-  UNSURE_ITEM,
+  UNCERTAIN_ITEM,
   buildDetectedItem({
     name: 'Banana',
     foodId: 'banana',
@@ -35,7 +35,7 @@ const PLATE_ITEMS = [
 
 describe('analysis', () => {
   it('asks which food it is when unsure, and takes the answer in one tap', async () => {
-    const app = await openAnalysedMeal({ items: [UNSURE_ITEM] });
+    const app = await openAnalysedMeal({ items: [UNCERTAIN_ITEM] });
 
     await pressControl("It's Quiche");
 
@@ -44,7 +44,7 @@ describe('analysis', () => {
   });
 
   it('swaps a confident guess for an alternative in one tap', async () => {
-    const app = await openAnalysedMeal({ items: [{ ...UNSURE_ITEM, isConfident: true }] });
+    const app = await openAnalysedMeal({ items: [{ ...UNCERTAIN_ITEM, isConfident: true }] });
 
     await pressControl('Change Pizza to Quiche');
 
@@ -130,7 +130,7 @@ describe('a plate', () => {
     expect(screen.queryByText('Which is it?')).toBeNull();
   });
 
-  it('loses a wrong food in one tap', async () => {
+  it('removes a wrong food in one tap', async () => {
     const app = await openAnalysedMeal({ items: PLATE_ITEMS });
 
     await pressControl('Pizza', 'checkbox');
@@ -138,7 +138,7 @@ describe('a plate', () => {
     expect((await saveMeal(app))?.items).toMatchObject([{ foodId: 'banana' }]);
   });
 
-  it('gains an alternative in one tap', async () => {
+  it('adds an alternative in one tap', async () => {
     const app = await openAnalysedMeal({ items: PLATE_ITEMS });
 
     await pressControl('Quiche', 'checkbox');
@@ -204,9 +204,23 @@ describe('a chosen area of the photo', () => {
       isConfident: false,
     });
 
-    await chooseArea(item, [UNSURE_ITEM]);
+    await chooseArea(item, [UNCERTAIN_ITEM]);
 
     expect(await screen.findByRole('button', { name: "It's Apple" })).toBeOnTheScreen();
+  });
+
+  it('asks about the next candidate when the meal holds the uncertain guess', async () => {
+    await chooseArea(UNCERTAIN_ITEM, [{ ...UNCERTAIN_ITEM, isConfident: true }]);
+
+    expect(await screen.findByRole('button', { name: "It's Quiche" })).toBeOnTheScreen();
+  });
+
+  it('adds nothing when the meal holds the confident guess', async () => {
+    const pizza = { ...UNCERTAIN_ITEM, isConfident: true };
+
+    await chooseArea(pizza, [pizza]);
+
+    expect(await screen.findByText('Pizza is already in this meal')).toBeOnTheScreen();
   });
 
   it('can be undone', async () => {

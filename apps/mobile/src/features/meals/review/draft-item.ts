@@ -88,3 +88,16 @@ export function listCandidates({ item, candidates }: DraftItem, items: MealItem[
     (food) => food.id === item.foodId || items.every(({ foodId }) => foodId !== food.id),
   );
 }
+
+/**
+ * Returns what a tap on the photo adds to `draftItems`. The user taps a food that was missed, so an
+ * uncertain guess that the meal already holds gives way to the next candidate.
+ */
+export function chooseTappedItem(tapped: DraftItem, draftItems: DraftItem[]): DraftItem | null {
+  if (findSameFood(draftItems, tapped.item) === undefined) return tapped;
+  const nextFood = tapped.candidates.find(({ id }) =>
+    draftItems.every(({ item }) => item.foodId !== id),
+  );
+  if (tapped.isConfident || nextFood === undefined) return null;
+  return { ...chooseCandidate(tapped, nextFood), isConfident: false };
+}

@@ -26,6 +26,18 @@ const PHOTO_AREAS: { label: string; point: PhotoPoint }[] = [
   { label: 'Bottom right', point: { x: 0.7, y: 0.7 } },
 ];
 
+/** Lies on the photo, or under it when large text would cover the food. */
+function EstimateCaption(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={useHasLargeText() ? styles.captionBelow : styles.captionOverlay}>
+      <Text variant="captionStrong" isCentered>
+        Your photo · figures are estimates
+      </Text>
+    </View>
+  );
+}
+
 interface RegionHintProps {
   isCropped: boolean;
   onSelect: (point: PhotoPoint) => void;
@@ -79,7 +91,6 @@ export function MealPhoto({ draft, isAnalysing, isAnalysed, onSearch }: MealPhot
   const styles = useStyles();
   const { uri, isLoading, reload } = useMealPhoto(draft.editedMeal);
   const { isIdentifying, identifyPoint } = useIdentifyRegion(draft, onSearch);
-  const hasLargeText = useHasLargeText();
   const [isCropped, setIsCropped] = useState(true);
   if (uri === null) {
     const isPhotoMissing = draft.editedMeal.hasPhoto && !isLoading;
@@ -87,31 +98,27 @@ export function MealPhoto({ draft, isAnalysing, isAnalysed, onSearch }: MealPhot
   }
 
   const canIdentify = isAnalysed && !draft.isFull;
-  const caption = draft.items.length > 0 && (
-    <Text variant="captionStrong" isCentered>
-      Your photo · figures are estimates
-    </Text>
-  );
   return (
     <Column gap="sm">
-      <View style={[styles.frame, styles.photoFrame]}>
-        <TappablePhoto
-          uri={uri}
-          isCropped={isCropped}
-          isBusy={isAnalysing || isIdentifying}
-          onTap={canIdentify ? identifyPoint : null}
-          onError={reload}
-        />
-        {caption && !hasLargeText && <View style={styles.caption}>{caption}</View>}
-        <IconButton
-          label={isCropped ? 'Show the whole photo and its areas' : 'Make the photo smaller'}
-          icon={isCropped ? Maximize : Minimize}
-          backgroundColor="surface"
-          onPress={() => setIsCropped(!isCropped)}
-          style={styles.resizeButton}
-        />
+      <View>
+        <View style={[styles.frame, styles.photoFrame]}>
+          <TappablePhoto
+            uri={uri}
+            isCropped={isCropped}
+            isBusy={isAnalysing || isIdentifying}
+            onTap={canIdentify ? identifyPoint : null}
+            onError={reload}
+          />
+          <IconButton
+            label={isCropped ? 'Show the whole photo and its areas' : 'Make the photo smaller'}
+            icon={isCropped ? Maximize : Minimize}
+            backgroundColor="surface"
+            onPress={() => setIsCropped(!isCropped)}
+            style={styles.resizeButton}
+          />
+        </View>
+        {draft.items.length > 0 && <EstimateCaption />}
       </View>
-      {hasLargeText && caption}
       {canIdentify && <RegionHint isCropped={isCropped} onSelect={identifyPoint} />}
     </Column>
   );
@@ -121,7 +128,8 @@ const useStyles = createStylesHook((colors) => ({
   frame: { overflow: 'hidden', borderRadius: RADII.card, backgroundColor: colors.mealContainer },
   photoFrame: { borderWidth: SIZES.border, borderColor: colors.outline },
   substitute: { padding: SPACING.xl },
-  caption: {
+  captionBelow: { marginTop: SPACING.sm },
+  captionOverlay: {
     position: 'absolute',
     left: SPACING.md,
     bottom: SPACING.md,

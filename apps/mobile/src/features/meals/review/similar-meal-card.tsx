@@ -12,7 +12,7 @@ import type { MealDraft } from './use-meal-draft';
 
 /** Offers the foods and portions of an earlier meal, unless the analysis already equals it. */
 export function SimilarMealCard({ draft }: { draft: MealDraft }): ReactNode {
-  const meal = useRecord('meal', draft.similarMealId);
+  const meal = useRecord('meal', draft.similarMealId ?? undefined);
   const detectedItems = draft.detectedItems.map(({ item }) => item);
   if (!meal || isEqual(meal.items, detectedItems)) return null;
   const title = formatMealTitle(meal.items);

@@ -6,7 +6,7 @@ import { identifyRegion } from '../../../api/meal-api';
 import { useServices } from '../../../services/services-context';
 import { useFoodCatalogue } from '../../../services/use-food-catalogue';
 import { showUndoToast } from '../../../ui/undo-toast';
-import { createDetectedDraftItem, findSameFood } from './draft-item';
+import { chooseTappedItem, createDetectedDraftItem } from './draft-item';
 import type { MealDraft } from './use-meal-draft';
 
 interface RegionIdentifier {
@@ -35,13 +35,17 @@ export function useIdentifyRegion(draft: MealDraft, onSearch: () => void): Regio
   function addDetectedItem(item: DetectedItem | null): void {
     if (item === null) {
       offerSearch("We couldn't spot a food there");
-    } else if (findSameFood(draft.draftItems, item)) {
-      offerSearch(`${item.name} is already in this meal`);
-    } else {
-      const key = draft.addDraftItem(createDetectedDraftItem(catalogue, createId(), item));
-      playHaptic();
-      showUndoToast(`Added ${item.name}`, () => draft.removeItem(key));
+      return;
     }
+    const tapped = createDetectedDraftItem(catalogue, createId(), item);
+    const chosen = chooseTappedItem(tapped, draft.draftItems);
+    if (chosen === null) {
+      offerSearch(`${item.name} is already in this meal`);
+      return;
+    }
+    const key = draft.addDraftItem(chosen);
+    playHaptic();
+    showUndoToast(`Added ${chosen.item.name}`, () => draft.removeItem(key));
   }
 
   const { mutate, isPending } = useMutation({

@@ -11,6 +11,8 @@ import { useFoodCatalogue } from '../../../services/use-food-catalogue';
 import { getItemFood } from '../get-item-food';
 import { createDetectedDraftItems, createDraftItem, type DraftItem } from './draft-item';
 
+const NO_ANALYSIS = { items: [], similarMealId: null };
+
 interface Edits {
   draftItems?: DraftItem[];
   entryTime?: EntryTime;
@@ -26,8 +28,8 @@ export interface MealDraft {
   items: MealItem[];
   /** The analysis as it arrived. Empty once the meal is confirmed or copies an earlier one. */
   detectedItems: DraftItem[];
-  /** The earlier meal to offer, until its items are copied or the user has stored their own. */
-  similarMealId: string | undefined;
+  /** The earlier meal to offer, for as long as `detectedItems` are offered. */
+  similarMealId: string | null;
   hasEdits: boolean;
   isFull: boolean;
   /** Adds a copy of `draftItem`, and returns its key. */
@@ -51,10 +53,12 @@ export function useMealDraft(meal: Meal, analysis: MealAnalysis | null): MealDra
   }
 
   const storedItems = meal.items.map((item, index) => wrapItem(item, `stored-${index}`));
-  const detectedItems = createDetectedDraftItems(catalogue, analysis?.items ?? []);
+  const { items: analysedItems, similarMealId } = analysis ?? NO_ANALYSIS;
+  const detectedItems = createDetectedDraftItems(catalogue, analysedItems);
   const initialItems = storedItems.length > 0 ? storedItems : detectedItems;
   const draftItems = edits.draftItems ?? initialItems;
   const items = draftItems.map(({ item }) => item);
+  const isAnalysisOffered = !meal.isConfirmed && !edits.isCopy;
 
   function editItems(edit: (currentItems: DraftItem[]) => DraftItem[]): void {
     setEdits((current) => ({ ...current, draftItems: edit(current.draftItems ?? initialItems) }));
@@ -75,9 +79,8 @@ export function useMealDraft(meal: Meal, analysis: MealAnalysis | null): MealDra
     },
     draftItems,
     items,
-    detectedItems: meal.isConfirmed || edits.isCopy ? [] : detectedItems,
-    similarMealId:
-      storedItems.length > 0 || edits.isCopy ? undefined : (analysis?.similarMealId ?? undefined),
+    detectedItems: isAnalysisOffered ? detectedItems : [],
+    similarMealId: isAnalysisOffered ? similarMealId : null,
     hasEdits: Object.keys(edits).length > 0,
     isFull: draftItems.length >= MAX_MEAL_ITEM_COUNT,
     addDraftItem,
