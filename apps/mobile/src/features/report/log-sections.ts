@@ -3,12 +3,12 @@ import {
   getSeverityName,
   getSymptomName,
   MAX_SEVERITY,
+  type CalendarDate,
   type LabResult,
   type MedicineUse,
 } from '@pcos/core';
 import { compact, sortBy, uniqBy, upperFirst } from 'es-toolkit';
 import { formatCount } from '../../format/format-count';
-import type { Formatter } from '../../format/formatter';
 import { formatLabValue } from '../labs';
 import { TIME_OF_DAY_NAMES } from '../logs';
 import type { SectionContent, SectionContext } from './report-document';
@@ -62,11 +62,6 @@ function describeSchedule({ timesOfDay }: MedicineUse): string {
   return names.join(', ') || 'as needed';
 }
 
-function describeDates({ dates }: MedicineUse, { formatDate }: Formatter): string {
-  const outerDates = dates.length > 1 ? compact([dates[0], dates.at(-1)]) : dates;
-  return outerDates.map((date) => formatDate(date, 'shortWithYear')).join(' to ') || 'Not logged';
-}
-
 function describeMedicines(medicines: MedicineUse[]): string {
   if (medicines.length === 0) return NOTHING_LOGGED;
   const savedCount = medicines.filter(({ timesOfDay }) => timesOfDay !== null).length;
@@ -79,6 +74,8 @@ function describeMedicines(medicines: MedicineUse[]): string {
 
 export function buildMedicineSection({ summary, formatter }: SectionContext): SectionContent {
   const { medicines, range } = summary;
+  const formatLogDate = (date: CalendarDate | undefined): string =>
+    date === undefined ? 'Not logged' : formatter.formatDate(date, 'shortWithYear');
   return {
     overview: {
       finding: describeMedicines(medicines),
@@ -89,14 +86,14 @@ export function buildMedicineSection({ summary, formatter }: SectionContext): Se
     },
     table: {
       note: 'The schedule is the current one. A day that is not logged may still have had a dose.',
-      columns: ['Name', 'Dose', 'Schedule', 'Days logged', 'First and last logged'],
+      columns: ['Name and dose', 'Schedule', 'Days logged', 'First logged', 'Last logged'],
       rows: medicines.map((medicine) => ({
         cells: [
-          medicine.name,
-          medicine.dose || 'Not recorded',
+          compact([medicine.name, medicine.dose]).join(', '),
           upperFirst(describeSchedule(medicine)),
           `${medicine.dates.length} of ${countRangeDays(range)}`,
-          describeDates(medicine, formatter),
+          formatLogDate(medicine.dates[0]),
+          formatLogDate(medicine.dates.at(-1)),
         ],
       })),
     },

@@ -14,8 +14,8 @@ const MAX_UNSPLIT_ROW_COUNT = 14;
 const STYLES = `
   body { margin: 0; color: ${text}; font: 10pt/1.35 ${FONT_FAMILY}; overflow-wrap: anywhere; }
   h1, h2 { font-family: Georgia, serif; font-weight: normal; }
-  h1 { margin: 0; font-size: 24pt; color: ${primary}; }
-  h2 { margin: 16pt 0 4pt; font-size: 14pt; }
+  h1 { margin: 0; font-size: 22pt; line-height: 1.2; color: ${primary}; }
+  h2 { margin: 13pt 0 3pt; font-size: 14pt; }
   h3 { display: inline; margin: 0 6pt 0 0; font-size: 10pt; }
   p { margin: 2pt 0; }
   ol { margin: 0; padding-left: 18pt; font-size: 9.5pt; }
@@ -40,7 +40,7 @@ function renderTexts(tag: string, ...texts: string[]): string {
   return texts.map((content) => `<${tag} dir="auto">${escape(content)}</${tag}>`).join('');
 }
 
-/** WebKit ignores the margin boxes, so pages printed on iOS have no footer. */
+/** A renderer that lacks CSS margin boxes prints the same pages without a footer. */
 function renderPageRule(report: ReportDocument, paperSize: ReportOptions['paperSize']): string {
   const footerStyle = `color: ${textMuted}; font: 8pt ${FONT_FAMILY};`;
   const footerText = JSON.stringify(`${report.title}, ${report.rangeText}`);
