@@ -1,6 +1,8 @@
 /// <reference lib="dom" />
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
+import { openTodayWithNewAccount } from './support/app-actions';
+import { listDataStops } from './tour/data-stops';
 import { MEMBER_SECTIONS } from './tour/member-sections';
 import { NEWCOMER_STOPS } from './tour/newcomer-stops';
 import { openTourAccount } from './tour/tour-account';
@@ -37,6 +39,24 @@ function listSmallTargets(page: Page): Promise<string[]> {
   );
 }
 
+/** Returns the words that their box splits across lines. Longer words, such as IDs, may split. */
+function listSplitWords(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const splitWords: string[] = [];
+    const range = document.createRange();
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let node = walker.nextNode(); node !== null; node = walker.nextNode()) {
+      for (const { 0: word, index } of node.textContent?.matchAll(/(?<=^|\s)[a-z]{2,20}\b/gi) ??
+        []) {
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        if (range.getClientRects().length > 1) splitWords.push(word);
+      }
+    }
+    return splitWords;
+  });
+}
+
 /** Returns once the stop has rendered again, which changes the colour of every text. */
 async function switchScheme(page: Page, stop: TourStop, scheme: 'light' | 'dark'): Promise<void> {
   const text = getVisibleText(page, stop.readyText);
@@ -48,6 +68,7 @@ async function switchScheme(page: Page, stop: TourStop, scheme: 'light' | 'dark'
 /** Soft assertions, so that one run reports every stop. Only contrast depends on the scheme. */
 async function auditStop(page: Page, stop: TourStop): Promise<void> {
   expect.soft(await listSmallTargets(page), `${stop.name}: small targets`).toEqual([]);
+  expect.soft(await listSplitWords(page), `${stop.name}: split words`).toEqual([]);
   expect.soft(await listSeriousFindings(createAxe(page)), `${stop.name}: light`).toEqual([]);
   await switchScheme(page, stop, 'dark');
   const contrastAxe = createAxe(page).withRules('color-contrast');
@@ -55,12 +76,18 @@ async function auditStop(page: Page, stop: TourStop): Promise<void> {
   await switchScheme(page, stop, 'light');
 }
 
-test.describe('on a 320 pt phone, targets are 44 pt and axe finds nothing serious in', () => {
+test.describe('on a 320 pt phone, targets are 44 pt, words are whole and axe finds nothing serious in', () => {
   test.describe.configure({ timeout: SECTION_TIMEOUT_MS });
   test.use({ viewport: { width: 320, height: 568 }, colorScheme: 'light' });
 
   test('Sign-in, Onboarding and a free account', async ({ page }) => {
     await visitStops(page, NEWCOMER_STOPS, (stop) => auditStop(page, stop));
+  });
+
+  test('rejected entries, imports, health data and the app lock', async ({ page }) => {
+    const account = await openTodayWithNewAccount(page);
+
+    await visitStops(page, listDataStops(account), (stop) => auditStop(page, stop));
   });
 
   for (const [sectionName, stops] of Object.entries(MEMBER_SECTIONS)) {

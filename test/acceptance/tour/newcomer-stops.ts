@@ -1,6 +1,7 @@
 import { getButton, signIn } from '../support/app-actions';
 import { openInviteLink } from '../support/partners';
 import {
+  fillField,
   NOT_FOUND_ROUTE,
   openUrl,
   pressButton,
@@ -32,9 +33,18 @@ export const NEWCOMER_STOPS: TourStop[] = [
     readyText: 'Send code',
   },
   {
+    name: 'Emailed code',
+    route: '/sign-in/email',
+    actions: [
+      (page) => fillField('Email', `${crypto.randomUUID()}@example.com`)(page),
+      pressButton('Send code'),
+    ],
+    readyText: 'Check your inbox',
+  },
+  {
     name: 'Onboarding: consent',
     route: '/onboarding',
-    actions: [pressButton('Back'), (page) => signIn(page, crypto.randomUUID())],
+    actions: [openUrl('/'), (page) => signIn(page, crypto.randomUUID())],
     readyText: 'Your health data is yours',
   },
   {
@@ -98,6 +108,12 @@ export const NEWCOMER_STOPS: TourStop[] = [
     readyText: '14 days free',
   },
   {
+    name: 'Locked doctor report',
+    route: '/report',
+    actions: [openUrl('/report')],
+    readyText: 'Walk in prepared',
+  },
+  {
     name: 'Invite link',
     route: '/invite/[code]',
     actions: [
@@ -106,6 +122,6 @@ export const NEWCOMER_STOPS: TourStop[] = [
       (page) => getButton(page, 'Continue with email').waitFor(),
       (page) => openInviteLink(page, 'ACDE2345'),
     ],
-    readyText: 'Sign in to continue',
+    readyText: "You've been invited",
   },
 ];

@@ -49,9 +49,15 @@ export const PARTNER_STOPS: TourStop[] = [
     readyText: 'Last updated',
   },
   {
+    name: 'Stop following',
+    route: '/following',
+    actions: [pressButton('Stop following')],
+    readyText: 'Yes, stop following',
+  },
+  {
     name: 'Invite code',
     route: '/following/code',
-    actions: [pressButton('I have an invite code')],
+    actions: [pressButton('Cancel'), pressButton('I have an invite code')],
     readyText: 'Enter your invite code',
   },
 ];

@@ -2,7 +2,7 @@ import { expect, test, type Locator, type Page } from '@playwright/test';
 import { getButton, getTab } from '../support/app-actions';
 import type { Figure } from './tour-account';
 
-type TourAction = (page: Page) => Promise<unknown>;
+export type TourAction = (page: Page) => Promise<unknown>;
 
 /** One screen, sheet, dialog or tab. */
 export interface TourStop {

@@ -17,7 +17,7 @@ const VOLUME_UNITS = [
 ] as const;
 
 const APPEARANCES = [
-  { value: 'system', label: 'Automatic' },
+  { value: 'system', label: 'Auto' },
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
 ] as const;
