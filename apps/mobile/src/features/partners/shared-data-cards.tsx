@@ -6,58 +6,17 @@ import {
   type CalendarDate,
   type CompleteSharedData,
   type SharedData,
-  type ShareField,
 } from '@pcos/core';
 import type { ReactNode } from 'react';
 import { formatCount } from '../../format/format-count';
 import { useFormatter, type Formatter } from '../../format/formatter';
 import { useToday } from '../../services/use-today';
 import { Badge } from '../../ui/badge';
-import { Card, Divider } from '../../ui/card';
 import { EmptyCard } from '../../ui/empty-state';
-import { Overline } from '../../ui/headers';
-import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { Tile } from '../../ui/tile';
+import { FieldCard } from './field-card';
 import { PhaseCard } from './phase-card';
-import { SHARE_FIELD_LABELS } from './share-field-labels';
 import { SupportTips } from './support-tips';
-
-interface FieldCardProps {
-  field: ShareField;
-  headline: string;
-  detail?: string;
-  rows?: { label: string; trailing: ReactNode }[];
-}
-
-function FieldCard({ field, headline, detail, rows = [] }: FieldCardProps): ReactNode {
-  const { title, icon, tone } = SHARE_FIELD_LABELS[field];
-  return (
-    <Card>
-      <Row gap="md">
-        <Tile tone={tone} icon={icon} />
-        <Column isFlexible gap="xxs">
-          <Overline>{title}</Overline>
-          <Text variant="headline">{headline}</Text>
-          {detail !== undefined && (
-            <Text variant="caption" color="textMuted">
-              {detail}
-            </Text>
-          )}
-        </Column>
-      </Row>
-      {rows.length > 0 && <Divider />}
-      {rows.map(({ label, trailing }) => (
-        <Row key={label} justify="space-between" accessible>
-          <Column isFlexible>
-            <Text>{label}</Text>
-          </Column>
-          {trailing}
-        </Row>
-      ))}
-    </Card>
-  );
-}
 
 function NextPeriodCard({ nextPeriod }: Pick<CompleteSharedData, 'nextPeriod'>): ReactNode {
   const { formatDate } = useFormatter();

@@ -1,17 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, createFakeFetch } from '../../../../../test/app/fake-fetch';
 import { createFakeServices } from '../../../../../test/app/fake-services';
+import { queueWaterEntry } from '../../../../../test/app/queue-water-entry';
 import {
   launchApp,
   pressControl,
   renderApp,
   typeIntoField,
 } from '../../../../../test/app/render-app';
-import { buildProfile, buildWaterEntry } from '../../../../../test/factories';
-import { openLocalDatabase, type LocalDatabase } from '../../storage/local-database';
+import { buildProfile } from '../../../../../test/factories';
+import { openLocalDatabase } from '../../storage/local-database';
 import { listRecords } from '../../storage/record-queries';
-import { countUnsyncedRecords, enqueueWrites } from '../../sync/outbox';
-import { createSave } from '../../sync/record-write';
+import { countUnsyncedRecords } from '../../sync/outbox';
 
 function buildSignInResponse() {
   const profile = buildProfile();
@@ -25,11 +25,6 @@ function buildSignInResponse() {
       payload: profile,
     },
   };
-}
-
-function queueWaterEntry(database: LocalDatabase) {
-  const write = createSave('logEntry', buildWaterEntry());
-  return database.write((transaction) => enqueueWrites(transaction, [write], createFakeServices()));
 }
 
 async function enterEmailCode(createSession: () => unknown) {

@@ -1,18 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { toast } from 'sonner-native';
-import { createFakeServices } from '../../../../../test/app/fake-services';
+import { queueWaterEntry } from '../../../../../test/app/queue-water-entry';
 import { renderApp } from '../../../../../test/app/render-app';
-import { buildWaterEntry } from '../../../../../test/factories';
-import type { LocalDatabase } from '../../storage/local-database';
-import { enqueueWrites } from '../../sync/outbox';
-import { createSave } from '../../sync/record-write';
 
 const OFFLINE_MESSAGE = 'Offline. Your logs are safe on this phone.';
-
-function queueWaterEntry(database: LocalDatabase) {
-  const write = createSave('logEntry', buildWaterEntry());
-  return database.write((transaction) => enqueueWrites(transaction, [write], createFakeServices()));
-}
 
 // The toast store is global, so a toast would outlive its test.
 beforeEach(() => void toast.dismiss());
