@@ -1,5 +1,5 @@
 import { writableRecordTypeSchema, type SyncedRecord } from '@pcos/core';
-import { and, desc, eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { recordVersions } from '../../database/schema';
 import { listRecordsWhere } from './read-records';
@@ -24,10 +24,17 @@ function selectLatestIds({ executor, userId }: UserScope, table: KeyedTable): SQ
  * Returns the records of each type with the latest dates, unless their version is at most `cursor`.
  * An analysis has its meal's ID, so it comes with that meal. Needs a lock or a snapshot.
  */
-export function listLatestRecords(scope: UserScope, cursor: number): Promise<SyncedRecord[]> {
+export async function listLatestRecords(scope: UserScope, cursor: number): Promise<SyncedRecord[]> {
   const idQueries = writableRecordTypeSchema.options.map((recordType) =>
     selectLatestIds(scope, RECORD_TABLES[recordType].table),
   );
-  const isLatest = sql`${recordVersions.recordId} in (${sql.join(idQueries, sql` union all `)})`;
+  // As a subquery, this gets a quadratic plan for an account much larger than the statistics expect.
+  const { rows } = await scope.executor.execute<{ id: string }>(
+    sql.join(idQueries, sql` union all `),
+  );
+  const isLatest = inArray(
+    recordVersions.recordId,
+    rows.map((row) => row.id),
+  );
   return listRecordsWhere(scope, and(gt(recordVersions.version, cursor), isLatest));
 }

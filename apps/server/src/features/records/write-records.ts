@@ -7,7 +7,8 @@ import { getWriteStatements, type WriteStatement } from './write-statements';
 
 type UnversionedRecord = Omit<SyncedRecord, 'version'>;
 
-export interface MutationAtPosition {
+interface MutationAtPosition {
+  scope: UserScope;
   sessionId: string;
   mutation: Mutation;
   /** Must precede every query on which the decision to save depends. */
@@ -70,8 +71,13 @@ export async function deleteRecord(
  * the user is not at `expectedPosition`, or `mutation` is a replay or superseded.
  */
 export function saveRecordAtPosition<Type extends RecordType>(
-  { executor, userId }: UserScope,
-  { sessionId, mutation, expectedPosition, checkpointId }: MutationAtPosition,
+  {
+    scope: { executor, userId },
+    sessionId,
+    mutation,
+    expectedPosition,
+    checkpointId,
+  }: MutationAtPosition,
   recordType: Type,
   payload: RecordPayloads[Type],
   editedAt: number,

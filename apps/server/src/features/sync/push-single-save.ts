@@ -33,8 +33,7 @@ export async function pushSingleSave(
   };
   const checkpointId = randomUUID();
   const record = await saveRecordAtPosition(
-    scope,
-    { sessionId, mutation, expectedPosition, checkpointId },
+    { scope, sessionId, mutation, expectedPosition, checkpointId },
     mutation.recordType,
     payload,
     clampEditedAt(mutation, now),

@@ -27,7 +27,7 @@ export async function validateSave<Type extends WritableRecordType>(
   mutation: Mutation & { recordType: Type },
   now: number,
 ): Promise<Validation<RecordPayloads[Type]>> {
-  const recordType: Type = mutation.recordType;
+  const { recordType } = mutation;
   const payload = RECORD_SCHEMAS[recordType].safeParse(mutation.payload).data;
   if (payload?.id !== mutation.recordId || !hasValidRecordId(mutation)) {
     return { payload: null, rejectionReason: 'invalid_payload' };
