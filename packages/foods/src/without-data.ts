@@ -2,4 +2,4 @@
 export * from './describe-portion';
 export * from './food';
 export * from './food-catalogue';
-export type { FoodData } from './food-data';
+export * from './food-data';

@@ -1,4 +1,4 @@
-import { createFoodCatalogue, type FoodData } from '@pcos/foods/without-data';
+import { createFoodCatalogue, parseFoodData } from '@pcos/foods/without-data';
 import { once } from 'es-toolkit';
 import { File, Paths } from 'expo-file-system';
 
@@ -6,5 +6,5 @@ import { File, Paths } from 'expo-file-system';
 const FILE_NAME = 'food_data.json';
 
 export const getFoodCatalogue = once(() =>
-  createFoodCatalogue(JSON.parse(new File(Paths.bundle, FILE_NAME).textSync()) as FoodData),
+  createFoodCatalogue(parseFoodData(new File(Paths.bundle, FILE_NAME).textSync())),
 );
