@@ -129,6 +129,7 @@ test('Path on its first day, and after expiry', async ({ page }) => {
   const generatedPlan = await generatePlanByAge(0);
   const weeks = generatedPlan.weeks.map((week) => ({
     ...week,
+    menu: { ...week.menu, breakfast: ['menemen', 'berry_chia_pot'] },
     days: week.days.map((day) => ({ ...day, actionId: 'evening_check_in' })),
   }));
   const records = { pathPlan: [{ ...generatedPlan, weeks }] };
@@ -145,7 +146,7 @@ test('Path on its first day, and after expiry', async ({ page }) => {
     .getByRole('checkbox', { name: /^Workout/ })
     .last()
     .click();
-  await captureScreen(page, 'path-first-day');
+  await captureScreenAtSize(page, 'path-first-day', { height: 1500 });
 
   const sql = "update entitlements set status = 'expired' where user_id = $1";
   await queryDatabase(sql, [session.userId]);
