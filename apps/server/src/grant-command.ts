@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import type { Database } from './database/database';
+import { MissingUserError } from './database/deleted-accounts';
 import { grantEntitlement, grantNameSchema } from './features/entitlements';
-import { ApiError } from './http/api-error';
 import { runCommand } from './run-command';
 
 const USAGE = `--user-id <UUID> --entitlement <${grantNameSchema.options.join('|')}>`;
@@ -22,7 +22,7 @@ async function runGrantCommand(database: Database): Promise<void> {
     await grantEntitlement(database, userId, entitlement);
     console.log(`Granted ${entitlement} to user ${userId}`);
   } catch (error) {
-    const isUserMissing = error instanceof ApiError && error.code === 'account_deleted';
+    const isUserMissing = error instanceof MissingUserError;
     throw isUserMissing ? new Error(`Invalid --user-id "${userId}": no such user`) : error;
   }
 }

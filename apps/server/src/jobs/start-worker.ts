@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { makeWorkerUtils, run, type Runner, type Task, type WorkerEvents } from 'graphile-worker';
-import { ApiError } from '../http/api-error';
+import { MissingUserError } from '../database/deleted-accounts';
 import { describeError } from '../logging/describe-error';
 import type { Logger } from '../logging/logger';
 import type { JobHandler } from './job';
@@ -13,7 +13,7 @@ const RESTART_DELAY_MS = 1000;
 function createTask(handler: JobHandler): Task {
   return (payload) =>
     handler.run(payload).catch((error: unknown) => {
-      if (error instanceof ApiError && error.code === 'account_deleted') return;
+      if (error instanceof MissingUserError) return;
       // The worker logs and stores the message, so the original error is not passed on.
       throw new Error(describeError(error));
     });

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../database/database';
+import { hashUserId, recordDeletedAccount } from '../../database/deleted-accounts';
 import { users } from '../../database/schema';
 import { enqueueJob, removeUserJobs } from '../../jobs/job';
-import { hashUserId, recordDeletedAccount } from '../accounts';
 import { REMOVE_USER_PHOTOS_JOB, REVOKE_APPLE_TOKEN_JOB } from './deletion-jobs';
 
 /**

@@ -1,5 +1,5 @@
+import { hashUserId } from '../../database/deleted-accounts';
 import type { Logger } from '../../logging/logger';
-import { hashUserId } from '../accounts';
 
 const DIGEST_PATTERN = /"deletedAccountDigest":"([0-9a-f]{64})"/;
 

@@ -1,7 +1,7 @@
 import { accountDetailsSchema, type AccountDetails } from '@pcos/core';
 import { asc, eq } from 'drizzle-orm';
+import { createMissingUserError } from '../../database/deleted-accounts';
 import { storeTransactions, users } from '../../database/schema';
-import { ApiError } from '../../http/api-error';
 import { ERROR_RESPONSES, type App } from '../../http/app';
 import { getCaller, type AccountDependencies } from '../accounts';
 import type { UserScope } from '../records';
@@ -17,7 +17,7 @@ async function readAccountDetails({ executor, userId }: UserScope): Promise<Acco
     .select({ authProvider, subject, createdAt, lastVersion })
     .from(users)
     .where(eq(users.id, userId));
-  if (!user) throw new ApiError('account_deleted', `User ${userId} has been deleted`);
+  if (!user) throw await createMissingUserError(executor, userId);
   const purchases = await executor
     .select()
     .from(storeTransactions)

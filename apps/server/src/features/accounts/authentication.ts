@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { defineStatement, type Executor } from '../../database/database';
+import { createMissingUserError } from '../../database/deleted-accounts';
 import { HAS_SESSION } from '../../database/has-session';
 import { users } from '../../database/schema';
 import { ApiError } from '../../http/api-error';
@@ -8,7 +9,6 @@ import type { App } from '../../http/app';
 import { createRateLimitHook } from '../../http/rate-limits';
 import type { WritePosition } from '../records';
 import type { AccountDependencies } from './account-dependencies';
-import { createMissingUserError } from './deleted-accounts';
 import { createSessionTokenVerifier, type SessionReference } from './session-tokens';
 
 const CALLER_DECORATOR = 'caller';

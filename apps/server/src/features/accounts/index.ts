@@ -4,7 +4,6 @@ export { APPLE_ORIGIN, type AppleConfiguration } from './apple-client';
 export { createAppleTokenRevoker } from './apple-token-revoker';
 export { createAppleVerifier } from './apple-verifier';
 export { checkSession, getCaller, requireSession } from './authentication';
-export { hashUserId, recordDeletedAccount } from './deleted-accounts';
 export { createSmtpCodeSender, type SmtpConfiguration } from './email-code-sender';
 export { createGoogleVerifier, GOOGLE_KEY_SET_URL } from './google-verifier';
 export type { SessionReference } from './session-tokens';

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { v5 as deriveUuid } from 'uuid';
 import type { Executor } from '../../database/database';
+import { isAccountDeleted } from '../../database/deleted-accounts';
 import { users } from '../../database/schema';
 import type { AccountDependencies } from './account-dependencies';
-import { isAccountDeleted } from './deleted-accounts';
 import type { Identity } from './sign-in-providers';
 
 type UserKeys = Pick<typeof users.$inferSelect, 'id' | 'recoverySeed'>;

@@ -7,6 +7,7 @@ import {
 } from '@pcos/core';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
+import { createMissingUserError } from '../../database/deleted-accounts';
 import { ApiError } from '../../http/api-error';
 import { ERROR_RESPONSES, NO_CONTENT_RESPONSES, type App } from '../../http/app';
 import { getCaller } from '../accounts';
@@ -66,7 +67,7 @@ export function registerPurchaseRoutes(app: App, dependencies: BillingDependenci
       throw new ApiError('invalid_transaction', 'signedTransaction names no known product');
     }
     const ownerId = await savePurchaseUpdate(database, update, userId);
-    if (ownerId === null) throw new ApiError('account_deleted', `User ${userId} has been deleted`);
+    if (ownerId === null) throw await createMissingUserError(database.executor, userId);
     if (ownerId !== userId) {
       throw new ApiError('purchase_owned_by_other_account', 'Another user owns signedTransaction');
     }

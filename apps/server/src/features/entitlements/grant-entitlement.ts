@@ -13,7 +13,7 @@ const GRANTS: Record<GrantName, Pick<Entitlement, 'kind' | 'source'>> = {
   path: { kind: 'path', source: 'legacy' },
 };
 
-/** Gives access with no end date. Throws `account_deleted` when there is no user `userId`. */
+/** Gives access with no end date. Throws a MissingUserError when there is no user `userId`. */
 export async function grantEntitlement(
   database: Database,
   userId: string,

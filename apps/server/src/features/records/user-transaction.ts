@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { defineStatement, type Database, type Executor } from '../../database/database';
+import { createMissingUserError } from '../../database/deleted-accounts';
 import { users } from '../../database/schema';
-import { ApiError } from '../../http/api-error';
 
 /** Where, and for which user, a query runs. */
 export interface UserScope {
@@ -40,18 +40,24 @@ const prepareLockUser = defineStatement((executor) =>
     .prepare('lock_user'),
 );
 
-function requirePosition([position]: WritePosition[], userId: string): WritePosition {
-  if (!position) throw new ApiError('account_deleted', `User ${userId} has been deleted`);
+async function requirePosition(
+  [position]: WritePosition[],
+  { executor, userId }: UserScope,
+): Promise<WritePosition> {
+  if (!position) throw await createMissingUserError(executor, userId);
   return position;
 }
 
 export async function readWritePosition({ executor, userId }: UserScope): Promise<WritePosition> {
-  return requirePosition(await prepareReadPosition(executor).execute({ userId }), userId);
+  return requirePosition(await prepareReadPosition(executor).execute({ userId }), {
+    executor,
+    userId,
+  });
 }
 
 /**
  * The lock makes a user's writes commit in version order, so a cursor never skips a record.
- * Throws `account_deleted` when there is no user `userId`.
+ * Throws a MissingUserError when there is no user `userId`.
  */
 export function runUserTransaction<Result>(
   database: Database,
@@ -60,7 +66,7 @@ export function runUserTransaction<Result>(
 ): Promise<Result> {
   return database.runTransaction(async (executor) => {
     const rows = await prepareLockUser(executor).execute({ userId });
-    const initialPosition = requirePosition(rows, userId);
+    const initialPosition = await requirePosition(rows, { executor, userId });
     return callback({ executor, userId, initialPosition, checkpointId: randomUUID() });
   });
 }

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../database/database';
+import { hashUserId, recordDeletedAccount } from '../../database/deleted-accounts';
 import { partnerLinks, sessions, users } from '../../database/schema';
 import { deleteAccount } from '../account-deletion';
-import { hashUserId, recordDeletedAccount } from '../accounts';
 
 /** Resolves with the number of accounts that the restore had brought back. */
 async function repeatDeletions(database: Database, digests: ReadonlySet<string>): Promise<number> {

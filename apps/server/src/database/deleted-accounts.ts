@@ -1,8 +1,10 @@
 import { hash } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import type { Executor } from '../../database/database';
-import { deletedAccounts } from '../../database/schema';
-import { ApiError } from '../../http/api-error';
+import { ApiError } from '../http/api-error';
+import type { Executor } from './database';
+import { deletedAccounts } from './schema';
+
+export class MissingUserError extends ApiError {}
 
 export function hashUserId(userId: string): string {
   return hash('sha256', userId);
@@ -27,8 +29,8 @@ export async function isAccountDeleted(executor: Executor, userId: string): Prom
 export async function createMissingUserError(
   executor: Executor,
   userId: string,
-): Promise<ApiError> {
+): Promise<MissingUserError> {
   return (await isAccountDeleted(executor, userId))
-    ? new ApiError('account_deleted', `User ${userId} has been deleted`)
-    : new ApiError('unauthorized', `User ${userId} does not exist`);
+    ? new MissingUserError('account_deleted', `User ${userId} has been deleted`)
+    : new MissingUserError('unauthorized', `User ${userId} does not exist`);
 }
