@@ -50,6 +50,7 @@ const TABLES_WITHOUT_USER_DATA = [
   'deleted_accounts',
   'email_codes',
   'sign_in_nonces',
+  'store_revocations',
 ];
 
 async function queryDatabase(sql: string, values?: unknown[]) {
