@@ -11,7 +11,7 @@ import { choosePhoto, createFoodPhoto } from './support/meal-actions';
 
 async function reviewFoodPhoto(page: Page): Promise<void> {
   await getButton(page, 'Log a meal').click();
-  await choosePhoto(page, await createFoodPhoto());
+  await choosePhoto(page, await createFoodPhoto('falafel'));
   await expect(getButton(page, 'Save meal')).toBeEnabled();
 }
 
@@ -63,7 +63,7 @@ test('acceptance check 2: an offline photo is pending, survives a restart and be
   await getButton(page, 'Log a meal').click();
   await expect(page.getByText(/^Offline\. Photos are analysed/)).toBeVisible();
 
-  await choosePhoto(page, await createFoodPhoto());
+  await choosePhoto(page, await createFoodPhoto('falafel'));
   await expect(getButton(page, /Pending analysis$/)).toBeVisible();
   await restartOnToday(page);
   await expect(getButton(page, /Pending analysis$/)).toBeVisible();

@@ -6,12 +6,13 @@ import { buildMealAnalysis } from '../../factories';
 import { getButton } from './app-actions';
 
 const PHOTO_SIZE = { width: 640, height: 480 };
-const PAELLA_PICTURE = '@lobehub/fluent-emoji-3d/assets/1f958.webp';
+const PICTURE_CODES = { paella: '1f958', falafel: '1f9c6' };
 const TABLE_COLOR = '#8a5a33';
 
-/** Returns a JPEG of an illustrated paella. The model rejects many illustrations as non-food. */
-export function createFoodPhoto(): Promise<Buffer> {
-  return sharp(fileURLToPath(import.meta.resolve(PAELLA_PICTURE)))
+/** Returns a JPEG of an illustrated dish. Of the two, the model accepts only the falafel as food. */
+export function createFoodPhoto(dish: keyof typeof PICTURE_CODES = 'paella'): Promise<Buffer> {
+  const picture = `@lobehub/fluent-emoji-3d/assets/${PICTURE_CODES[dish]}.webp`;
+  return sharp(fileURLToPath(import.meta.resolve(picture)))
     .resize({ ...PHOTO_SIZE, fit: 'cover', background: TABLE_COLOR })
     .flatten({ background: TABLE_COLOR })
     .jpeg()
