@@ -48,7 +48,7 @@ export interface TimeChartData {
   /** Later series are drawn on top. */
   series: TimeSeries[];
   /** The smallest step between two labels of the vertical axis. */
-  minValueInterval?: number;
+  minValueInterval: number;
 }
 
 export type ChartData = BarChartData | TimeChartData;

@@ -9,6 +9,7 @@ import type {
   TimeChartData,
   TimeSeries,
 } from './chart-data';
+import { getFlatAxisBounds } from './flat-axis-bounds';
 
 export const MILESTONE_DIAMETER = 11;
 
@@ -115,6 +116,7 @@ function createTimeOption(data: TimeChartData, appearance: ChartAppearance): Cha
   const min = Date.parse(data.range.startDate);
   const max = Date.parse(data.range.endDate);
   const interval = (max - min) / (dateLabels.length - 1);
+  const values = data.series.flatMap(({ points }) => points).flatMap(({ value }) => value ?? []);
   return {
     grid: {
       left: 0,
@@ -148,6 +150,7 @@ function createTimeOption(data: TimeChartData, appearance: ChartAppearance): Cha
       scale: true,
       splitNumber: 3,
       minInterval: data.minValueInterval,
+      ...getFlatAxisBounds(values, data.minValueInterval),
       axisLine: { show: false },
       axisTick: { show: false },
       splitLine: { lineStyle: { color: colors.outline } },
