@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, type LayoutChangeEvent } from 'react-native';
 import { Icon, type IconSource } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -9,6 +9,11 @@ import { RADII, SCREEN_MARGIN, SIZES, SPACING } from './tokens';
 import { Touchable } from './touchable';
 
 const CHIP_ICON_SIZE = 16;
+/** Leaves part of the chip after the selected one in view, which shows that the line scrolls. */
+const SCROLL_LEAD = 64;
+
+/** Reports the right edge of the selected radio chip to the enclosing `ChipScroller`. */
+const SelectedEdgeContext = createContext<((x: number) => void) | null>(null);
 
 interface ChipProps {
   label: string;
@@ -25,11 +30,18 @@ export function Chip(props: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   const icon = isSelected && role === 'checkbox' ? Check : props.icon;
+  const reportSelectedEdge = use(SelectedEdgeContext);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (isSelected) reportSelectedEdge?.(layout.x + layout.width);
+  }
+
   return (
     <Touchable
       label={accessibilityLabel ?? label}
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
+      onLayout={role === 'radio' ? handleLayout : undefined}
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}
     >
@@ -43,18 +55,30 @@ export function Chip(props: ChipProps): ReactNode {
   );
 }
 
-/** One line of chips that scrolls to the edges of the screen. */
+/** One line of chips that scrolls to the edges of the screen. It opens on its selected radio chip. */
 export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(Infinity);
+  const [selectedEdge, setSelectedEdge] = useState(0);
+
+  useEffect(() => {
+    const isClipped = selectedEdge + SCREEN_MARGIN > width;
+    const x = selectedEdge + SCROLL_LEAD - width;
+    if (isClipped) scrollView.current?.scrollTo({ x, animated: false });
+  }, [selectedEdge, width]);
+
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
     >
-      {children}
+      <SelectedEdgeContext value={setSelectedEdge}>{children}</SelectedEdgeContext>
     </ScrollView>
   );
 }
