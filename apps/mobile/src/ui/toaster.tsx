@@ -48,8 +48,9 @@ export function Toaster(): ReactNode {
           paddingVertical: SPACING.xs,
           borderRadius: RADII.card,
           borderWidth: SIZES.border,
-          borderColor: colors.outline,
-          backgroundColor: colors.surface,
+          // In the dark theme no shadow separates a toast from the card under it.
+          borderColor: dark ? colors.textMuted : colors.outline,
+          backgroundColor: dark ? colors.surfaceMuted : colors.surface,
         },
         toastContentStyle: { alignItems: 'center', gap: SPACING.md, minHeight: SIZES.touchTarget },
         textContainerStyle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

@@ -14,6 +14,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 /** The base of every control: a label, a 44 pt target and a pressed state. */
 export function Touchable(props: TouchableProps): ReactNode {
   const { label, onPress, isDisabled = false, style, ...pressableProps } = props;
+  // The label of a busy control reports its progress, so it keeps its contrast.
+  const isDimmed = isDisabled && !props['aria-busy'];
   return (
     <Pressable
       role="button"
@@ -25,7 +27,7 @@ export function Touchable(props: TouchableProps): ReactNode {
         { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
         style,
         pressed && { opacity: OPACITY.pressed },
-        isDisabled && { opacity: OPACITY.disabled },
+        isDimmed && { opacity: OPACITY.disabled },
       ]}
     />
   );
