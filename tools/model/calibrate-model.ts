@@ -23,9 +23,11 @@ import { computePlateMetrics } from './plate-metrics';
 import { findPrecisionThreshold } from './precision-threshold';
 
 /** Above the 0.9 that Meal Review relies on, since users' photos are harder than these. */
-const CONFIDENT_PRECISION = 0.92;
+const CONFIDENT_PRECISION = 0.94;
 /** The share of single-food photos that may be searched for further foods. */
 const SEARCHED_DISH_SHARE = 0.12;
+/** The plate F1 that may be lost to list fewer wrong foods, each of which the user must remove. */
+const F1_TOLERANCE = 0.005;
 const TEMPERATURES = range(10, 41).map((step) => step / 20);
 const LISTED_PRESENCES = range(-8, 3).map((step) => step / 4);
 
@@ -89,7 +91,10 @@ function computePlateF1(listedPresence: number): number {
   return computePlateMetrics(results, labelGroups).f1;
 }
 
-const listedPresence = maxBy(LISTED_PRESENCES, computePlateF1) ?? 0;
+const minF1 = Math.max(...LISTED_PRESENCES.map(computePlateF1)) - F1_TOLERANCE;
+const listedPresence = Math.max(
+  ...LISTED_PRESENCES.filter((presence) => computePlateF1(presence) >= minF1),
+);
 const calibration: Calibration = mapValues({ ...thresholds, listedPresence }, (value) =>
   round(value, 3),
 );

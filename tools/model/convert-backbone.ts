@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { range } from 'es-toolkit';
-import { DataType, OnnxGraph } from './onnx-graph';
+import { DataType, MAX_INT8, OnnxGraph } from './onnx-graph';
 import { readTfliteOperators, type TfliteOperator, type TfliteTensor } from './tflite-reader';
 
 const EXPECTED_SHA256 = '6aecf177dc84a11dc5ea8f03df188039dded543fc7cd03f3b89a6541dbb37ee6';
@@ -15,8 +15,6 @@ const OPTION_FIELDS = { padding: 0, strideW: 1, strideH: 2, filterWidth: 3, filt
 const VALID_PADDING = 1;
 const TO_CHANNELS_FIRST = [0, 3, 1, 2];
 const TO_CHANNELS_LAST = [0, 2, 3, 1];
-
-const MAX_INT8 = 127;
 
 interface Filter {
   weights: number[];

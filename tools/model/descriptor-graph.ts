@@ -5,6 +5,8 @@ import {
   FEATURE_MAPS,
   GRIDS,
 } from '../../apps/server/src/features/recognition/head-inputs';
+import { computeColumnStatistics } from './column-statistics';
+import type { Layer, Sample } from './gradient-descent';
 import { DataType, type OnnxGraph } from './onnx-graph';
 
 /**
@@ -27,65 +29,52 @@ const DESCRIPTOR_SIZE = sumBy(BLOCKS, ({ size }) => size);
 /** Must divide `DESCRIPTOR_SIZE`. */
 const EMBEDDING_SIZE = 576;
 
-export interface Standardisation {
-  means: Float32Array;
-  scales: Float32Array;
-}
-
 /** Adds a head's inputs, and returns the square roots of their averages over each region. */
 export function addDescriptors(graph: OnnxGraph): string {
-  for (const { weightsName } of GRIDS)
+  for (const { weightsName } of GRIDS) {
     graph.addInput(weightsName, ['regions', `${weightsName}_cells`]);
+  }
   const averages = FEATURE_MAPS.map(({ name, channelCount, grid }) => {
     graph.addInput(name, [1, `${name}_height`, `${name}_width`, channelCount], DataType.UINT8);
     const cells = graph.addNode('Flatten', [name], { axis: 3 });
-    const floatCells = graph.addNode('Cast', [cells], { to: DataType.FLOAT });
+    const floatCells = graph.addFloatCast(cells);
     return graph.addNode('MatMul', [grid.weightsName, floatCells]);
   });
   const histograms = graph.addInput(COLOUR_INPUT_NAME, ['regions', COLOUR_BIN_COUNT]);
   return graph.addNode('Sqrt', [graph.addNode('Concat', [...averages, histograms], { axis: 1 })]);
 }
 
-export function fitStandardisation(descriptors: readonly Float32Array[]): Standardisation {
-  const sums = new Float64Array(DESCRIPTOR_SIZE);
-  const squareSums = new Float64Array(DESCRIPTOR_SIZE);
-  for (const descriptor of descriptors) {
-    for (let index = 0; index < DESCRIPTOR_SIZE; index++) {
-      const value = descriptor[index] ?? 0;
-      sums[index] = (sums[index] ?? 0) + value;
-      squareSums[index] = (squareSums[index] ?? 0) + value * value;
-    }
-  }
-  const means = Float32Array.from(sums, (total) => total / descriptors.length);
-  const deviations = [...means].map((average, index) =>
-    Math.sqrt(Math.max(0, (squareSums[index] ?? 0) / descriptors.length - average ** 2)),
+/** Fits the transformation to the features that the heads read: centred rows of about unit length. */
+export function fitDescriptorFeatures(samples: readonly Sample[]): Layer {
+  const { means, deviations } = computeColumnStatistics(
+    samples.map(({ descriptor }) => descriptor),
   );
   const scales = BLOCKS.flatMap(({ start, end, deviationFloor }) => {
-    const blockDeviations = deviations.slice(start, end);
+    const blockDeviations = [...deviations.subarray(start, end)];
     const floor = deviationFloor * mean(blockDeviations);
     return blockDeviations.map((deviation) => deviation + floor);
   });
-  return { means, scales: Float32Array.from(scales) };
+
+  return (graph, descriptors) => {
+    const centred = graph.addNode('Sub', [descriptors, graph.addVector(means)]);
+    const standardised = graph.addNode('Div', [
+      centred,
+      graph.addVector(Float32Array.from(scales)),
+    ]);
+    const blocks = BLOCKS.map(({ start, end, norm }) => {
+      const bounds = [start, end, 1].map((value) => graph.addIntegers([value]));
+      const block = graph.addNode('Slice', [standardised, ...bounds]);
+      const unitBlock = graph.addNode('LpNormalization', [block], { axis: 1 });
+      return graph.addScaled(unitBlock, norm);
+    });
+    return graph.addNode('Concat', blocks, { axis: 1 });
+  };
 }
 
-/** Returns the features that the linear layers read: rows of about unit length. */
-export function addFeatures(
-  graph: OnnxGraph,
-  descriptors: string,
-  { means, scales }: Standardisation,
-): string {
-  const centred = graph.addNode('Sub', [descriptors, graph.addConstant(means, [means.length])]);
-  const standardised = graph.addNode('Div', [centred, graph.addConstant(scales, [scales.length])]);
-  const blocks = BLOCKS.map(({ start, end, norm }) => {
-    const bounds = [start, end, 1].map((value) => graph.addIntegers([value]));
-    const block = graph.addNode('Slice', [standardised, ...bounds]);
-    const unitBlock = graph.addNode('LpNormalization', [block], { axis: 1 });
-    return graph.addNode('Mul', [unitBlock, graph.addScalar(norm)]);
-  });
-  return graph.addNode('Concat', blocks, { axis: 1 });
-}
-
-/** Folds `features` into a short vector that about preserves their dot products. */
+/**
+ * Folds `features` into a short vector that about preserves their dot products. Users' stored photo
+ * features hold it, so it must not depend on trained weights.
+ */
 export function addEmbedding(graph: OnnxGraph, features: string): string {
   const shape = graph.addIntegers([-1, DESCRIPTOR_SIZE / EMBEDDING_SIZE, EMBEDDING_SIZE]);
   const folded = graph.addNode('Reshape', [features, shape]);

@@ -6,9 +6,10 @@ const IR_VERSION = 8;
 const OPSET_VERSION = 17;
 
 export const { DataType } = TensorProto;
+export const MAX_INT8 = 127;
 
 type TensorData = Float32Array | Uint8Array | Int8Array | Int32Array | BigInt64Array;
-type Attributes = Record<string, number | number[] | string>;
+type Attributes = Record<string, number | number[] | { float: number }>;
 
 function getDataType(data: TensorData): onnx.TensorProto.DataType {
   if (data instanceof Float32Array) return DataType.FLOAT;
@@ -19,9 +20,9 @@ function getDataType(data: TensorData): onnx.TensorProto.DataType {
 
 function createAttribute(name: string, value: Attributes[string]): onnx.IAttributeProto {
   const { AttributeType } = AttributeProto;
-  if (typeof value === 'string') return { name, type: AttributeType.STRING, s: Buffer.from(value) };
   if (typeof value === 'number') return { name, type: AttributeType.INT, i: value };
-  return { name, type: AttributeType.INTS, ints: value };
+  if (Array.isArray(value)) return { name, type: AttributeType.INTS, ints: value };
+  return { name, type: AttributeType.FLOAT, f: value.float };
 }
 
 /** Builds an ONNX model. Methods take and return value names. */
@@ -45,10 +46,10 @@ export class OnnxGraph {
     this.outputs.push({ name, type: { tensorType: { elemType } } });
   }
 
-  addConstant(data: TensorData, dims: number[] = []): string {
+  addConstant(data: TensorData, dims: readonly number[] = []): string {
     const name = `constant_${this.initializers.length}`;
     const rawData = new Uint8Array(data.buffer, data.byteOffset, data.byteLength);
-    this.initializers.push({ name, dims, dataType: getDataType(data), rawData });
+    this.initializers.push({ name, dims: [...dims], dataType: getDataType(data), rawData });
     return name;
   }
 
@@ -56,8 +57,12 @@ export class OnnxGraph {
     return this.addConstant(Float32Array.of(value));
   }
 
+  addVector(data: TensorData): string {
+    return this.addConstant(data, [data.length]);
+  }
+
   addIntegers(values: number[]): string {
-    return this.addConstant(BigInt64Array.from(values, BigInt), [values.length]);
+    return this.addVector(BigInt64Array.from(values, BigInt));
   }
 
   addNode(opType: string, input: string[], attributes: Attributes = {}): string {
@@ -65,6 +70,21 @@ export class OnnxGraph {
     const attribute = Object.entries(attributes).map(([key, value]) => createAttribute(key, value));
     this.nodes.push({ opType, input, output: [name], attribute });
     return name;
+  }
+
+  addScaled(value: string, factor: number): string {
+    return this.addNode('Mul', [value, this.addScalar(factor)]);
+  }
+
+  addFloatCast(value: string): string {
+    return this.addNode('Cast', [value], { to: DataType.FLOAT });
+  }
+
+  /** Adds a float constant that the file stores as int8, in a quarter of the bytes. */
+  addQuantisedMatrix({ data, dims }: { data: Float32Array; dims: readonly number[] }): string {
+    const scale = data.reduce((max, value) => Math.max(max, Math.abs(value)), 0) / MAX_INT8;
+    const integers = Int8Array.from(data, (value) => Math.round(value / scale));
+    return this.addScaled(this.addFloatCast(this.addConstant(integers, dims)), scale);
   }
 
   encodeModel(): Uint8Array {

@@ -23,6 +23,13 @@ export interface PlateDataSet {
   labelGroups: LabelGroups;
 }
 
+export interface TrainingSet {
+  /** In the order of the heads' outputs. */
+  labels: string[];
+  dishPhotos: DishPhoto[];
+  plates: PlateDataSet;
+}
+
 const DISH_PATH_PATTERN = /^([^/\\]+)[/\\][^/\\]+\.jpe?g$/i;
 const BOX_PATTERN = /^[^:]+:[\d.-]+(,[\d.-]+){3}$/;
 

@@ -4,7 +4,7 @@ import { meanBy } from 'es-toolkit';
 import { createHeadInputs, type Backbone } from './head-inputs';
 import type { ModelRunner } from './inference-pool';
 import { MODEL_FILES } from './model-files';
-import { createDishViews, createPlateView, cropAroundPoint, type Bitmap } from './photo-views';
+import { createDishViews, createPlateView, type Bitmap } from './photo-views';
 import { createWindow, listWindowCentres, WHOLE_VIEW } from './regions';
 import { getTensor, splitRows, type TensorValues } from './tensor-values';
 
@@ -20,7 +20,7 @@ export interface Classifier {
   classifyDish: (photo: Bitmap) => Promise<DishOutput>;
   /** Resolves with the logits of each window of a grid over the photo. */
   classifyWindows: (photo: Bitmap) => Promise<Float32Array[]>;
-  /** Resolves with the mean of both heads' logits for a crop around `point`. */
+  /** Resolves with the logits of the window around `point`. */
   classifyPoint: (photo: Bitmap, point: PhotoPoint) => Promise<Float32Array>;
 }
 
@@ -68,13 +68,8 @@ export function createClassifier(
       return splitRows(getTensor(output, 'logits'));
     },
     classifyPoint: async (photo, point) => {
-      const { crop, pointInCrop } = await cropAroundPoint(photo, point);
-      const [view, mirroredView] = await createDishViews(crop);
-      const outputs = await Promise.all([
-        runWindowHead(view, [pointInCrop]),
-        runDishHead(mirroredView),
-      ]);
-      return averageRows(outputs, 'logits');
+      const output = await runWindowHead(await createPlateView(photo), [point]);
+      return new Float32Array(getTensor(output, 'logits').data);
     },
   };
 }

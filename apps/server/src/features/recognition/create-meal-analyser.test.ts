@@ -7,6 +7,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createMealAnalyser } from './create-meal-analyser';
 import type { AnalysisRequest, MealAnalyser } from './meal-analyser';
 import { NON_FOOD_LABEL, readManifest } from './model-files';
+import releasedFeatures from './released-features.json';
 
 const MODEL_DIRECTORY = fileURLToPath(new URL('../../../models', import.meta.url));
 const PICTURE_SIZE_PX = 400;
@@ -115,6 +116,23 @@ describe('analysePhoto', () => {
 
     expect(similarMealId).toBe('banana');
   });
+
+  it.each(['banana', 'coffee'] as const)(
+    'offers the %s meal from features that the first release stored',
+    async (name) => {
+      const confirmedPhotos = Object.entries(releasedFeatures).map(([mealId, base64]) => ({
+        mealId,
+        features: Buffer.from(base64, 'base64'),
+      }));
+      const history = { confirmedPhotos, foodIdsByMealId: new Map() };
+
+      const analysis = await analyser.analysePhoto(
+        buildRequest(await createPhoto(name), { history }),
+      );
+
+      expect(analysis.similarMealId).toBe(name);
+    },
+  );
 
   it('rejects bytes that are not an image', async () => {
     await expect(analyser.analysePhoto(buildRequest(Uint8Array.of(1, 2, 3)))).rejects.toThrow(

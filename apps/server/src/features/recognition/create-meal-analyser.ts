@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import type { DetectedItem, PhotoPoint } from '@pcos/core';
 import { createClassifier, type Classifier } from './classifier';
-import { createBestItem, selectItems } from './detected-items';
+import { createTappedItem, selectItems } from './detected-items';
 import { createBackbone } from './head-inputs';
 import { applyHistoryPrior } from './history-prior';
 import { bindAbortSignal, createInferencePool } from './inference-pool';
@@ -19,10 +19,10 @@ import { decodePhoto } from './photo-views';
 import { scorePlateFoods } from './plate-foods';
 import { computeSoftmax, getProbability, isNonFood } from './probabilities';
 
-/** One for each of a photo's two dish views. */
+/** A photo's views run in parallel, and the server is sized for two cores. */
 const THREAD_COUNT = 2;
 /** High, because a tap is itself evidence of food. */
-const EMPTY_REGION_PROBABILITY = 0.9;
+const EMPTY_REGION_PROBABILITY = 0.7;
 
 interface Model {
   classifier: Classifier;
@@ -37,7 +37,7 @@ async function analysePhoto(
   const bitmap = await decodePhoto(photo);
   const { logits, plateScore, embedding } = await classifier.classifyDish(bitmap);
   const probabilities = computeSoftmax(manifest.labels, logits, calibration.temperature);
-  const features = encodeFeatures(manifest.modelId, embedding, probabilities);
+  const features = encodeFeatures(embedding, probabilities);
   if (isNonFood(probabilities)) return { items: [], features, similarMealId: null };
 
   const dish = applyHistoryPrior(probabilities, history);
@@ -58,9 +58,9 @@ async function identifyRegion(
   point: PhotoPoint,
 ): Promise<DetectedItem | null> {
   const logits = await classifier.classifyPoint(await decodePhoto(photo), point);
-  const probabilities = computeSoftmax(manifest.labels, logits, calibration.temperature);
+  const probabilities = computeSoftmax(manifest.labels, logits);
   if (getProbability(probabilities, NON_FOOD_LABEL) >= EMPTY_REGION_PROBABILITY) return null;
-  return createBestItem(applyHistoryPrior(probabilities, history), calibration);
+  return createTappedItem(applyHistoryPrior(probabilities, history), calibration);
 }
 
 export async function createMealAnalyser(options: {

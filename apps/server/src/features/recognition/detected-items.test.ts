@@ -1,11 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { selectItems } from './detected-items';
+import { createTappedItem, selectItems } from './detected-items';
 import type { Calibration, Manifest } from './model-files';
 import { scorePlateFoods } from './plate-foods';
 import { createProbabilities } from './probabilities';
 
 const MANIFEST: Manifest = {
-  modelId: 1,
   labels: ['steak', 'broccoli', 'salmon', 'white_fish', 'rice', 'peas', 'non_food'],
   labelGroups: [['salmon', 'white_fish']],
 };
@@ -76,5 +75,19 @@ describe('selectItems', () => {
 
   it('is confident of the main food of a plate when a window shows it clearly', () => {
     expect(selectItemsFor({ steak: 3 }, [{ steak: 500 }])[0]?.isConfident).toBe(true);
+  });
+});
+
+describe('createTappedItem', () => {
+  it.each([
+    [0.85, false],
+    [0.9, true],
+  ])('marks a food of probability %f with isConfident %s', (rice, expected) => {
+    const window = new Map(Object.entries({ rice, peas: 1 - rice }));
+
+    expect(createTappedItem(window, CALIBRATION)).toMatchObject({
+      foodId: 'rice',
+      isConfident: expected,
+    });
   });
 });

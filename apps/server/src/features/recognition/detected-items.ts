@@ -3,7 +3,7 @@ import { createMealItem, getFood } from '@pcos/foods';
 import { partition } from 'es-toolkit';
 import type { Calibration } from './model-files';
 import type { PlateFood } from './plate-foods';
-import { rankFoods, type Probabilities } from './probabilities';
+import { computeLogOdds, rankFoods, type Probabilities } from './probabilities';
 
 const ALTERNATIVE_COUNT = 4;
 const MAX_FURTHER_FOOD_COUNT = 5;
@@ -22,12 +22,10 @@ function createItem(
   return { ...createMealItem(food), alternativeFoodIds, isConfident };
 }
 
-export function createBestItem(
-  probabilities: Probabilities,
-  calibration: Calibration,
-): DetectedItem {
-  const [{ foodId, probability }] = rankFoods(probabilities);
-  return createItem(foodId, probabilities, probability >= calibration.confidentProbability);
+/** Returns the best food of the window around a tap, as confident as a further food would be. */
+export function createTappedItem(window: Probabilities, calibration: Calibration): DetectedItem {
+  const [{ foodId, probability }] = rankFoods(window);
+  return createItem(foodId, window, computeLogOdds(probability) >= calibration.confidentPresence);
 }
 
 /** Returns the whole photo's best food, then the other `plateFoods` that are present. */
@@ -36,17 +34,21 @@ export function selectItems(
   plateFoods: PlateFood[],
   calibration: Calibration,
 ): DetectedItem[] {
-  const mainItem = createBestItem(dish, calibration);
+  const [{ foodId: mainFoodId, probability }] = rankFoods(dish);
   const [[mainFood], furtherFoods] = partition(
     plateFoods.filter(({ presence }) => presence >= calibration.listedPresence),
-    ({ group }) => group.some((label) => label === mainItem.foodId),
+    ({ group }) => group.includes(mainFoodId),
   );
   const isConfident = ({ presence }: PlateFood): boolean =>
     presence >= calibration.confidentPresence;
   // The foods of a plate share the whole photo's probability, so a window may vouch for the first.
-  const isMainConfirmed = mainFood?.foodId === mainItem.foodId && isConfident(mainFood);
+  const isMainConfirmed = mainFood?.foodId === mainFoodId && isConfident(mainFood);
   return [
-    { ...mainItem, isConfident: mainItem.isConfident || isMainConfirmed },
+    createItem(
+      mainFoodId,
+      dish,
+      probability >= calibration.confidentProbability || isMainConfirmed,
+    ),
     ...furtherFoods
       .slice(0, MAX_FURTHER_FOOD_COUNT)
       .map((food) => createItem(food.foodId, food.window, isConfident(food))),

@@ -3,7 +3,7 @@ import type { MealHistory } from './meal-analyser';
 import { createProbabilities, getProbability, type Probabilities } from './probabilities';
 
 /** What one confirmed meal adds to its foods' prior weight of 1, in a short history. */
-const WEIGHT_PER_MEAL = 6;
+const WEIGHT_PER_MEAL = 3;
 /** In a longer history than this, a food's share of the meals matters rather than its count. */
 const SHORT_HISTORY_MEAL_COUNT = 40;
 

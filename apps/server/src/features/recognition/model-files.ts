@@ -13,8 +13,6 @@ export const MODEL_FILES = {
 } as const;
 
 const manifestSchema = z.object({
-  /** Changes with the dish head, whose embeddings compare only with its own. */
-  modelId: z.uint32(),
   /** In the order of the heads' outputs. Every label but `NON_FOOD_LABEL` is a food ID. */
   labels: z.array(z.string()),
   /** Sets of labels that are variants of one food, of which a plate lists at most one. */
@@ -25,11 +23,11 @@ export type Manifest = z.infer<typeof manifestSchema>;
 const calibrationSchema = z.object({
   /** Divides the dish head's logits. */
   temperature: z.number().positive(),
-  /** The probability from which a dish or a tapped food is confident. */
+  /** The probability from which a dish is confident. */
   confidentProbability: z.number(),
   /** The plate score from which a photo is searched for further foods. */
   plateScore: z.number(),
-  /** The presence scores from which a further food is listed, and is confident. */
+  /** The presence scores from which a further food is listed, and it or a tap is confident. */
   listedPresence: z.number(),
   confidentPresence: z.number(),
 });

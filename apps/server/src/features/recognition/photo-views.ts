@@ -1,4 +1,3 @@
-import type { PhotoPoint } from '@pcos/core';
 import { clamp } from 'es-toolkit';
 import sharp, { type Sharp } from 'sharp';
 
@@ -9,14 +8,13 @@ const DISH_SOURCE = { sizePx: 224, jpegQuality: 74 };
 const PLATE_SOURCE_SHORTER_SIDE_PX = 320;
 
 const DISH_VIEW_SIZE_PX = 299;
-const MIRRORED_VIEW_SIZE_PX = 235;
+const SMALL_VIEW_SIZE_PX = 235;
+const LARGE_VIEW_SIZE_PX = 363;
 /** The geometric mean of the plate view's width and height. */
 const PLATE_VIEW_SIZE_PX = 491;
 const MAX_PLATE_ASPECT_RATIO = 3;
 /** The backbone's unpadded strides drop no pixels when a side is `stride * n + remainder`. */
 const BACKBONE_GRID = { stride: 32, remainder: 11 };
-/** The side of the crop around a tap, over the photo's shorter side. */
-const TAP_CROP_SHARE = 0.45;
 
 /** Decoded RGB pixels. */
 export interface Bitmap {
@@ -53,13 +51,26 @@ async function reduceToDishSource(photo: Bitmap): Promise<Bitmap> {
   return decodePhoto(await square.jpeg({ quality: jpegQuality }).toBuffer());
 }
 
-/** Returns the central square of `photo` at two scales, the smaller one mirrored. */
-export async function createDishViews(photo: Bitmap): Promise<[Bitmap, Bitmap]> {
+function mirrorBitmap(bitmap: Bitmap, width: number, height: number): Promise<Bitmap> {
+  return toBitmap(openBitmap(bitmap).resize(width, height).flop());
+}
+
+/** Returns the views that the heads train on: the central square, and a smaller mirror image. */
+export async function createTrainingViews(photo: Bitmap): Promise<[Bitmap, Bitmap]> {
   const source = await reduceToDishSource(photo);
   return Promise.all([
     resizeBitmap(source, DISH_VIEW_SIZE_PX, DISH_VIEW_SIZE_PX),
-    toBitmap(openBitmap(source).resize(MIRRORED_VIEW_SIZE_PX, MIRRORED_VIEW_SIZE_PX).flop()),
+    mirrorBitmap(source, SMALL_VIEW_SIZE_PX, SMALL_VIEW_SIZE_PX),
   ]);
+}
+
+/** Returns the training views after a larger one, which takes about as long as both together. */
+export async function createDishViews(photo: Bitmap): Promise<Bitmap[]> {
+  const source = await reduceToDishSource(photo);
+  return [
+    await mirrorBitmap(source, LARGE_VIEW_SIZE_PX, LARGE_VIEW_SIZE_PX),
+    ...(await createTrainingViews(source)),
+  ];
 }
 
 function roundToBackboneGrid(sizePx: number): number {
@@ -78,17 +89,4 @@ export async function createPlateView(photo: Bitmap): Promise<Bitmap> {
   );
   const width = roundToBackboneGrid(PLATE_VIEW_SIZE_PX * stretch);
   return resizeBitmap(source, width, roundToBackboneGrid(PLATE_VIEW_SIZE_PX / stretch));
-}
-
-/** Returns a square around `point`, moved to fit inside `photo`, and the point's position in it. */
-export async function cropAroundPoint(
-  photo: Bitmap,
-  point: PhotoPoint,
-): Promise<{ crop: Bitmap; pointInCrop: PhotoPoint }> {
-  const side = Math.ceil(TAP_CROP_SHARE * Math.min(photo.width, photo.height));
-  const [x, y] = [point.x * photo.width, point.y * photo.height];
-  const left = clamp(Math.round(x - side / 2), 0, photo.width - side);
-  const top = clamp(Math.round(y - side / 2), 0, photo.height - side);
-  const crop = await toBitmap(openBitmap(photo).extract({ left, top, width: side, height: side }));
-  return { crop, pointInCrop: { x: (x - left) / side, y: (y - top) / side } };
 }

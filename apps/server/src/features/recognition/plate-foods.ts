@@ -1,6 +1,11 @@
 import { clamp, maxBy, orderBy, sumBy } from 'es-toolkit';
 import { NON_FOOD_LABEL, type Manifest } from './model-files';
-import { computeSoftmax, getProbability, type Probabilities } from './probabilities';
+import {
+  computeLogOdds,
+  computeSoftmax,
+  getProbability,
+  type Probabilities,
+} from './probabilities';
 
 /** The weight of the whole photo's log-probability beside the best window's log-odds. */
 const DISH_EVIDENCE_WEIGHT = 0.25;
@@ -39,9 +44,8 @@ export function scorePlateFoods(
     const window = maxBy(windows, (candidate) => sumGroup(candidate, group));
     const foodId = window && maxBy(group, (label) => getProbability(window, label));
     if (!window || !foodId) return [];
-    const probability = sumGroup(window, group);
     const presence =
-      Math.log(probability / (1 - probability)) +
+      computeLogOdds(sumGroup(window, group)) +
       DISH_EVIDENCE_WEIGHT * Math.log(sumGroup(dish, group));
     return [{ foodId, group, presence, window }];
   });

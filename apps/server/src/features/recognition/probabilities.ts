@@ -30,6 +30,10 @@ export function computeSoftmax(
   );
 }
 
+export function computeLogOdds(probability: number): number {
+  return Math.log(probability / (1 - probability));
+}
+
 export function getProbability(probabilities: Probabilities, label: string): number {
   return probabilities.get(label) ?? 0;
 }

@@ -24,6 +24,10 @@ const MIN_DEVIATION = 0.03;
 /** Smaller weights become 0, because denormal floats make matrix products very slow. */
 const MIN_WEIGHT = 1e-6;
 
+export function getCentre({ left, top, right, bottom }: Region): PhotoPoint {
+  return { x: (left + right) / 2, y: (top + bottom) / 2 };
+}
+
 export function createWindow(view: Size, { x, y }: PhotoPoint): Region {
   const halfWidth = WINDOW_SIZE_PX / view.width / 2;
   const halfHeight = WINDOW_SIZE_PX / view.height / 2;

@@ -13,7 +13,7 @@ export function getTensor(tensors: TensorValues, name: string): TensorValue {
   return tensor;
 }
 
-export function stackRows(rows: readonly Float32Array[]): TensorValue {
+export function stackRows(rows: readonly Float32Array[]): TensorValue & { data: Float32Array } {
   const columnCount = rows[0]?.length ?? 0;
   const data = new Float32Array(rows.length * columnCount);
   rows.forEach((row, index) => data.set(row, index * columnCount));
