@@ -105,13 +105,15 @@ export function EntryForm<Fields extends object, Output>(
       note: entry?.note ?? '',
     },
     enableReinitialize: true,
+    validateOnChange: false,
     // Cached entries let Save follow the typing while SQLite is busy. A save reads them again.
     validate: (values): object => validateValues(values, cachedEntries ?? []),
     onSubmit: saveValues,
   });
   const cachedEntries = useDayLogEntries(form.values.time.localDate);
   const { validateForm } = form;
-  useEffect(() => void validateForm(), [validateForm, cachedEntries]);
+  // One effect validates for both inputs, so that older values never supply the latest errors.
+  useEffect(() => void validateForm(form.values), [validateForm, form.values, cachedEntries]);
   useEffect(() => onDirtyChange(form.dirty), [onDirtyChange, form.dirty]);
 
   return (

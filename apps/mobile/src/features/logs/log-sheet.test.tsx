@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
+import { router } from 'expo-router';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { pickDateOrTime } from '../../../../../test/app/fake-date-time-picker';
 import { renderLogSheet, waitUntilClosed } from '../../../../../test/app/log-sheet-actions';
@@ -42,13 +43,25 @@ it('enables Save for a valid value while the database is busy', async () => {
   await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled());
 });
 
+it("enables Save for a value that is typed while the day's entries load", async () => {
+  await renderApp({ url: '/labs' });
+  await screen.findByRole('button', { name: 'Add a result' });
+  act(() => router.push('/log?tab=weight'));
+
+  await typeIntoField('Weight in kg', '70');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled());
+});
+
 it('says before the save that an older date will be locked', async () => {
   await renderLogSheet('Water');
 
   await pressControl('Date: Today');
   await pickDateOrTime('2026-05-16');
+  // Loads the entries of that date, which validates the form again.
+  await act(() => jest.runOnlyPendingTimersAsync());
 
-  expect(await screen.findByText(/^This is over 30 days ago/)).toBeOnTheScreen();
+  expect(screen.getByText(/^This is over 30 days ago/)).toBeOnTheScreen();
 });
 
 it('closes after a long drag down', async () => {
