@@ -9,6 +9,7 @@ export { openLogSheet, type LogTab } from './open-log-sheet';
 export { SupplementChecklist, SupplementListPrompt } from './supplement-checklist';
 export { SupplementListScreen } from './supplement-list-screen';
 export { SymptomCheckIn } from './symptom-check-in';
+export { useExclusiveAction } from './use-exclusive-action';
 export { useHistoryLock } from './use-history-lock';
 export { useLogMovement } from './use-quick-log';
 export { useSavedSupplements } from './use-saved-supplements';

@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { saveAndClose } from '../../../../../test/app/log-sheet-actions';
 import { pressControl, typeIntoField, type AppOptions } from '../../../../../test/app/render-app';
 import { renderAppWithContent } from '../../../../../test/app/render-app-with-content';
 import { buildEntitlement, buildPause, buildWeightEntry } from '../../../../../test/factories';
@@ -56,6 +58,21 @@ describe('a weight goal', () => {
     expect(await listStoredRecords('logEntry')).toMatchObject(
       example.expectedWeightsKg.map((weightKg) => ({ weightKg })),
     );
+  });
+
+  it('does not log the prefilled weight when a newer one is stored during set-up', async () => {
+    const logEntry = [buildWeightEntry({ localDate: '2026-06-01', weightKg: 80 })];
+    const { listStoredRecords } = await renderSetup({ records: { logEntry } });
+    await enterBody('30', '80');
+    act(() => router.push('/log?tab=weight'));
+    await typeIntoField('Weight in kg', '79');
+    await saveAndClose();
+    await advanceSteps(3);
+
+    await pressControl('Start my Path');
+
+    await screen.findByText(/^Week 1 of 12/);
+    expect(await listStoredRecords('logEntry')).toMatchObject([{ weightKg: 79 }, { weightKg: 80 }]);
   });
 
   it.each([

@@ -1,10 +1,10 @@
 import type { DetectedItem, PhotoPoint } from '@pcos/core';
 import { useMutation } from '@tanstack/react-query';
-import { toast } from 'sonner-native';
 import { useAccount } from '../../../account/account-context';
 import { identifyRegion } from '../../../api/meal-api';
 import { useServices } from '../../../services/services-context';
 import { useFoodCatalogue } from '../../../services/use-food-catalogue';
+import { showActionToast } from '../../../ui/action-toast';
 import { showUndoToast } from '../../../ui/undo-toast';
 import { chooseTappedItem, createDetectedDraftItem } from './draft-item';
 import type { MealDraft } from './use-meal-draft';
@@ -21,15 +21,7 @@ export function useIdentifyRegion(draft: MealDraft, onSearch: () => void): Regio
   const catalogue = useFoodCatalogue();
 
   function offerSearch(message: string): void {
-    const toastId = toast(message, {
-      action: {
-        label: 'Search',
-        onClick: () => {
-          toast.dismiss(toastId);
-          onSearch();
-        },
-      },
-    });
+    showActionToast(message, { label: 'Search', onPress: onSearch });
   }
 
   function addDetectedItem(item: DetectedItem | null): void {

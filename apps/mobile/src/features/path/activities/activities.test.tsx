@@ -59,6 +59,18 @@ describe("the day's tasks", () => {
     );
   });
 
+  it('log one movement for a double tap on that offer', async () => {
+    const { listStoredRecords } = await renderPlan();
+    await pressControl('Workout: Short circuit', 'checkbox');
+    const offer = await screen.findByText('Log 4 min');
+
+    fireEvent.press(offer);
+    fireEvent.press(offer);
+    await screen.findByText('Short circuit logged');
+
+    expect(await listStoredRecords('logEntry')).toHaveLength(1);
+  });
+
   it('can be unticked', async () => {
     await renderPlan({}, { records: { pathTask: [buildPathTask({ contentId: 'fibre' })] } });
 

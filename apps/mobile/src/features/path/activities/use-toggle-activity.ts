@@ -1,10 +1,8 @@
 import type { PathPlan, ScheduledActivity } from '@pcos/core';
-import { toast } from 'sonner-native';
 import { useToday } from '../../../services/use-today';
+import { showActionToast } from '../../../ui/action-toast';
 import { useLogMovement } from '../../logs';
 import { useSaveTask } from '../use-save-task';
-
-const OFFER_DURATION_MS = 8000;
 
 /** Returns a function that ticks or unticks `activity`, and resolves with whether it saved. */
 export function useToggleActivity(
@@ -17,15 +15,9 @@ export function useToggleActivity(
 
   /** A tick logs nothing by itself, because the user or their watch may already have. */
   function offerMovementLog(): void {
-    const toastId = toast('Add it to your movement?', {
-      duration: OFFER_DURATION_MS,
-      action: {
-        label: `Log ${item.minutes} min`,
-        onClick: () => {
-          toast.dismiss(toastId);
-          void logMovement({ name: item.title, durationMinutes: item.minutes });
-        },
-      },
+    showActionToast('Add it to your movement?', {
+      label: `Log ${item.minutes} min`,
+      onPress: () => logMovement({ name: item.title, durationMinutes: item.minutes }),
     });
   }
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressControl } from '../../../../../../test/app/render-app';
 import { renderPlan } from '../../../../../../test/app/render-plan';
 import { buildMeal, buildMealItem } from '../../../../../../test/factories';
@@ -32,6 +32,17 @@ describe('planned meals', () => {
         { localDate: '2026-06-15', items: [{ name: 'Feta breakfast 1', portionG: 400 }] },
       ]),
     );
+  });
+
+  it('are logged once for a double tap', async () => {
+    const { listStoredRecords } = await renderPlan();
+    const logButton = await screen.findByRole('button', { name: 'Log breakfast' });
+
+    fireEvent.press(logButton);
+    fireEvent.press(logButton);
+    await screen.findByText('Logged');
+
+    expect(await listStoredRecords('meal')).toHaveLength(1);
   });
 
   it('mark one of two equal snacks when one is logged', async () => {

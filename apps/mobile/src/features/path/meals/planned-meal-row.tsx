@@ -1,5 +1,4 @@
 import { createRecipeMealItem, type Recipe, type ScheduledMeal } from '@pcos/core';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -13,6 +12,7 @@ import { Tile } from '../../../ui/tile';
 import { SPACING } from '../../../ui/tokens';
 import { useHasLargeText } from '../../../ui/use-has-large-text';
 import { openContent } from '../../library';
+import { useExclusiveAction } from '../../logs';
 import { useLogMealNow } from '../../meals';
 import { ContentTile } from '../content-tile';
 import { PlanRow } from '../plan-row';
@@ -38,14 +38,16 @@ function listDetails({ recipe, leftoverRole, servingCount }: ScheduledMeal): str
 }
 
 function LogButton({ meal, recipe }: { meal: ScheduledMeal; recipe: Recipe }): ReactNode {
-  const { mutate: logMeal, isPending } = useMutation({ mutationFn: useLogMealNow() });
+  const logMealNow = useLogMealNow();
+  const logMeal = useExclusiveAction(() =>
+    logMealNow([createRecipeMealItem(recipe, meal.servingCount)]),
+  );
   return (
     <IconButton
       label={`Log ${SLOT_LABELS[meal.slot].toLowerCase()}`}
       icon={Plus}
       color="primary"
-      isDisabled={isPending}
-      onPress={() => logMeal([createRecipeMealItem(recipe, meal.servingCount)])}
+      onPress={logMeal}
     />
   );
 }

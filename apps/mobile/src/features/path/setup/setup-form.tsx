@@ -46,7 +46,7 @@ export function SetupForm(props: SetupFormProps): ReactNode {
   async function submitAnswers(): Promise<void> {
     const aim = getAim(values, history);
     if (aim === null) return;
-    const isWeightNew = aim.goal === 'weight' && values.weight !== initialAnswers.weight;
+    const isWeightNew = aim.goal === 'weight' && values.weight !== form.initialValues.weight;
     const request = { answers: values, aim, isWeightTopicAllowed: isWeightAllowed, isWeightNew };
     setIsStarted(await startPlan(request));
   }
