@@ -37,12 +37,14 @@ export function HealthCard(): ReactNode {
   const status = useHealthStatus();
   return (
     <ListCard>
-      <HealthStatusRow />
-      {status?.kind === 'importing' && (
-        <Column style={{ paddingVertical: SPACING.md }}>
-          <ProgressBar label="Import progress" progress={status.progress} />
-        </Column>
-      )}
+      <Column>
+        <HealthStatusRow />
+        {status?.kind === 'importing' && (
+          <Column style={{ paddingBottom: SPACING.md }}>
+            <ProgressBar label="Import progress" progress={status.progress} />
+          </Column>
+        )}
+      </Column>
       {figures.length > 0 && (
         <Row gap="xxl" isWrapping style={{ paddingVertical: SPACING.md, rowGap: SPACING.sm }}>
           {figures.map(({ name, text }) => (

@@ -86,7 +86,11 @@ export function HealthScreen(): ReactNode {
       {(kind === 'no_data' || kind === 'failed') && (
         <Banner icon={Info} tone="meal" message={ACCESS_HINTS[source]} />
       )}
-      {kind === 'connected' || kind === 'importing' ? <ImportedCounts /> : <HealthOverview />}
+      {kind === 'connected' || kind === 'importing' ? (
+        <ImportedCounts isImporting={kind === 'importing'} />
+      ) : (
+        <HealthOverview />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 import { launchApp, pressControl, renderApp } from '../../../../../test/app/render-app';
 import { DEFAULT_TIME } from '../../../../../test/factories';
 import {
@@ -45,7 +46,18 @@ it('counts each imported kind, and names those with no data', async () => {
   await connectHealth({ events: [WEIGHT_EVENT] });
 
   expect(await screen.findByText('1 reading')).toBeOnTheScreen();
-  expect(screen.getAllByText('None found')).toHaveLength(4);
+  expect(await screen.findAllByText('None found')).toHaveLength(4);
+});
+
+it('calls no kind empty while the import is running', async () => {
+  const readSleepIntervals = () => new Promise<never>(noop);
+  const healthStore = { ...createFakeHealthStore(), readSleepIntervals };
+  await renderApp({ url: '/health-data', services: { healthStore } });
+
+  await pressControl('Connect');
+
+  await screen.findAllByText('Looking…');
+  expect(screen.queryByText('None found')).toBeNull();
 });
 
 it('says so when the health store cannot be read', async () => {

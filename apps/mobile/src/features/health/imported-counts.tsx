@@ -36,12 +36,13 @@ const KIND_ROWS: KindRow[] = [
 ];
 
 /** Access is granted kind by kind, so an empty kind is the only sign of a partial refusal on iOS. */
-export function ImportedCounts(): ReactNode {
+export function ImportedCounts({ isImporting }: { isImporting: boolean }): ReactNode {
   const today = useToday();
   const dateRange = { startDate: addDays(today, 1 - IMPORT_DAY_COUNT), endDate: today };
   const samples = useRecords('healthSample', { dateRange });
   if (samples === undefined) return null;
   const counts: Partial<Record<HealthSampleKind, number>> = countBy(samples, ({ kind }) => kind);
+  const emptyText = isImporting ? 'Looking…' : 'None found';
   return (
     <>
       <SectionHeader title={`In the last ${IMPORT_DAY_COUNT} days`} />
@@ -53,7 +54,7 @@ export function ImportedCounts(): ReactNode {
               key={kind}
               leading={<Tile tone={tone} icon={icon} />}
               title={title}
-              subtitle={count === undefined ? 'None found' : formatCount(count, unit)}
+              subtitle={count === undefined ? emptyText : formatCount(count, unit)}
             />
           );
         })}

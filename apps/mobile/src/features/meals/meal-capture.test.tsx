@@ -1,3 +1,4 @@
+import { syncRequestSchema } from '@pcos/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeCamera } from '../../../../../test/app/fake-camera';
 import { pickDateOrTime } from '../../../../../test/app/fake-date-time-picker';
@@ -95,6 +96,26 @@ describe('a photo', () => {
     expect(await app.listStoredRecords('meal')).toMatchObject([
       { isConfirmed: false, items: [{ portionG: 225 }] },
     ]);
+  });
+
+  it('whose meal the server rejects says so', async () => {
+    const rejectMutations = (body: unknown) => ({
+      outcomes: syncRequestSchema.parse(body).mutations.map(({ mutationId }) => ({
+        mutationId,
+        status: 'rejected',
+        rejectionReason: 'future_date',
+        record: null,
+      })),
+      changes: [],
+      cursor: 1,
+      hasMoreChanges: false,
+    });
+    const { fetch } = createFakeMealServer({ 'POST /v1/sync': rejectMutations });
+    await renderApp({ services: { fetch } });
+
+    await tapControls(['Log a meal', 'Take photo']);
+
+    expect(await screen.findByText("This meal isn't in your account yet")).toBeOnTheScreen();
   });
 
   it('that cannot be compressed shows a message', async () => {

@@ -15,8 +15,8 @@ function createActiveFollowText(ownerName: string): typeof ENDED_FOLLOW_TEXT {
   return {
     label: 'Stop following',
     confirmLabel: 'Yes, stop following',
-    title: `Stop following ${ownerName}?`,
-    message: "They'll see that your access has ended. To follow again, you'd need a new invite.",
+    title: 'Stop following?',
+    message: `${ownerName} will see that your access has ended. To follow again, you'd need a new invite.`,
   };
 }
 

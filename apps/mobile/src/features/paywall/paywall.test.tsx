@@ -183,14 +183,17 @@ describe('restore', () => {
     expect(await screen.findByText(ACTIVE_STATUS)).toBeOnTheScreen();
   });
 
-  it('says when the purchase belongs to another account', async () => {
-    const interceptUpload = () => createErrorResponse('purchase_owned_by_other_account');
+  it.each([
+    { code: 'purchase_owned_by_other_account', message: /belongs to another account/ },
+    { code: 'invalid_transaction', message: /couldn't confirm that purchase/ },
+  ] as const)('explains $code', async ({ code, message }) => {
+    const interceptUpload = () => createErrorResponse(code);
     const fetch = createPurchaseFetch({ interceptUpload });
     await openFromProfile({ billing: await createBillingWithHistory(), fetch });
 
     await pressControl('Restore');
 
-    expect(await screen.findByText(/belongs to another account/)).toBeOnTheScreen();
+    expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 });
 

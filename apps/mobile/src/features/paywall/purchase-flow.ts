@@ -62,5 +62,5 @@ export async function restorePurchases(context: FlowContext): Promise<PurchaseOu
   const results = await deliverTransactions(context.account, transactions).catch(() => null);
   if (results === null) return 'server_unreachable';
   if (results.includes('other_account')) return 'other_account';
-  return results.includes('stored') ? 'restored' : 'nothing_to_restore';
+  return results.includes('stored') ? 'restored' : 'invalid';
 }

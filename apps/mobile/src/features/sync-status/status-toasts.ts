@@ -20,7 +20,8 @@ export function subscribeStatusToasts({ database, syncStatus }: Account): () => 
       if (isFailureReported) toast.success('Back online', TOAST_OPTIONS);
       isFailureReported = false;
     } else if (status === 'account_deleted') {
-      toast(message, TOAST_OPTIONS);
+      // Sign-in opens next, and at its usual position the toast would cover the buttons.
+      toast(message, { ...TOAST_OPTIONS, position: 'top-center' });
     } else if ((await database.read(countUnsyncedRecords)) > 0) {
       toast(message, TOAST_OPTIONS);
       isFailureReported = true;

@@ -46,13 +46,13 @@ export function MealScreen(): ReactNode {
   // A meal that the user has yet to check opens at any age.
   if (meal.isConfirmed && isRecordLocked(meal)) return <UnavailableMeal state={LOCKED_STATE} />;
 
-  const storedOrigin = isRejected ? 'rejected' : 'stored';
+  const acceptedOrigin = isDraft === 'true' ? 'draft' : 'stored';
   return (
     <MealReview
       key={meal.id}
       meal={meal}
       analysis={analysis}
-      origin={isDraft === 'true' ? 'draft' : storedOrigin}
+      origin={isRejected ? 'rejected' : acceptedOrigin}
     />
   );
 }

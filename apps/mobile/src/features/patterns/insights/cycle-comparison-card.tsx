@@ -7,6 +7,7 @@ import { useToday } from '../../../services/use-today';
 import { Divider } from '../../../ui/card';
 import { EmptyCard } from '../../../ui/empty-state';
 import { Column, Row } from '../../../ui/layout';
+import { Skeleton } from '../../../ui/skeleton';
 import { Text } from '../../../ui/text';
 import { REDUCED_FONT_SCALE } from '../../../ui/tokens';
 import { openLogSheet } from '../../logs';
@@ -15,6 +16,7 @@ import { useDaySummaries } from '../use-day-summaries';
 import { useComparisonRows } from './use-comparison-rows';
 
 const COMPARED_CYCLE_COUNT = 3;
+const SKELETON_HEIGHT = 480;
 
 interface Cell {
   title: string;
@@ -70,7 +72,6 @@ export function CycleComparisonCard(props: { cycles: readonly Cycle[] }): ReactN
   const cycles = props.cycles.slice(-COMPARED_CYCLE_COUNT);
   const { days } = useDaySummaries({ startDate: cycles[0]?.startDate ?? today, endDate: today });
   const rows = useComparisonRows(days ?? []);
-  if (days === undefined) return null;
   if (cycles.length < 2) {
     return (
       <EmptyCard
@@ -81,6 +82,7 @@ export function CycleComparisonCard(props: { cycles: readonly Cycle[] }): ReactN
       />
     );
   }
+  if (days === undefined) return <Skeleton height={SKELETON_HEIGHT} />;
 
   const columns = cycles.map((cycle) => {
     const { startDate, elapsedDayCount, lengthDays } = cycle;
