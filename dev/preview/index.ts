@@ -5,6 +5,7 @@ import { fakeSignInProviders } from '@pcos/dev-phone/fake-sign-in';
 import { foodCatalogue } from '@pcos/foods';
 import { portableServices } from '@pcos/mobile/src/native/portable-services';
 import { registerApp } from '@pcos/mobile/src/register-app';
+import type { Services } from '@pcos/mobile/src/services/services';
 import { toast } from 'sonner-native';
 import { createFakeHealthStore } from '../../test/health/fake-health-store';
 import { generateHealthData } from '../../test/health/generate-health-data';
@@ -19,14 +20,16 @@ import { compressPhotoInBrowser } from './compress-photo-in-browser';
 import { openPrintablePage } from './open-printable-page';
 import { shareTextInBrowser } from './share-text-in-browser';
 import { showPurchaseDialog } from './show-purchase-dialog';
+import { simulateFault } from './simulate-fault';
 
 // An exported preview is served by the development server itself.
 const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? location.port;
 const apiUrl = `${location.protocol}//${location.hostname}:${apiPort}`;
+const parameters = new URLSearchParams(location.search);
 // Loading the page with `?store=none` shows the Paywall of an Android phone.
-const hasStore = new URLSearchParams(location.search).get('store') !== 'none';
+const hasStore = parameters.get('store') !== 'none';
 
-registerApp({
+const services: Services = {
   ...portableServices,
   apiUrl,
   operator: EXAMPLE_OPERATOR,
@@ -49,4 +52,6 @@ registerApp({
     return Promise.resolve();
   },
   DateTimePicker: BrowserDateTimePicker,
-});
+};
+
+registerApp({ ...services, ...simulateFault(services, parameters.get('fault')) });

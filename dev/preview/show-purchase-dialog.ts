@@ -12,7 +12,8 @@ export const showPurchaseDialog: PurchasePrompt = () =>
       border-radius: ${RADII.card}px; font-family: ${TYPOGRAPHY.body.fontFamily}`;
     const buttons = PURCHASE_CHOICES.map(({ choice, title }) => {
       const button = Object.assign(document.createElement('button'), { textContent: title });
-      button.style.cssText = `min-height: ${SIZES.touchTarget}px; font: inherit`;
+      button.style.cssText = `min-height: ${SIZES.touchTarget}px; padding: 0 ${SPACING.lg}px;
+        border: 0; border-radius: ${RADII.pill}px; font: inherit`;
       button.onclick = () => {
         resolve(choice);
         dialog.close();

@@ -1,3 +1,4 @@
+import { API_ERROR_STATUS_CODES, type ApiErrorCode } from '@pcos/core';
 import { test, type Page, type Route } from '@playwright/test';
 import { noop } from 'es-toolkit';
 import { queryDatabase, type AccountOptions } from '../../test/acceptance/support/accounts';
@@ -25,6 +26,12 @@ async function openPaywall(page: Page, options?: AccountOptions): Promise<void> 
 async function answerStoreSheet(page: Page, choice: string | RegExp): Promise<void> {
   await getButton(page, /^Continue with/).click();
   await getButton(page, choice).click();
+}
+
+async function refuseUploads(page: Page, code: ApiErrorCode): Promise<void> {
+  await page.route(UPLOAD_URL_PATTERN, (route) =>
+    route.fulfill({ status: API_ERROR_STATUS_CODES[code], json: { code, message: code } }),
+  );
 }
 
 async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
@@ -73,6 +80,22 @@ test('Paywall without a connection', async ({ page }) => {
   await captureWithText(page, 'Confirming your purchase', 'paywall-verifying');
   await Promise.all(uploads.map((route) => route.abort()));
   await captureWithText(page, /can't confirm it yet/, 'paywall-unverified');
+});
+
+test('Paywall after a purchase that unlocks nothing', async ({ page }) => {
+  await openPaywall(page);
+  await refuseUploads(page, 'invalid_transaction');
+  await answerStoreSheet(page, /^Subscribe/);
+  await captureWithText(page, /couldn't confirm that purchase/, 'paywall-invalid');
+
+  await refuseUploads(page, 'purchase_owned_by_other_account');
+  await getButton(page, 'Restore').click();
+  await captureWithText(page, /belongs to another account/, 'paywall-other-account');
+
+  // As for an ended purchase, the upload succeeds and grants no entitlement.
+  await page.route(UPLOAD_URL_PATTERN, (route) => route.fulfill({ status: 204 }));
+  await getButton(page, 'Restore').click();
+  await captureWithText(page, /they have ended/, 'paywall-ended');
 });
 
 test('Paywall placements', async ({ page }) => {

@@ -35,3 +35,24 @@ test('Health data when every read is empty', async ({ page }) => {
   await page.getByText(/^To allow access/).waitFor();
   await captureScreen(page, 'health-no-data');
 });
+
+test('Health data during the first import', async ({ page }) => {
+  await openTodayWithNewAccount(page);
+  await page.goto('/?fault=health-pending');
+  await getButton(page, 'Apple Health, Not connected').click();
+  await getButton(page, 'Connect').click();
+  // Active energy, the second count in days, is the last kind that is read before the fault.
+  await page.getByText('90 days', { exact: true }).nth(1).waitFor();
+  await captureScreen(page, 'health-importing');
+
+  await getButton(page, 'Back').click();
+  await captureScreenAtSize(page, 'health-today-importing', { height: 1100 });
+});
+
+test('Health data when a read fails', async ({ page }) => {
+  await openTodayWithNewAccount(page);
+  await page.goto('/health-data?fault=health-failed');
+  await getButton(page, 'Connect').click();
+  await page.getByText(/^To allow access/).waitFor();
+  await captureScreen(page, 'health-failed');
+});

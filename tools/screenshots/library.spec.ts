@@ -73,7 +73,7 @@ test('Library before the first download', async ({ page }) => {
   await captureScreen(page, 'library-item-loading');
 });
 
-test('Recipe and lesson', async ({ page }) => {
+test('Recipe', async ({ page }) => {
   await openTodayWithNewAccount(page, PREMIUM);
   await getTab(page, 'Library').click();
   await openItem(page, 'Recipes', 'White bean shakshuka');
@@ -83,8 +83,11 @@ test('Recipe and lesson', async ({ page }) => {
 
   await getButton(page, 'Log this meal').click();
   await captureScreen(page, 'library-recipe-logged');
+});
 
-  await getButton(page, 'Back').click();
+test('Lesson', async ({ page }) => {
+  await openTodayWithNewAccount(page, PREMIUM);
+  await getTab(page, 'Library').click();
   await openItem(page, 'Lessons', 'Why fibre helps');
   await captureScreen(page, 'library-lesson');
   await captureScreenAtSize(page, 'library-lesson-whole', { height: 2300 });
@@ -115,4 +118,50 @@ test('Routine', async ({ page }) => {
 
   await getButton(page, /^Finish and log/).click();
   await captureScreen(page, 'library-timer-finished');
+});
+
+test('Routine whose save fails', async ({ page }) => {
+  await page.clock.install();
+  await openTodayWithNewAccount(page);
+  await page.goto('/?fault=save-failed');
+  await getTab(page, 'Library').click();
+  await openItem(page, 'Routines', 'Steady ten');
+  await getButton(page, 'Start routine').click();
+  await getButton(page, 'Pause').waitFor();
+  await page.clock.fastForward('01:10');
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Finish and log/).click();
+  await page.getByText('Finished, but not logged yet').waitFor();
+  await captureScreen(page, 'library-timer-save-failed');
+});
+
+test("Recipe that does not suit the user's diet", async ({ page }) => {
+  await openTodayWithNewAccount(page, { ...PREMIUM, profile: { dietPreferences: ['vegan'] } });
+  await page.goto('/recipe/menemen');
+  await page.getByText(/^As written/).waitFor();
+  await captureScreen(page, 'library-recipe-unsuited');
+});
+
+test('Routine whose steps are all skipped', async ({ page }) => {
+  await openTodayWithNewAccount(page);
+  await getTab(page, 'Library').click();
+  await openItem(page, 'Routines', 'Steady ten');
+  await getButton(page, 'Start routine').click();
+  await getButton(page, 'Pause').click();
+  while (await getButton(page, 'Next step').isVisible()) await getButton(page, 'Next step').click();
+  await getButton(page, 'Finish').click();
+  await page.getByText("That's the whole routine").waitFor();
+  await captureScreen(page, 'library-timer-skipped');
+});
+
+test('Library search without a match in any section', async ({ page }) => {
+  await openTodayWithNewAccount(page);
+  await getTab(page, 'Library').click();
+  await page.getByLabel('Search the Library').fill('xqzv');
+  await page.getByText(/^Try an ingredient/).waitFor();
+  await captureScreen(page, 'library-no-match');
+
+  await page.getByRole('checkbox', { name: 'Breakfast' }).click();
+  await getButton(page, 'Clear filters').waitFor();
+  await captureScreen(page, 'library-no-match-filtered');
 });

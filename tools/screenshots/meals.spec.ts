@@ -19,6 +19,7 @@ import { captureScreen, captureScreenAtSize } from './capture-screen';
 const PAELLA = { name: 'Paella', foodId: 'paella', portionG: 350, calories: 560, carbsG: 68 };
 const SALAD = { name: 'Green salad', foodId: 'green_salad', portionG: 80, calories: 20, fibreG: 2 };
 const SMALL_PHONE = { width: 320, height: 568 };
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 const LONG_NAME = "Grandmother's slow-cooked aubergine and chickpea tagine with preserved lemons";
 
 function buildItems(...names: string[]): MealItem[] {
@@ -159,6 +160,19 @@ test('meal analysis that found no food', async ({ page }) => {
   await captureScreen(page, 'meal-no-food');
 });
 
+test('meal that the server rejected', async ({ page }) => {
+  // The server rejects a meal that is dated in its future.
+  await page.clock.setSystemTime(Date.now() + WEEK_MS);
+  await openCapture(page);
+  await choosePhoto(page, await createFoodPhoto());
+  await expect(page.getByText("This meal isn't in your account yet")).toBeVisible();
+  await captureScreen(page, 'meal-rejected');
+
+  await getButton(page, 'Done').click();
+  await expect(getButton(page, 'Review')).toBeVisible();
+  await captureScreen(page, 'today-rejected-entry');
+});
+
 test('saved, locked and deleted meals', async ({ page }) => {
   const savedMeal = buildMeal({ localDate: getPastDate(1), items: buildItems('Porridge') });
   const photoMeal = buildMeal({ localDate: getPastDate(2), hasPhoto: true });
@@ -180,6 +194,19 @@ test('saved, locked and deleted meals', async ({ page }) => {
   await expect(getButton(page, 'Go back')).toBeVisible();
   await captureScreen(page, 'meal-deleted');
 });
+
+for (const { fault, text } of [
+  { fault: 'camera-blocked', text: 'Open Settings' },
+  { fault: 'camera-unavailable', text: "The camera isn't available" },
+]) {
+  test(`meal capture with the fault ${fault}`, async ({ page }) => {
+    await openTodayWithNewAccount(page);
+    await page.goto(`/?fault=${fault}`);
+    await getButton(page, 'Log a meal').click();
+    await expect(page.getByText(text)).toBeVisible();
+    await captureScreen(page, `meal-${fault}`);
+  });
+}
 
 test.describe('without camera permission', () => {
   test.use({ permissions: [] });

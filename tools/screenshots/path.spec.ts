@@ -56,6 +56,7 @@ test('Path of the demo account', async ({ page }) => {
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Shopping list').click();
   await page.getByRole('checkbox', { name: /^Garlic/ }).click();
+  await page.getByRole('checkbox', { name: /^Garlic/, checked: true }).waitFor();
   await captureScreenAtSize(page, 'path-shopping', { height: 2050 });
   await captureScreenAtSize(page, 'path-shopping-small', SMALL_PHONE);
   await getButton(page, 'Back').click();
@@ -101,6 +102,19 @@ test('Path set-up', async ({ page }) => {
   await getButton(page, 'Start my Path').click();
   await getButton(page, 'Your plan').waitFor();
   await captureScreenAtSize(page, 'path-shortage', { height: 1400 });
+});
+
+test('Path set-up that replaces a plan', async ({ page }) => {
+  await openPath(page, { entitlement, records: { pathPlan: [await generatePlanByAge(9)] } });
+  await getButton(page, 'Your plan').click();
+  await getButton(page, /^Start a new plan/).click();
+  await getButton(page, 'Continue').click();
+  await page.getByRole('radio', { name: 'Energy' }).click();
+  await getButton(page, 'Continue').click();
+  await page.getByRole('radio', { name: /^3/ }).click();
+  for (let stepIndex = 0; stepIndex < 3; stepIndex += 1) await getButton(page, 'Continue').click();
+  await page.getByText(/^This replaces your current plan/).waitFor();
+  await captureScreen(page, 'path-setup-replace');
 });
 
 test('Path without access', async ({ page }) => {

@@ -8,7 +8,12 @@ import {
   openToday,
   openTodayWithNewAccount,
 } from '../../test/acceptance/support/app-actions';
-import { buildNoSymptomsEntry, buildPeriod, buildSymptomEntry } from '../../test/factories';
+import {
+  buildNoSymptomsEntry,
+  buildPeriod,
+  buildSymptomEntry,
+  buildWeightEntry,
+} from '../../test/factories';
 import { captureScreen, captureScreenAtSize } from './capture-screen';
 
 const WHOLE_SCREEN = { height: 2100 };
@@ -46,6 +51,7 @@ test('Patterns of a member', async ({ page }) => {
   await getButton(page, 'Back').click();
 
   await getButton(page, /^Body insights/).click();
+  await page.getByText('Cycle to cycle').waitFor();
   await captureScreenAtSize(page, 'patterns-insights', { height: 2400 });
   await page.getByText('Fatigue', { exact: true }).last().click({ force: true });
   await captureScreenAtSize(page, 'patterns-insights-small', { width: 320, height: 2400 });
@@ -94,6 +100,24 @@ test('Discoveries and Body insights without data', async ({ page }) => {
   await page.goto('/insights');
   await page.getByText('Cycle to cycle').waitFor();
   await captureScreenAtSize(page, 'patterns-insights-empty', { height: 1000 });
+});
+
+test('Discoveries offline', async ({ page }) => {
+  await openTodayWithNewAccount(page, PREMIUM);
+  await disconnectNetwork(page);
+  await page.goto('/discoveries');
+  await page.getByText("You're offline").waitFor();
+  await captureScreen(page, 'patterns-discoveries-offline');
+});
+
+test('Patterns of a steady weight', async ({ page }) => {
+  const logEntry = [70.2, 70.2, 70.1].map((weightKg, index) =>
+    buildWeightEntry({ weightKg, localDate: getPastDate(index * 3) }),
+  );
+  await openTodayWithNewAccount(page, { records: { logEntry } });
+  await getTab(page, 'Patterns').click();
+  await page.getByRole('figure', { name: /^Weight/ }).waitFor();
+  await captureScreenAtSize(page, 'patterns-steady-weight', { height: 1250 });
 });
 
 test('Patterns of a new member with no cycle phase', async ({ page }) => {

@@ -66,6 +66,21 @@ test('Import of a period history', async ({ page }) => {
   await captureScreen(page, 'import-nothing-new');
 });
 
+for (const { fault, text, name } of [
+  { fault: 'save-pending', text: /^Keep the app open/, name: 'import-progress' },
+  { fault: 'save-failed', text: /^Couldn't import that/, name: 'import-failed' },
+]) {
+  test(`Import with the fault ${fault}`, async ({ page }) => {
+    await openTodayWithNewAccount(page);
+    await page.goto(`/?fault=${fault}`);
+    await openProfileRow(page, 'Import');
+    await chooseImportFile(page, `start,end\n${getPastDate(40)},${getPastDate(35)}`);
+    await getButton(page, 'Import 1 period').click();
+    await expect(page.getByText(text)).toBeVisible();
+    await captureScreen(page, name);
+  });
+}
+
 test('The import offer in Onboarding', async ({ page }) => {
   await page.goto('/');
   await signIn(page, (await createAccount({ profile: null })).accountName);

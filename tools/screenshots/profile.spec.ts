@@ -55,3 +55,12 @@ test('Reminders', async ({ page }) => {
   await captureScreen(page, 'reminders');
   await captureScreenAtSize(page, 'reminders-small', { width: 320 });
 });
+
+test('Reminders without notification permission', async ({ page }) => {
+  await openTodayWithNewAccount(page);
+  await page.goto('/?fault=notifications-refused');
+  await openProfileRow(page, 'Reminders');
+  await page.getByRole('switch', { name: 'Daily check-in' }).click();
+  await page.getByText(/^Notifications are off/).waitFor();
+  await captureScreen(page, 'reminders-refused');
+});
