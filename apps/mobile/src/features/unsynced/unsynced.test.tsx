@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { pressControl, renderApp, type AppOptions } from '../../../../../test/app/render-app';
 import { buildPeriod, buildSupplement, buildWeightEntry } from '../../../../../test/factories';
 import { rejections } from '../../storage/schema';
@@ -44,8 +44,11 @@ it('opens the rejected values in the editor, even on a locked date', async () =>
   await renderRejection({ recordType: 'logEntry', reason: 'invalid_payload', payload });
 
   await pressControl('Edit: Weight');
+  const weightField = await screen.findByLabelText('Weight in kg');
+  // Loads the entries of that date, which validates the form again.
+  await act(() => jest.runOnlyPendingTimersAsync());
 
-  expect(await screen.findByLabelText('Weight in kg')).toHaveDisplayValue('70.5');
+  expect(weightField).toHaveDisplayValue('70.5');
 });
 
 it('keeps a hidden weight hidden', async () => {
