@@ -9,4 +9,10 @@ describe('fitPrincipalComponents', () => {
 
     expect([...data].map(Math.abs)).toEqual([expect.closeTo(0), expect.closeTo(0.5)]);
   });
+
+  it('rejects too few rows for componentCount', async () => {
+    const rows = { data: Float32Array.of(1, 2, -1, -2), dims: [2, 2] };
+
+    await expect(fitPrincipalComponents(rows, 2)).rejects.toThrow('Too few samples: 2');
+  });
 });

@@ -22,8 +22,13 @@ export async function fitPrincipalComponents(
   rows: FloatMatrix,
   componentCount: number,
 ): Promise<FloatMatrix> {
-  const [, featureCount = 0] = rows.dims;
+  const [rowCount = 0, featureCount = 0] = rows.dims;
   const subspaceSize = Math.round(componentCount * (1 + OVERSAMPLING_SHARE));
+  if (rowCount <= subspaceSize) {
+    throw new Error(
+      `Too few samples: ${rowCount}, expected over ${subspaceSize} for componentCount ${componentCount}`,
+    );
+  }
   let subspace = createMatrix(featureCount, subspaceSize, randomNormal.source(randomLcg(SEED))());
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     const coordinates = await multiplyMatrices(rows, subspace);
