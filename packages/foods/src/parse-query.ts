@@ -61,7 +61,8 @@ export function listCompoundVariants(index: SearchIndex, query: QueryWord[]): Qu
       .map((length) => [word.slice(0, length), word.slice(length)])
       .filter((parts) => parts.every(isTerm))
       .map((parts) => [...previousWords, ...parts, ...words.slice(position + 1)]);
-    const isJoinable = nextWord !== undefined && isTerm(word + nextWord);
+    // A lone "s" starts the next word. Joined as a plural, it would repeat the whole search.
+    const isJoinable = nextWord !== undefined && nextWord !== 's' && isTerm(word + nextWord);
     const joinedVariants = isJoinable ? [[...previousWords, word + nextWord, ...laterWords]] : [];
     return [...splitVariants, ...joinedVariants].map(describeWords);
   });
