@@ -1,4 +1,4 @@
-import type { Account } from '@pcos/mobile/src/account/open-account';
+import type { Account, AccountServices } from '@pcos/mobile/src/account/open-account';
 import { createSessionStore } from '@pcos/mobile/src/account/session-store';
 import { listRecords } from '@pcos/mobile/src/storage/record-queries';
 import { countUnsyncedRecords } from '@pcos/mobile/src/sync/outbox';
@@ -26,7 +26,7 @@ function createPhone({ url, clock }: TestServer) {
     secureStorage: createMemoryStorage(),
     plainStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),
-    openPhotoFiles: memoize((_userId: string) => createMemoryPhotoFiles()),
+    openPhotoFiles: memoize<AccountServices['openPhotoFiles']>(createMemoryPhotoFiles),
     notifications: createFakeNotifications(),
   });
   onTestFinished(store.getState().suspendSession);
